@@ -1,0 +1,5 @@
+export function createBoards() {
+  return {};
+}
+
+export function boardRoutes() {}

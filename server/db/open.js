@@ -1,0 +1,27 @@
+import Database from 'better-sqlite3';
+import {Kysely, SqliteDialect} from 'kysely';
+import {LRUCache} from 'lru-cache';
+import {migrate} from './migrate.js';
+
+// Kysely prepares every query afresh, which costs more than running ours.
+function withStatementCache(sqlite) {
+  const statements = new LRUCache({
+    max: 500,
+    memoMethod: sql => sqlite.prepare(sql),
+  });
+  return {prepare: sql => statements.memo(sql), close: () => sqlite.close()};
+}
+
+// There is one connection: inside a transaction, a query on the outer `db` waits for ever.
+export async function openDatabase(file) {
+  const sqlite = new Database(file);
+  sqlite.pragma('journal_mode = WAL');
+  // An ack promises that the op survives a power cut.
+  sqlite.pragma('synchronous = FULL');
+  sqlite.pragma('foreign_keys = ON');
+  const db = new Kysely({
+    dialect: new SqliteDialect({database: withStatementCache(sqlite)}),
+  });
+  await migrate(db);
+  return {db, sqlite};
+}
