@@ -10,7 +10,7 @@ import {serveWebApp} from './http/webApp.js';
 const FEATURES = [finderRoutes, boardRoutes, serveWebApp];
 
 export async function createApp(config, {clock, logger = false} = {}) {
-  const app = Fastify({logger, disableRequestLogging: true});
+  const app = Fastify({logger});
   const context = await createContext(config, {log: app.log, clock});
   app.decorate('context', context);
   app.addHook('onClose', () => context.db.destroy());
