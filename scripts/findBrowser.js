@@ -1,0 +1,29 @@
+import {existsSync} from 'node:fs';
+import path from 'node:path';
+import {chromium} from 'playwright-core';
+
+const NAMES = [
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+  'google-chrome-stable',
+];
+const USUAL_PLACES = [
+  '/usr/bin/chromium',
+  '/opt/google/chrome/chrome',
+  '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
+  '/Applications/Chromium.app/Contents/MacOS/Chromium',
+  'C:\\Program Files\\Google\\Chrome\\Application\\chrome.exe',
+];
+
+// The path of a Chrome or Chromium on this machine, or undefined.
+export function findBrowser({CHROME_PATH, PATH = ''} = process.env) {
+  if (CHROME_PATH && !existsSync(CHROME_PATH)) {
+    throw new Error(`CHROME_PATH names no file: ${CHROME_PATH}`);
+  }
+  const onPath = PATH.split(path.delimiter).flatMap(folder =>
+    NAMES.map(name => path.join(folder, name)),
+  );
+  const places = [...onPath, ...USUAL_PLACES, chromium.executablePath()];
+  return CHROME_PATH || places.find(existsSync);
+}

@@ -1,0 +1,3 @@
+export const canShowMap = false;
+export const MapView = null;
+export const Marker = null;

@@ -1,0 +1,17 @@
+import {InAppBrowser} from 'react-native-inappbrowser-reborn';
+
+export const signInReturnUrl = 'pegboard://oauth';
+
+// Opens the system's sign-in sheet (RFC 8252). Gives the query parameters of
+// the return link, or null when the user closes the sheet.
+export async function openSignInSheet(url) {
+  const result = await InAppBrowser.openAuth(url, signInReturnUrl, {
+    ephemeralWebSession: false,
+  });
+  if (result.type !== 'success') {
+    return null;
+  }
+  // React Native's URL cannot parse a custom scheme.
+  const query = /\?([^#]*)/.exec(result.url)?.[1] ?? '';
+  return Object.fromEntries(new URLSearchParams(query));
+}

@@ -1,0 +1,29 @@
+import {sayAloud} from './voice';
+
+export {hasVoice, needsTapForSound} from './voice';
+
+const ACCENTS = {en: 'en-GB', pt: 'pt-PT'};
+
+// Engines sometimes never report an end, which would silence the board.
+const longestMs = text => 5000 + 150 * text.length;
+
+function sayWithin(text, language) {
+  return new Promise(resolve => {
+    const timer = setTimeout(resolve, longestMs(text));
+    sayAloud(text, ACCENTS[language] ?? language)
+      // A device with no voice still shows every announcement.
+      .catch(() => {})
+      .then(() => {
+        clearTimeout(timer);
+        resolve();
+      });
+  });
+}
+
+let lastSentence = Promise.resolve();
+
+// Resolves when the sentence has ended or failed; sentences wait their turn.
+export function speak(text, language = 'en') {
+  lastSentence = lastSentence.then(() => sayWithin(text, language));
+  return lastSentence;
+}
