@@ -49,6 +49,38 @@ export async function up(db) {
     .addColumn('targetId', 'text', required)
     .addColumn('name', 'text', required)
     .addColumn('createdAt', 'text', required)
+    .addUniqueConstraint('notifications_once', [
+      'userId',
+      'type',
+      'targetType',
+      'targetId',
+    ])
     .execute();
-  await addIndex(db, 'notifications', ['userId']);
+
+  await db.schema
+    .createTable('signInCodes')
+    .addColumn('id', 'text', key)
+    .addColumn('emailHash', 'text', required)
+    .addColumn('codeHash', 'text')
+    .addColumn('tries', 'integer', startingAt(0))
+    .addColumn('createdAt', 'text', required)
+    .execute();
+  await addIndex(db, 'signInCodes', ['emailHash']);
+  await addIndex(db, 'signInCodes', ['createdAt']);
+
+  await db.schema
+    .createTable('identities')
+    .addColumn('issuer', 'text', required)
+    .addColumn('subject', 'text', required)
+    .addColumn('userId', 'text', belongsTo('users.id'))
+    .addPrimaryKeyConstraint('identities_key', ['issuer', 'subject'])
+    .execute();
+
+  await db.schema
+    .createTable('reports')
+    .addColumn('reporterId', 'text', belongsTo('users.id'))
+    .addColumn('subjectId', 'text', belongsTo('users.id'))
+    .addColumn('reason', 'text', required)
+    .addColumn('createdAt', 'text', required)
+    .execute();
 }

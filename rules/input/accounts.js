@@ -1,0 +1,92 @@
+import * as z from 'zod';
+import {tidyLine} from '../text.js';
+import {GENDERS, LEVELS, SPORTS} from '../vocabulary.js';
+import {id, line, name} from './fields.js';
+
+export const CODE_LENGTH = 6;
+export const MAX_BIO_LENGTH = 300;
+export const MAX_REASON_LENGTH = 500;
+export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
+export const MAX_NOTIFICATIONS = 50;
+const MAX_EMAIL_LENGTH = 254;
+
+// Mail programs copy an address as "Name <address>" or "mailto:address".
+const tidyEmail = text =>
+  tidyLine(text)
+    .replace(/^(?:mailto:|[^<>@]*<)([^<>]*)>?$/i, '$1')
+    .trim()
+    .toLowerCase();
+
+export const email = z
+  .string()
+  .overwrite(tidyEmail)
+  .min(1)
+  .max(MAX_EMAIL_LENGTH, {abort: true})
+  .regex(
+    /^[\p{L}\p{N}.!#$%&'*+/=?^_`{|}~-]+@(?:[\p{L}\p{N}-]+\.)+[\p{L}\p{N}-]+$/u,
+    'email_invalid',
+  );
+
+const code = z
+  .string()
+  .overwrite(text => tidyLine(text).normalize('NFKC').replace(/[ -]/g, ''))
+  .regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), 'code_malformed');
+
+const secret = z.string().min(1).max(200);
+
+// A bio keeps its line breaks. Left blank, it is stored as null.
+const bio = z
+  .string()
+  .overwrite(text =>
+    text
+      .split(/\r\n?|\n/)
+      .map(tidyLine)
+      .join('\n')
+      .replace(/\n{3,}/g, '\n\n')
+      .trim(),
+  )
+  .max(MAX_BIO_LENGTH)
+  .transform(text => text || null)
+  .nullable();
+
+const sport = z.enum(SPORTS);
+
+const sports = z
+  .array(z.object({sport, selfLevel: z.enum(LEVELS)}))
+  .max(SPORTS.length)
+  .refine(
+    list => new Set(list.map(entry => entry.sport)).size === list.length,
+    'sport_repeated',
+  );
+
+const date = z.string().overwrite(tidyLine).pipe(z.iso.date('date_invalid'));
+
+export const codeRequestInput = z.object({email});
+export const signInInput = z.object({email, code});
+export const codeInput = z.object({code});
+export const oauthStartInput = z.object({returnUrl: z.string().max(300)});
+export const oauthFinishInput = z.object({code: secret, verifier: secret});
+
+export const profileInput = z
+  .object({displayName: name, bio, gender: z.enum(GENDERS), sports})
+  .partial();
+
+export const sportInput = z.object({sport});
+export const reportInput = z.object({reason: line(MAX_REASON_LENGTH)});
+export const receiptInput = z.object({receipt: z.string().min(1).max(20000)});
+export const seenInput = z.object({ids: z.array(id).max(MAX_NOTIFICATIONS)});
+
+export const statsInput = z.object({
+  sport: sport.optional(),
+  cursor: z
+    .string()
+    .regex(/^[\dTZ:.-]{20,24}_[A-Za-z0-9-]{8,64}$/)
+    .optional(),
+});
+
+export const dateRangeInput = z
+  .object({from: date, to: date})
+  .refine(({from, to}) => from <= to, {
+    path: ['to'],
+    error: 'range_backwards',
+  });

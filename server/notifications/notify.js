@@ -1,0 +1,22 @@
+import {newId} from '../ids.js';
+
+// Leaves a notice for each user. An unseen one about the same target is
+// replaced, so a session that reopens three times raises one alert.
+export async function notify({db, clock}, userIds, notice) {
+  const {type, targetType, targetId, name} = notice;
+  const createdAt = new Date(clock.now()).toISOString();
+  await db.transaction().execute(async transaction => {
+    for (const userId of userIds) {
+      const id = newId();
+      await transaction
+        .insertInto('notifications')
+        .values({id, userId, type, targetType, targetId, name, createdAt})
+        .onConflict(conflict =>
+          conflict
+            .columns(['userId', 'type', 'targetType', 'targetId'])
+            .doUpdateSet({id, name, createdAt}),
+        )
+        .execute();
+    }
+  });
+}
