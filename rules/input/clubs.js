@@ -1,0 +1,25 @@
+import * as z from 'zod';
+import {SPORTS} from '../vocabulary.js';
+import {id, latitude, longitude, name, optionalLine} from './fields.js';
+
+const MAX_POSTCODE_LENGTH = 16;
+
+export const newVenue = z.object({
+  name,
+  lat: latitude,
+  lon: longitude,
+  postcode: optionalLine(MAX_POSTCODE_LENGTH),
+});
+
+export const newClub = z.object({
+  name,
+  sports: z
+    .array(z.enum(SPORTS))
+    .min(1)
+    .transform(chosen => SPORTS.filter(sport => chosen.includes(sport))),
+  venueId: id,
+});
+
+export const clubChanges = newClub.extend({accepting: z.boolean()}).partial();
+
+export const newOwner = z.object({userId: id});

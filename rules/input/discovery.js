@@ -1,0 +1,91 @@
+import * as z from 'zod';
+import {MAX_RADIUS_KM} from '../sessions/limits.js';
+import {LEVELS, SPORTS, WEEKDAYS} from '../vocabulary.js';
+import {id, latitude, line, longitude} from './fields.js';
+
+const MAX_PLACE_LENGTH = 100;
+const DECIMAL = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/;
+
+// A query's values arrive as text in any case. A blank one is the same as none.
+const fromQuery = (schema, read = text => text) =>
+  z.preprocess(value => {
+    const text = String(value ?? '')
+      .trim()
+      .toLowerCase();
+    return text ? read(text) : undefined;
+  }, schema);
+
+const number = schema =>
+  fromQuery(schema, text => (DECIMAL.test(text) ? Number(text) : text));
+
+// 'Tuesday' and 'tues' both mean 'tue'.
+const DAY_NAMES = 'monday tuesday wednesday thursday friday saturday sunday';
+const readDay = text =>
+  text.length > 3 && DAY_NAMES.split(' ').some(day => day.startsWith(text))
+    ? text.slice(0, 3)
+    : text;
+
+const spot = {
+  lat: number(latitude.optional()),
+  lon: number(longitude.optional()),
+};
+const requiredSpot = {lat: number(latitude), lon: number(longitude)};
+const km = number(z.number().min(1).max(MAX_RADIUS_KM).default(MAX_RADIUS_KM));
+const sport = fromQuery(z.enum(SPORTS).optional(), text =>
+  text.replace(/[\s_-]/g, ''),
+);
+
+const filters = {
+  km,
+  sport,
+  level: fromQuery(z.enum(LEVELS).optional()),
+  day: fromQuery(z.array(z.enum(WEEKDAYS)).min(1).optional(), text =>
+    text
+      .split(/[\s,;]+/)
+      .filter(Boolean)
+      .map(readDay),
+  ),
+};
+
+const paging = {
+  limit: number(z.int().min(1).max(100).default(50)),
+  cursor: z.string().max(300).optional(),
+};
+
+// Adds `origin`: {lat, lon}, or null without a position.
+const around = shape =>
+  z
+    .object({...spot, ...shape})
+    .superRefine(({lat, lon}, context) => {
+      if ((lat === undefined) !== (lon === undefined)) {
+        const path = [lat === undefined ? 'lat' : 'lon'];
+        context.addIssue({code: 'custom', path, message: 'input_missing'});
+      }
+    })
+    .transform(({lat, lon, ...rest}) => ({
+      ...rest,
+      origin: lat === undefined ? null : {lat, lon},
+    }));
+
+export const positionQuery = around({km});
+export const dayCountQuery = around(filters);
+export const mapQuery = around({...requiredSpot, ...filters});
+export const venueQuery = around({...requiredSpot, km});
+export const clubQuery = around({...requiredSpot, km, sport, ...paging});
+export const sessionQuery = around({
+  ...filters,
+  ...paging,
+  venueId: id.optional(),
+  sort: fromQuery(z.enum(['nearest', 'soonest']).default('nearest')),
+});
+
+export const placeQuery = z.object({
+  postcode: line(MAX_PLACE_LENGTH),
+  country: fromQuery(
+    z
+      .string()
+      .regex(/^[A-Z]{2}$/)
+      .optional(),
+    text => (text === 'uk' ? 'GB' : text.toUpperCase()),
+  ),
+});

@@ -1,0 +1,116 @@
+import * as z from 'zod';
+import {
+  MAX_CAPACITY,
+  MAX_SESSION_HOURS,
+  MINUTE_STEP,
+} from '../sessions/limits.js';
+import {
+  FORMATS,
+  LEVELS,
+  MAX_COURTS,
+  PICK_MODES,
+  SCORE_MODES,
+  SPORTS,
+} from '../vocabulary.js';
+import {id} from './fields.js';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+const isPlausible = text => text >= '2000' && text < '2100';
+const instant = z.iso.datetime({offset: true}).refine(isPlausible);
+const clockTime = z.iso
+  .time({precision: -1, abort: true})
+  .refine(time => Number(time.slice(3)) % MINUTE_STEP === 0, 'time_off_step');
+
+// Either two instants, or a date and times on the venue's clock.
+const time = {
+  startsAt: instant.optional(),
+  endsAt: instant.optional(),
+  date: z.iso.date().refine(isPlausible).optional(),
+  start: clockTime.optional(),
+  end: clockTime.optional(),
+  endsNextDay: z.boolean().optional(),
+};
+
+const settings = {
+  sport: z.enum(SPORTS),
+  venueId: id,
+  courtCount: z.int().min(1).max(MAX_COURTS),
+  format: z.enum(FORMATS),
+  levelMin: z.enum(LEVELS),
+  levelMax: z.enum(LEVELS),
+  pickMode: z.enum(PICK_MODES),
+  scoreMode: z.enum(SCORE_MODES),
+  capacity: z.int().min(1).max(MAX_CAPACITY),
+  winnersFirst: z.boolean().optional(),
+};
+
+const scope = z.enum(['night', 'later']).default('night');
+
+export const hasTime = input =>
+  Object.keys(time).some(field => input[field] !== undefined);
+
+const refuse = (context, field, message) =>
+  context.addIssue({code: 'custom', path: [field], message});
+
+const onClock = text => Date.parse(`2000-01-01T${text}Z`);
+
+function checkTime(input, context) {
+  const isExact = Boolean(input.startsAt || input.endsAt);
+  if (isExact && (input.date || input.start || input.end)) {
+    return refuse(context, 'startsAt', 'time_given_twice');
+  }
+  const fields = isExact ? ['startsAt', 'endsAt'] : ['date', 'start', 'end'];
+  const missing = fields.find(field => !input[field]);
+  if (missing) {
+    return refuse(context, missing, 'input_missing');
+  }
+  const length = isExact
+    ? Date.parse(input.endsAt) - Date.parse(input.startsAt)
+    : onClock(input.end) -
+      onClock(input.start) +
+      (input.endsNextDay ? DAY_MS : 0);
+  if (length <= 0) {
+    refuse(context, fields.at(-1), 'end_before_start');
+  } else if (length > MAX_SESSION_HOURS * 60 * 60 * 1000) {
+    refuse(context, fields.at(-1), 'session_too_long');
+  }
+}
+
+function checkLevels({levelMin, levelMax}, context) {
+  if (levelMax && LEVELS.indexOf(levelMin) > LEVELS.indexOf(levelMax)) {
+    refuse(context, 'levelMax', 'levels_backwards');
+  }
+}
+
+// The stepper checks these two by themselves, before the other steps are filled in.
+export const sessionTime = z.object(time).superRefine(checkTime);
+export const levelRange = z
+  .object({levelMin: settings.levelMin, levelMax: settings.levelMax})
+  .superRefine(checkLevels);
+
+export const newSession = z
+  .object({
+    clubId: id.nullish(),
+    ...settings,
+    ...time,
+    repeat: z.enum(['weekly']).nullish(),
+  })
+  .superRefine(checkTime)
+  .superRefine(checkLevels);
+
+export const sessionChanges = z
+  .object({...settings, ...time, accepting: z.boolean()})
+  .partial()
+  .extend({scope})
+  .superRefine((input, context) => {
+    if (hasTime(input)) {
+      checkTime(input, context);
+    }
+  })
+  .superRefine(checkLevels);
+
+export const sessionDeletion = z.object({
+  scope,
+  withResults: z.stringbool().default(false),
+});
