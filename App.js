@@ -1,0 +1,25 @@
+import './src/i18n';
+import {QueryClientProvider} from '@tanstack/react-query';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {queryClient} from './src/api/queryClient';
+import ConfirmDialog from './src/components/ConfirmDialog';
+import Toasts from './src/components/Toasts';
+import Routes from './src/routes';
+import ThemeProvider from './src/theme/ThemeProvider';
+
+export default function App() {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <QueryClientProvider client={queryClient}>
+          <ThemeProvider>
+            <Routes />
+            <ConfirmDialog />
+            <Toasts />
+          </ThemeProvider>
+        </QueryClientProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,53 @@
+import {chromium} from 'playwright-core';
+import {findBrowser} from '../../scripts/findBrowser.js';
+
+export const PHONE = {width: 360, height: 740};
+export const TABLET = {width: 1280, height: 800};
+
+// Generous, since it only bounds a failure and the machine may be busy.
+const PATIENCE_MS = 30000;
+
+export const launchBrowser = () =>
+  chromium.launch({executablePath: findBrowser(), args: ['--disable-quic']});
+
+function storeAccountOnce(account) {
+  if (!localStorage.getItem('e2e:seeded')) {
+    localStorage.setItem('e2e:seeded', 'yes');
+    localStorage.setItem(
+      'pegboard:account',
+      JSON.stringify({version: 1, state: {account}}),
+    );
+  }
+}
+
+// A headless browser has no voice, so this one writes to `window.spoken`.
+function installVoice() {
+  window.spoken = [];
+  window.speechSynthesis.getVoices = () => [{lang: 'en-GB'}, {lang: 'pt-PT'}];
+  window.speechSynthesis.speak = utterance => {
+    window.spoken.push(utterance.text);
+    setTimeout(() => utterance.dispatchEvent(new Event('end')));
+  };
+}
+
+// One device with storage of its own. Other options go to Playwright's context.
+export async function openDevice(
+  browser,
+  {baseURL, account, size = PHONE, voice = true, ...options},
+) {
+  const context = await browser.newContext({
+    baseURL,
+    viewport: size,
+    locale: 'en-GB',
+    serviceWorkers: 'block',
+    ...options,
+  });
+  context.setDefaultTimeout(PATIENCE_MS);
+  if (account) {
+    await context.addInitScript(storeAccountOnce, account);
+  }
+  if (voice) {
+    await context.addInitScript(installVoice);
+  }
+  return context.newPage();
+}

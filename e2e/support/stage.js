@@ -1,0 +1,63 @@
+import assert from 'node:assert/strict';
+import fs from 'node:fs/promises';
+import os from 'node:os';
+import path from 'node:path';
+import {after, afterEach, before} from 'node:test';
+import {createTestApi} from '../../testing/api.js';
+import {launchBrowser, openDevice} from './browser.js';
+
+// The real server, on a database file, and a browser, for one test file.
+// Devices close after each test, and an uncaught error on any of them fails it.
+export function useStage(apiOptions = {}) {
+  const pages = [];
+  const pageErrors = [];
+  let browser;
+  let dataDir;
+
+  async function startServer(port) {
+    stage.api = await createTestApi({dataDir, ...apiOptions});
+    stage.url = await stage.api.listen(port);
+  }
+
+  const stage = {
+    // open(user, '/board/…', {size: TABLET}); a null user is signed out.
+    async open(user, address = '/', options = {}) {
+      const account = user && {
+        token: user.token,
+        user: {id: user.id, displayName: user.displayName, sports: []},
+      };
+      const page = await openDevice(browser, {
+        baseURL: stage.url,
+        account,
+        ...options,
+      });
+      page.on('pageerror', error =>
+        pageErrors.push(error.stack ?? error.message),
+      );
+      pages.push(page);
+      await page.goto(address);
+      return page;
+    },
+    // Callers made before it belong to the old server: renew them with callerFor.
+    async restartServer() {
+      await stage.api.close();
+      await startServer(Number(new URL(stage.url).port));
+    },
+  };
+
+  before(async () => {
+    dataDir = await fs.mkdtemp(path.join(os.tmpdir(), 'pegboard-e2e-'));
+    await startServer();
+    browser = await launchBrowser();
+  });
+  afterEach(async () => {
+    await Promise.all(pages.splice(0).map(page => page.context().close()));
+    assert.deepEqual(pageErrors.splice(0), []);
+  });
+  after(async () => {
+    await browser.close();
+    await stage.api.close();
+    await fs.rm(dataDir, {recursive: true});
+  });
+  return stage;
+}

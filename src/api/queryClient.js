@@ -1,0 +1,79 @@
+import {AppState} from 'react-native';
+import {
+  QueryClient,
+  dehydrate,
+  focusManager,
+  hydrate,
+} from '@tanstack/react-query';
+import {storage} from '../device/storage';
+import {onAccountChange} from './account';
+
+const STORAGE_KEY = 'lastResults';
+// Few and small, since they share a browser's storage with the outbox.
+const MOST_KEPT = 12;
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    // The device's idea of "online" proves nothing about our server, so always try.
+    queries: {
+      networkMode: 'always',
+      retry: false,
+      staleTime: 2000,
+      gcTime: 60 * 60 * 1000,
+    },
+    mutations: {networkMode: 'always'},
+  },
+});
+
+function withFirstPageOnly(query) {
+  const {data} = query.state;
+  const firstPage = data.pages
+    ? {pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1)}
+    : data;
+  return {
+    ...query,
+    state: {
+      ...query.state,
+      data: firstPage,
+      status: 'success',
+      error: null,
+      fetchFailureReason: null,
+    },
+  };
+}
+
+function keepLastResults() {
+  const {queries} = dehydrate(queryClient, {
+    shouldDehydrateQuery: query => query.meta?.keep && query.state.data,
+  });
+  const newest = queries
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .slice(0, MOST_KEPT);
+  try {
+    storage.set(
+      STORAGE_KEY,
+      JSON.stringify({queries: newest.map(withFirstPageOnly)}),
+    );
+  } catch {
+    // Only a cache: with no room for it, the next start fetches afresh.
+  }
+}
+
+hydrate(queryClient, JSON.parse(storage.getString(STORAGE_KEY) ?? '{}'));
+
+queryClient.getQueryCache().subscribe(({action, query}) => {
+  if (action?.type === 'success' && query.meta?.keep) {
+    keepLastResults();
+  }
+});
+
+onAccountChange((account, before) => {
+  if (before && account?.user.id !== before.user.id) {
+    queryClient.clear();
+    storage.remove(STORAGE_KEY);
+  }
+});
+
+AppState.addEventListener('change', state =>
+  focusManager.setFocused(state === 'active'),
+);

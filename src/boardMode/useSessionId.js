@@ -1,0 +1,8 @@
+import {useRoute} from '@react-navigation/native';
+import {useBoardLock} from './lock';
+
+// In board mode a link to another session still shows the locked one.
+export default function useSessionId() {
+  const asked = useRoute().params?.sessionId;
+  return useBoardLock(lock => lock.sessionId) ?? asked;
+}

@@ -1,0 +1,49 @@
+import {View} from 'react-native';
+import {Icon, Text} from 'react-native-paper';
+import {useColors} from '../theme';
+import {useChoiceStyles} from './styles/choices';
+import {layout} from './styles/layout';
+import Tap from './Tap';
+import {toggled} from './toggled';
+
+// Chips for `options` [{value, label}]. An array as `value` allows several.
+export default function Choices({label, options, value, onChange}) {
+  const styles = useChoiceStyles();
+  const colors = useColors();
+  const several = Array.isArray(value);
+  return (
+    <View
+      role={several ? 'group' : 'radiogroup'}
+      aria-label={label}
+      style={layout.stack}>
+      {label ? <Text variant="titleSmall">{label}</Text> : null}
+      <View style={layout.wrap}>
+        {options.map(option => {
+          const chosen = several
+            ? value.includes(option.value)
+            : value === option.value;
+          return (
+            <Tap
+              key={String(option.value)}
+              role={several ? 'checkbox' : 'radio'}
+              label={option.label}
+              aria-checked={chosen}
+              style={[styles.chip, chosen && styles.chosenChip]}
+              onPress={() =>
+                onChange(several ? toggled(value, option.value) : option.value)
+              }>
+              {chosen && (
+                <Icon source="check" size={18} color={colors.onPrimary} />
+              )}
+              <Text
+                variant="labelLarge"
+                style={[styles.chipText, chosen && styles.chosenText]}>
+                {option.label}
+              </Text>
+            </Tap>
+          );
+        })}
+      </View>
+    </View>
+  );
+}

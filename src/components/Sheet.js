@@ -1,0 +1,86 @@
+import {useEffect} from 'react';
+import {
+  BackHandler,
+  Platform,
+  Pressable,
+  View,
+  useWindowDimensions,
+} from 'react-native';
+import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet';
+import {useTranslation} from 'react-i18next';
+import {Portal, Text} from 'react-native-paper';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import IconAction from './IconAction';
+import {InSheet} from './inSheet';
+import {useOverlayStyles} from './styles/overlay';
+
+const WIDEST = 600;
+const SLIDE = {duration: 160};
+
+// Open while it is mounted. It draws in the nearest Portal.Host (each Screen
+// has one), so its content sees only the contexts above that host.
+export default function Sheet({title, onClose, children}) {
+  const {t} = useTranslation();
+  const styles = useOverlayStyles();
+  const insets = useSafeAreaInsets();
+  const {width, height} = useWindowDimensions();
+
+  useEffect(() => {
+    if (Platform.OS === 'android') {
+      return BackHandler.addEventListener('hardwareBackPress', () => {
+        onClose();
+        return true;
+      }).remove;
+    }
+  }, [onClose]);
+
+  return (
+    <Portal>
+      <View role="dialog" aria-modal aria-label={title} style={styles.layer}>
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          style={styles.backdrop}
+          onPress={onClose}
+        />
+        <BottomSheet
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          animationConfigs={SLIDE}
+          enablePanDownToClose
+          enableContentPanningGesture={false}
+          keyboardBlurBehavior="restore"
+          topInset={insets.top}
+          maxDynamicContentSize={height - insets.top - 16}
+          style={{marginHorizontal: Math.max(0, (width - WIDEST) / 2)}}
+          backgroundStyle={styles.sheet}
+          handleIndicatorStyle={styles.handle}
+          onClose={onClose}>
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View
+              style={[
+                styles.sheetContent,
+                {paddingBottom: insets.bottom + 16},
+              ]}>
+              <View style={styles.sheetHeader}>
+                <Text
+                  role="heading"
+                  variant="titleLarge"
+                  style={styles.sheetTitle}>
+                  {title}
+                </Text>
+                <IconAction
+                  icon="close"
+                  label={t('common.close')}
+                  onPress={onClose}
+                />
+              </View>
+              <InSheet value>{children}</InSheet>
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </View>
+    </Portal>
+  );
+}

@@ -1,0 +1,23 @@
+import {Switch} from 'react-native-paper';
+import Row from './Row';
+import {controlStyles} from './styles/controls';
+import Tap from './Tap';
+import {View} from 'react-native';
+
+// The whole row is the switch, since the switch alone is small for a thumb.
+export default function SwitchRow({value, onChange, ...row}) {
+  const picture = (
+    <View aria-hidden style={controlStyles.untouchable}>
+      <Switch value={value} tabIndex={-1} />
+    </View>
+  );
+  return (
+    <Tap
+      role="switch"
+      label={row.title}
+      aria-checked={value}
+      onPress={() => onChange(!value)}>
+      <Row {...row} end={picture} />
+    </Tap>
+  );
+}

@@ -1,0 +1,31 @@
+import {useContext} from 'react';
+import {View} from 'react-native';
+import {BottomSheetTextInput} from '@gorhom/bottom-sheet';
+import {TextInput} from 'react-native-paper';
+import {InSheet} from './inSheet';
+import Note from './Note';
+import {useChoiceStyles} from './styles/choices';
+
+const sheetInput = {render: props => <BottomSheetTextInput {...props} />};
+
+// `error` is the message to show beside the field.
+export default function TextField({label, error, hint, style, ...props}) {
+  const styles = useChoiceStyles();
+  const inSheet = useContext(InSheet);
+  return (
+    <View style={[styles.field, style]}>
+      <TextInput
+        mode="flat"
+        label={label}
+        aria-label={label}
+        error={Boolean(error)}
+        style={styles.input}
+        {...(inSheet && sheetInput)}
+        {...props}
+      />
+      {error || hint ? (
+        <Note error={Boolean(error)}>{error || hint}</Note>
+      ) : null}
+    </View>
+  );
+}

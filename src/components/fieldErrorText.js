@@ -1,0 +1,9 @@
+import {errorText} from '../api/errorText';
+
+// Words a useSchemaForm error with the label that the user sees.
+export function fieldErrorText(error, label) {
+  return (
+    error &&
+    errorText({code: error.type, params: {...error.types.params, field: label}})
+  );
+}

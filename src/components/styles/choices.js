@@ -1,0 +1,60 @@
+import {CORNER, TOUCH, themedStyles} from '../../theme';
+
+const centred = {alignItems: 'center', justifyContent: 'center'};
+
+export const useChoiceStyles = themedStyles(colors => ({
+  chip: {
+    ...centred,
+    flexDirection: 'row',
+    gap: 4,
+    minHeight: TOUCH,
+    minWidth: TOUCH,
+    maxWidth: '100%',
+    paddingHorizontal: 12,
+    borderRadius: CORNER,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+  },
+  chosenChip: {backgroundColor: colors.primary, borderColor: colors.primary},
+  chipText: {flexShrink: 1},
+  chosenText: {color: colors.onPrimary},
+  tabs: {flexDirection: 'row'},
+  tab: {
+    ...centred,
+    flex: 1,
+    minHeight: TOUCH,
+    borderBottomWidth: 4,
+    borderColor: colors.outlineVariant,
+  },
+  chosenTab: {borderColor: colors.primary},
+  tabText: {color: colors.onSurfaceVariant, textAlign: 'center'},
+  chosenTabText: {
+    color: colors.primary,
+    fontWeight: '700',
+    textAlign: 'center',
+  },
+  tile: {
+    ...centred,
+    flexGrow: 1,
+    flexBasis: 100,
+    gap: 4,
+    paddingVertical: 8,
+    borderRadius: CORNER,
+    borderWidth: 4,
+    borderColor: colors.felt,
+    backgroundColor: colors.felt,
+  },
+  chosenTile: {borderColor: colors.brass, backgroundColor: colors.feltDeep},
+  tick: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    padding: 2,
+    backgroundColor: colors.brass,
+  },
+  step: {backgroundColor: colors.surfaceVariant},
+  stepValue: {minWidth: 56, textAlign: 'center'},
+  field: {gap: 4},
+  input: {backgroundColor: colors.surfaceVariant},
+}));

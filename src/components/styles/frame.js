@@ -1,0 +1,34 @@
+import {COLUMN_WIDTH, themedStyles} from '../../theme';
+
+const column = {width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center'};
+
+export const useFrameStyles = themedStyles(colors => ({
+  screen: {flex: 1, backgroundColor: colors.background},
+  fill: {flex: 1},
+  wood: {backgroundColor: colors.wood},
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 56,
+    paddingHorizontal: 4,
+  },
+  title: {flex: 1, marginHorizontal: 4},
+  loneTitle: {marginLeft: 12},
+  column: {...column, padding: 16, gap: 16},
+  footer: {...column, paddingHorizontal: 16, paddingVertical: 8, gap: 8},
+  footBar: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    backgroundColor: colors.wood,
+  },
+  place: {
+    flex: 1,
+    maxWidth: COLUMN_WIDTH / 4,
+    minHeight: 58,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderTopWidth: 4,
+    borderColor: colors.wood,
+  },
+  currentPlace: {borderColor: colors.brass},
+}));

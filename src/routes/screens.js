@@ -1,0 +1,36 @@
+import Attendance from '../screens/attendance';
+import Board from '../screens/board';
+import Club from '../screens/club';
+import ClubForm from '../screens/clubForm';
+import Discover from '../screens/discover';
+import History from '../screens/history';
+import Home from '../screens/home';
+import Participants from '../screens/participants';
+import Profile from '../screens/profile';
+import ProfileSetup from '../screens/profileSetup';
+import Session from '../screens/session';
+import SessionForm from '../screens/sessionForm';
+import Settings from '../screens/settings';
+import SignIn from '../screens/signIn';
+
+const instant = {animation: 'none'};
+
+// name → {component, path, options?}. Paths are singular, as the API has the plurals.
+export const SCREENS = {
+  Home: {component: Home, path: '', options: instant},
+  Discover: {component: Discover, path: 'discover', options: instant},
+  MyProfile: {component: Profile, path: 'my-profile', options: instant},
+  Settings: {component: Settings, path: 'settings', options: instant},
+  Session: {component: Session, path: 'session/:sessionId'},
+  SessionForm: {component: SessionForm, path: 'session-form'},
+  Board: {component: Board, path: 'board/:sessionId'},
+  Participants: {component: Participants, path: 'participants/:sessionId'},
+  History: {component: History, path: 'history/:sessionId'},
+  Club: {component: Club, path: 'club/:clubId'},
+  ClubForm: {component: ClubForm, path: 'club-form'},
+  Attendance: {component: Attendance, path: 'attendance'},
+  Profile: {component: Profile, path: 'profile/:userId'},
+  EditProfile: {component: ProfileSetup, path: 'edit-profile'},
+  ProfileSetup: {component: ProfileSetup, path: 'welcome'},
+  SignIn: {component: SignIn, path: 'sign-in'},
+};

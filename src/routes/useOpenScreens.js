@@ -1,0 +1,26 @@
+import {useAccount} from '../api/account';
+import {useBoardLock} from '../boardMode/lock';
+import {SCREENS} from './screens';
+
+const ENTRANCES = ['SignIn', 'ProfileSetup'];
+const EVERYDAY = Object.keys(SCREENS).filter(name => !ENTRANCES.includes(name));
+
+// The screens that exist just now, the first being where the app opens. No link
+// can reach the others.
+export default function useOpenScreens() {
+  const account = useAccount();
+  const {sessionId, toolsOpen} = useBoardLock();
+  if (!account) {
+    return {names: ['SignIn']};
+  }
+  if (!account.user.displayName) {
+    return {names: ['ProfileSetup']};
+  }
+  if (sessionId) {
+    return {
+      names: toolsOpen ? ['Board', 'Participants', 'History'] : ['Board'],
+      lockedTo: {sessionId},
+    };
+  }
+  return {names: EVERYDAY};
+}

@@ -1,0 +1,16 @@
+import {StatusBar, useColorScheme} from 'react-native';
+import {PaperProvider} from 'react-native-paper';
+import {useSettings} from '../settings/store';
+import {themes} from '.';
+
+export default function ThemeProvider({children}) {
+  const chosen = useSettings(settings => settings.theme);
+  const system = useColorScheme();
+  const theme = themes[chosen === 'system' ? system : chosen] ?? themes.light;
+  return (
+    <PaperProvider theme={theme}>
+      <StatusBar barStyle="light-content" />
+      {children}
+    </PaperProvider>
+  );
+}
