@@ -11,6 +11,8 @@
       content="A shared court board, fair queue and session finder for racket clubs" />
     <title>Pegboard</title>
     <link rel="icon" href="../src/assets/logo.png" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
+    <link rel="manifest" href="/manifest.webmanifest" />
     <link rel="stylesheet" href="./page.css" />
     <script type="module" src="./main.js"></script>
   </head>

@@ -1,15 +1,3 @@
-@font-face {
-  font-family: 'MaterialDesignIcons';
-  src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
-  font-display: block;
-}
-
-@font-face {
-  font-family: 'Jersey10-Regular';
-  src: url('../src/assets/fonts/Jersey10-Regular.ttf');
-  font-display: block;
-}
-
 html,
 body,
 #root {
