@@ -1,0 +1,65 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {distanceKm} from '../../../rules/geo.js';
+import {newVenue} from '../../../rules/input/clubs.js';
+import {call} from '../../api/client';
+import useAction from '../../api/useAction';
+import useSchemaForm from '../../api/useSchemaForm';
+import {directionText} from '../../place/distanceText';
+import Action from '../Action';
+import FormText from '../FormText';
+import Note from '../Note';
+import VenueMap from './VenueMap';
+
+const OPENING_KM = 2;
+const UNMOVED_KM = 0.05;
+const venueText = newVenue.pick({name: true, postcode: true});
+
+// Names a venue and places its pin, which starts at `centre`.
+export default function NewVenue({centre, postcode, venues, onChoose}) {
+  const {t} = useTranslation();
+  const form = useSchemaForm(venueText, {name: '', postcode});
+  const [dropped, setDropped] = useState(null);
+  const pin = dropped?.centre === centre ? dropped.spot : centre;
+  const save = useAction(
+    text => call('post', '/venues', {...text, lat: pin.lat, lon: pin.lon}),
+    {onSuccess: venue => onChoose(venue)},
+  );
+  const from = centre.label ?? t('places.searchSpot');
+  return (
+    <>
+      <FormText
+        form={form}
+        name="name"
+        label={t('places.venueName')}
+        autoCapitalize="words"
+      />
+      <FormText
+        form={form}
+        name="postcode"
+        label={t('places.venuePostcode')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <Note>{t('places.pinHint')}</Note>
+      <VenueMap
+        centre={centre}
+        km={OPENING_KM}
+        venues={venues}
+        pin={pin}
+        onVenue={onChoose}
+        onPin={spot => setDropped({centre, spot})}
+      />
+      <Note role="status">
+        {distanceKm(centre, pin) < UNMOVED_KM
+          ? t('places.pinAt', {from})
+          : t('places.pinAway', {from, direction: directionText(centre, pin)})}
+      </Note>
+      <Action
+        label={t('places.useVenue')}
+        busy={save.isPending}
+        onPress={form.handleSubmit(text => save.mutate(text))}
+      />
+    </>
+  );
+}

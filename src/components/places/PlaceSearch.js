@@ -1,0 +1,103 @@
+import {useState} from 'react';
+import {Keyboard, View} from 'react-native';
+import {useMutation} from '@tanstack/react-query';
+import {useTranslation} from 'react-i18next';
+import {getCountry} from 'react-native-localize';
+import {call} from '../../api/client';
+import {errorText, isWorthRetrying} from '../../api/errorText';
+import readCoordinates from '../../place/readCoordinates';
+import Action from '../Action';
+import Note from '../Note';
+import Row from '../Row';
+import {layout} from '../styles/layout';
+import TextField from '../TextField';
+import {usePlaceStyles} from './styles/places';
+
+async function findPlaces(text) {
+  const spot = readCoordinates(text);
+  if (spot) {
+    return [spot];
+  }
+  const {place, alternatives} = await call('get', '/venues', undefined, {
+    params: {postcode: text, country: getCountry()},
+  });
+  return [place, ...alternatives];
+}
+
+// The postcode box. A name that several towns share asks which is meant.
+export default function PlaceSearch({hint, onSearch, onFound}) {
+  const {t} = useTranslation();
+  const styles = usePlaceStyles();
+  const [text, setText] = useState('');
+  const [blank, setBlank] = useState(false);
+  const search = useMutation({mutationFn: findPlaces});
+
+  function choose(place) {
+    search.reset();
+    onFound(place);
+  }
+
+  function find() {
+    setBlank(!text.trim());
+    if (text.trim()) {
+      onSearch?.(text);
+      search.mutate(text, {
+        onSuccess(places) {
+          Keyboard.dismiss();
+          if (places.length === 1) {
+            choose(places[0]);
+          }
+        },
+      });
+    }
+  }
+
+  function type(typed) {
+    setText(typed);
+    setBlank(false);
+    search.reset();
+  }
+
+  const error = blank
+    ? t('places.typeSomething')
+    : search.error && errorText(search.error);
+  const retry = search.error && isWorthRetrying(search.error);
+  return (
+    <View style={layout.stack}>
+      <View style={layout.row}>
+        <TextField
+          label={t('places.postcodeOrTown')}
+          value={text}
+          autoComplete="postal-code"
+          autoCorrect={false}
+          returnKeyType="search"
+          style={layout.grow}
+          onChangeText={type}
+          onSubmitEditing={find}
+        />
+        <Action
+          label={t(retry ? 'common.retry' : 'places.find')}
+          busy={search.isPending}
+          contentStyle={styles.findButton}
+          onPress={find}
+        />
+      </View>
+      {error || hint ? (
+        <Note error={Boolean(error)}>{error || hint}</Note>
+      ) : null}
+      {search.data?.length > 1 && (
+        <View>
+          <Note role="status">{t('places.whichOne')}</Note>
+          {search.data.map(place => (
+            <Row
+              key={`${place.lat} ${place.lon}`}
+              icon="map-marker-outline"
+              title={place.label}
+              onPress={() => choose(place)}
+            />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,41 @@
+import {useState} from 'react';
+import {View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import Action from '../Action';
+import Panel from '../Panel';
+import Row from '../Row';
+import {layout} from '../styles/layout';
+import VenueSearch from './VenueSearch';
+
+// `value` is a stored venue or null, and `onChange` always gets a stored one.
+export default function VenuePicker({value, onChange}) {
+  const {t} = useTranslation();
+  const [changing, setChanging] = useState(false);
+
+  function choose(venue) {
+    setChanging(false);
+    onChange(venue);
+  }
+
+  return (
+    <View style={layout.stack}>
+      {value && (
+        <Panel>
+          <Row
+            icon="map-marker"
+            title={value.name}
+            detail={value.postcode}
+            end={
+              <Action
+                kind="text"
+                label={t(changing ? 'places.keep' : 'places.change')}
+                onPress={() => setChanging(!changing)}
+              />
+            }
+          />
+        </Panel>
+      )}
+      {(changing || !value) && <VenueSearch onChoose={choose} />}
+    </View>
+  );
+}

@@ -1,0 +1,66 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Text} from 'react-native-paper';
+import {keepPreviousData} from '@tanstack/react-query';
+import useFetch from '../../api/useFetch';
+import Action from '../Action';
+import Fetched from '../Fetched';
+import Panel from '../Panel';
+import Credit from './Credit';
+import KnownVenues from './KnownVenues';
+import NewVenue from './NewVenue';
+
+const SEARCH_KM = 25;
+
+// The venues that are known around `centre`, and the form for one that is not.
+export default function VenuesAround({centre, postcode, onChoose}) {
+  const {t} = useTranslation();
+  const [adding, setAdding] = useState(false);
+  const query = useFetch('/venues', {
+    params: {lat: centre.lat, lon: centre.lon, km: SEARCH_KM},
+    placeholderData: keepPreviousData,
+  });
+  const venues = query.data?.venues;
+  // Once open the form stays, so that another search keeps the typed name.
+  if (venues?.length === 0 && !adding) {
+    setAdding(true);
+  }
+  const from = centre.label ?? t('places.searchSpot');
+  return (
+    <>
+      <Fetched query={query}>
+        {answer =>
+          answer.venues.length > 0 && (
+            <Panel>
+              <Text role="heading" variant="titleSmall">
+                {t('places.venuesNear', {from})}
+              </Text>
+              <KnownVenues venues={answer.venues} onChoose={onChoose} />
+            </Panel>
+          )
+        }
+      </Fetched>
+      {adding ? (
+        <Panel>
+          <Text role="heading" variant="titleSmall">
+            {t('places.newVenueNear', {from})}
+          </Text>
+          <NewVenue
+            centre={centre}
+            postcode={postcode}
+            venues={venues ?? []}
+            onChoose={onChoose}
+          />
+        </Panel>
+      ) : (
+        <Action
+          kind="plain"
+          icon="map-marker-plus"
+          label={t('places.addVenue')}
+          onPress={() => setAdding(true)}
+        />
+      )}
+      <Credit place={centre} />
+    </>
+  );
+}

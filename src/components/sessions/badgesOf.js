@@ -1,0 +1,34 @@
+import i18next from 'i18next';
+import {isGoing} from './standing';
+
+function roomBadge({status, closed, full, placesLeft}) {
+  if (status === 'finished') {
+    return null;
+  }
+  if (closed || full) {
+    return {
+      tone: 'bad',
+      label: i18next.t(closed ? 'session.closed' : 'session.full'),
+    };
+  }
+  return {label: i18next.t('session.placesLeft', {count: placesLeft})};
+}
+
+// "Upcoming" goes without saying on any day but today.
+export const badgesOf = session =>
+  [
+    (session.status !== 'upcoming' || session.local.isToday) && {
+      tone: session.status === 'live' ? 'live' : 'plain',
+      label: i18next.t(`session.status.${session.status}`),
+    },
+    session.myRole !== 'player' && {
+      tone: 'good',
+      label: i18next.t(`session.roles.${session.myRole}`),
+    },
+    isGoing(session) && {
+      tone: 'good',
+      label: i18next.t(`session.states.${session.myState}`),
+    },
+    roomBadge(session),
+    session.seriesId && {label: i18next.t('session.weekly')},
+  ].filter(Boolean);

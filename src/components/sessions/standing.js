@@ -1,0 +1,7 @@
+export const isGoing = ({myState}) => Boolean(myState) && myState !== 'left';
+
+// Full or closed to this user, who can only follow it until it reopens.
+export const isShutOut = session =>
+  (session.full || session.closed) &&
+  !isGoing(session) &&
+  session.status !== 'finished';

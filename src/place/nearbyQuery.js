@@ -1,0 +1,25 @@
+import {call} from '../api/client';
+import {queryClient} from '../api/queryClient';
+import {settledPlace} from './locate';
+import {onPlaceChange} from './store';
+
+const NEARBY = {queryKey: ['nearby']};
+
+// Query options for a GET around the user's place. The position stays out of
+// the key, which is stored; so the last answer also shows before a fix arrives.
+export const nearbyQuery = (url, params) => ({
+  queryKey: [...NEARBY.queryKey, url, params ?? null],
+  async queryFn({signal, pageParam}) {
+    const place = await settledPlace();
+    return call('get', url, undefined, {
+      params: {...params, lat: place?.lat, lon: place?.lon, cursor: pageParam},
+      signal,
+    });
+  },
+});
+
+// Cancelled first, so that a slow answer for the old place is never shown.
+onPlaceChange(async () => {
+  await queryClient.cancelQueries(NEARBY);
+  await queryClient.invalidateQueries(NEARBY);
+});

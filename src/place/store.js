@@ -1,0 +1,64 @@
+import {create} from 'zustand';
+import {onAccountChange} from '../api/account';
+import {storedState} from '../settings/storedState';
+
+// A place is {source, lat, lon, label?, credit?, accuracy?}, and its source is
+// 'device', 'postcode', 'pin' or 'region'.
+
+const useSaved = storedState('place', {postcode: null});
+
+// Memory only: a fix or a pin may be where the user stands.
+export const useWhereabouts = create(() => ({
+  chosen: null,
+  fix: null,
+  failure: null,
+  locating: false,
+  // undefined until the server has answered.
+  region: undefined,
+}));
+
+const best = ({chosen, fix, region}, {postcode}) =>
+  chosen ?? fix ?? postcode ?? region ?? null;
+
+export const getPlace = () =>
+  best(useWhereabouts.getState(), useSaved.getState());
+export const usePlace = () => best(useWhereabouts(), useSaved());
+export const useSavedPostcode = () => useSaved(state => state.postcode);
+
+export function onPlaceChange(listener) {
+  let last = getPlace();
+  function check() {
+    const place = getPlace();
+    if (place?.lat !== last?.lat || place?.lon !== last?.lon) {
+      last = place;
+      listener();
+    }
+  }
+  useWhereabouts.subscribe(check);
+  useSaved.subscribe(check);
+}
+
+export function choosePin({lat, lon}) {
+  useWhereabouts.setState({chosen: {source: 'pin', lat, lon}});
+}
+
+// A choice outranks the device until the app closes. After that it is the fallback.
+export function chooseFound(found) {
+  if (found.source === 'pin') {
+    return choosePin(found);
+  }
+  const postcode = {...found, source: 'postcode'};
+  useWhereabouts.setState({chosen: postcode});
+  useSaved.setState({postcode});
+}
+
+export function forgetChoice() {
+  useSaved.setState({postcode: null});
+  useWhereabouts.setState({chosen: null});
+}
+
+onAccountChange((account, before) => {
+  if (before && account?.user.id !== before.user.id) {
+    forgetChoice();
+  }
+});
