@@ -2,10 +2,13 @@ import './src/i18n';
 import {QueryClientProvider} from '@tanstack/react-query';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
+import AccountRefresh from './src/api/AccountRefresh';
 import {queryClient} from './src/api/queryClient';
 import ConfirmDialog from './src/components/ConfirmDialog';
 import Toasts from './src/components/Toasts';
+import NotificationAlerts from './src/notifications/NotificationAlerts';
 import Routes from './src/routes';
+import {SyncRoot} from './src/sync';
 import ThemeProvider from './src/theme/ThemeProvider';
 
 export default function App() {
@@ -17,6 +20,9 @@ export default function App() {
             <Routes />
             <ConfirmDialog />
             <Toasts />
+            <AccountRefresh />
+            <NotificationAlerts />
+            <SyncRoot />
           </ThemeProvider>
         </QueryClientProvider>
       </SafeAreaProvider>

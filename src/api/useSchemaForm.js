@@ -1,5 +1,6 @@
 import {useForm} from 'react-hook-form';
 import {parseInput} from '../../rules/input/parse.js';
+import {isWorthRetrying, refusalIn} from './errorText';
 
 const asFormErrors = fields =>
   Object.fromEntries(
@@ -11,7 +12,7 @@ const asFormErrors = fields =>
 
 // A react-hook-form form checked by the schema that the server uses.
 export default function useSchemaForm(schema, defaultValues) {
-  const form = useForm({
+  return useForm({
     defaultValues,
     resolver(input) {
       try {
@@ -21,5 +22,13 @@ export default function useSchemaForm(schema, defaultValues) {
       }
     },
   });
-  return form;
 }
+
+// An `onError` for useAction that puts the server's refusal beside a field.
+export const showRefusalAt = (form, name) => error => {
+  const refusal = !isWorthRetrying(error) && refusalIn(error);
+  if (refusal) {
+    form.setError(name, {type: refusal.code, types: refusal});
+  }
+  return Boolean(refusal);
+};

@@ -1,10 +1,8 @@
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useOverlayStyles} from './styles/overlay';
-import {useToasts} from './toast';
+import {MOST_TOASTS_SHOWN, useToasts} from './toast';
 import Toast from './Toast';
-
-const MOST_SHOWN = 2;
 
 // At the top, clear of the keyboard, sheets and each screen's main button.
 export default function Toasts() {
@@ -13,7 +11,7 @@ export default function Toasts() {
   const toasts = useToasts(state => state.toasts);
   return (
     <View style={[styles.toasts, {marginTop: top}]}>
-      {toasts.slice(-MOST_SHOWN).map(toast => (
+      {toasts.slice(-MOST_TOASTS_SHOWN).map(toast => (
         <Toast key={toast.id} {...toast} />
       ))}
     </View>

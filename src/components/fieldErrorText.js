@@ -4,6 +4,6 @@ import {errorText} from '../api/errorText';
 export function fieldErrorText(error, label) {
   return (
     error &&
-    errorText({code: error.type, params: {...error.types.params, field: label}})
+    errorText({...error.types, params: {...error.types.params, field: label}})
   );
 }

@@ -1,5 +1,50 @@
+import {useState} from 'react';
+import {useRoute} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import useFetch from '../../api/useFetch';
+import Fetched from '../../components/Fetched';
 import Screen from '../../components/Screen';
+import Tabs from '../../components/Tabs';
+import {optionsOf} from '../../i18n/options';
+import ClubHeading from './components/ClubHeading';
+import ManageTab from './components/ManageTab';
+import MembersTab from './components/MembersTab';
+import SessionsTab from './components/SessionsTab';
+import {isHostOf} from './roles';
+
+const TABS = {sessions: SessionsTab, members: MembersTab, manage: ManageTab};
+const LIVE_REFRESH_MS = 10000;
 
 export default function Club() {
-  return <Screen title="Club" />;
+  const {t} = useTranslation();
+  const {clubId} = useRoute().params;
+  const query = useFetch(`/clubs/${encodeURIComponent(clubId)}`, {
+    refetchInterval: ({state}) =>
+      state.data?.live?.length > 0 && LIVE_REFRESH_MS,
+  });
+  const [chosenTab, setChosenTab] = useState('sessions');
+  return (
+    <Screen title={t('club.title')}>
+      <Fetched query={query}>
+        {club => {
+          const tabs = Object.keys(TABS).filter(
+            name => name !== 'manage' || isHostOf(club),
+          );
+          const tab = tabs.includes(chosenTab) ? chosenTab : tabs[0];
+          const Tab = TABS[tab];
+          return (
+            <>
+              <ClubHeading club={club} />
+              <Tabs
+                options={optionsOf('club.tabs', tabs)}
+                value={tab}
+                onChange={setChosenTab}
+              />
+              <Tab club={club} />
+            </>
+          );
+        }}
+      </Fetched>
+    </Screen>
+  );
 }

@@ -1,5 +1,27 @@
+import {useRoute} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import useFetch from '../../api/useFetch';
+import Fetched from '../../components/Fetched';
 import Screen from '../../components/Screen';
+import ClubFields from './components/ClubFields';
 
 export default function ClubForm() {
-  return <Screen title="ClubForm" />;
+  const {t} = useTranslation();
+  const {clubId, returnTo} = useRoute().params ?? {};
+  const query = useFetch(`/clubs/${encodeURIComponent(clubId)}`, {
+    enabled: Boolean(clubId),
+  });
+  if (clubId && !query.data) {
+    return (
+      <Screen title={t('club.edit')}>
+        <Fetched query={query} />
+      </Screen>
+    );
+  }
+  return (
+    <ClubFields
+      club={query.data}
+      goBackWhenSaved={Boolean(clubId || returnTo)}
+    />
+  );
 }

@@ -1,5 +1,37 @@
+import {useTranslation} from 'react-i18next';
+import Choices from '../../components/Choices';
+import Note from '../../components/Note';
+import Panel from '../../components/Panel';
 import Screen from '../../components/Screen';
+import {optionsOf} from '../../i18n/options';
+import {useSettings} from '../../settings/store';
+import AccountActions from './components/AccountActions';
+import BlockedPlayers from './components/BlockedPlayers';
+import NotificationSwitch from './components/NotificationSwitch';
+import SpeechSwitch from './components/SpeechSwitch';
+
+const THEMES = ['system', 'light', 'dark'];
 
 export default function Settings() {
-  return <Screen title="Settings" />;
+  const {t} = useTranslation();
+  const theme = useSettings(settings => settings.theme);
+  return (
+    <Screen main title={t('common.places.Settings')}>
+      <Panel>
+        <Choices
+          label={t('settings.theme')}
+          options={optionsOf('settings.themes', THEMES)}
+          value={theme}
+          onChange={chosen => useSettings.setState({theme: chosen})}
+        />
+      </Panel>
+      <Panel>
+        <NotificationSwitch />
+        <SpeechSwitch />
+      </Panel>
+      <BlockedPlayers />
+      <AccountActions />
+      <Note>{t('settings.credits')}</Note>
+    </Screen>
+  );
 }

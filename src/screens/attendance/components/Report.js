@@ -1,0 +1,56 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import Action from '../../../components/Action';
+import EmptyState from '../../../components/EmptyState';
+import Panel from '../../../components/Panel';
+import Row from '../../../components/Row';
+import Tabs from '../../../components/Tabs';
+import {dateText} from '../../../i18n/dates';
+import {optionsOf} from '../../../i18n/options';
+
+const PAGE = 50;
+
+export default function Report({report: {nights, members}}) {
+  const {t} = useTranslation();
+  const [tab, setTab] = useState('nights');
+  const [shown, setShown] = useState(PAGE);
+  if (nights.length === 0) {
+    return <EmptyState icon="calendar-blank" text={t('attendance.noNights')} />;
+  }
+  const nightRow = ({sessionId, localDate, sport, attendees}) => ({
+    id: sessionId,
+    title: `${dateText(localDate)} · ${t(`common.sports.${sport}`)} · ${t('attendance.came', {count: attendees.length})}`,
+    detail: attendees.map(person => person.name).join(', '),
+  });
+  const memberRow = member => ({
+    id: member.userId,
+    title: member.name,
+    detail: t('attendance.nights', {count: member.nights}),
+  });
+  const [entries, toRow] =
+    tab === 'nights' ? [nights, nightRow] : [members, memberRow];
+  return (
+    <>
+      <Tabs
+        options={optionsOf('attendance.tabs', ['nights', 'members'])}
+        value={tab}
+        onChange={setTab}
+      />
+      <Panel>
+        {entries
+          .slice(0, shown)
+          .map(toRow)
+          .map(({id, title, detail}) => (
+            <Row key={id} title={title} detail={detail} />
+          ))}
+        {entries.length > shown && (
+          <Action
+            kind="text"
+            label={t('common.showMore')}
+            onPress={() => setShown(shown + PAGE)}
+          />
+        )}
+      </Panel>
+    </>
+  );
+}

@@ -1,0 +1,47 @@
+import {useQuery} from '@tanstack/react-query';
+import {useTranslation} from 'react-i18next';
+import {Text} from 'react-native-paper';
+import {rememberUser} from '../../../api/account';
+import {call} from '../../../api/client';
+import useAction from '../../../api/useAction';
+import Action from '../../../components/Action';
+import Note from '../../../components/Note';
+import Panel from '../../../components/Panel';
+import PixelText from '../../../components/PixelText';
+import {showToast} from '../../../components/toast';
+import {billingGateway} from '../../../device/billing';
+
+export default function UpgradePrompt() {
+  const {t} = useTranslation();
+  const product = useQuery({
+    queryKey: ['proProduct'],
+    queryFn: billingGateway.getProduct,
+  }).data;
+  const unlock = useAction(async how => {
+    const purchase = await billingGateway[how]();
+    if (purchase) {
+      rememberUser(await call('post', '/billing/receipt', purchase));
+    } else {
+      showToast(t('attendance.nothingBought'));
+    }
+  });
+  const by = how => ({
+    busy: unlock.isPending && unlock.variables === how,
+    onPress: () => unlock.mutate(how),
+  });
+  return (
+    <Panel>
+      <PixelText role="heading" size={36}>
+        {t('attendance.proTitle')}
+      </PixelText>
+      <Text variant="bodyLarge">{t('attendance.proText')}</Text>
+      {product && (
+        <Note>
+          {product.isTest ? t('attendance.testPurchase') : product.price}
+        </Note>
+      )}
+      <Action label={t('attendance.upgrade')} {...by('purchase')} />
+      <Action kind="text" label={t('attendance.restore')} {...by('restore')} />
+    </Panel>
+  );
+}

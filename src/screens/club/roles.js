@@ -1,0 +1,2 @@
+export const isHostOf = club =>
+  club.myRole === 'host' || club.myRole === 'owner';

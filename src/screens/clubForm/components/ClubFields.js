@@ -1,0 +1,84 @@
+import {useState} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {newClub} from '../../../../rules/input/clubs.js';
+import {call} from '../../../api/client';
+import useAction from '../../../api/useAction';
+import useSchemaForm from '../../../api/useSchemaForm';
+import Action from '../../../components/Action';
+import FormText from '../../../components/FormText';
+import Note from '../../../components/Note';
+import VenuePicker from '../../../components/places/VenuePicker';
+import Screen from '../../../components/Screen';
+import Section from '../../../components/Section';
+import SportTiles from '../../../components/SportTiles';
+import useLeaveGuard from '../../../components/useLeaveGuard';
+
+export default function ClubFields({club, goBackWhenSaved}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const [venue, setVenue] = useState(club?.venue ?? null);
+  const form = useSchemaForm(newClub, {
+    name: club?.name ?? '',
+    sports: club?.sports ?? [],
+    venueId: club?.venueId,
+  });
+  const {errors, isDirty, isSubmitted} = form.formState;
+  const markSaved = useLeaveGuard(isDirty);
+  const save = useAction(
+    input =>
+      club
+        ? call('patch', `/clubs/${club.id}`, input)
+        : call('post', '/clubs', input),
+    {
+      onSuccess(saved) {
+        markSaved();
+        return goBackWhenSaved
+          ? navigation.goBack()
+          : navigation.replace('Club', {clubId: saved.id});
+      },
+    },
+  );
+  const set = (name, value) =>
+    form.setValue(name, value, {
+      shouldDirty: true,
+      shouldValidate: isSubmitted,
+    });
+
+  function chooseVenue(chosen) {
+    setVenue(chosen);
+    set('venueId', chosen?.id);
+  }
+
+  const footer = (
+    <>
+      {errors.sports && <Note error>{t('club.sportsMissing')}</Note>}
+      {errors.venueId && <Note error>{t('club.venueMissing')}</Note>}
+      <Action
+        label={t(club ? 'common.save' : 'club.create')}
+        busy={save.isPending}
+        onPress={form.handleSubmit(input => save.mutate(input))}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={t(club ? 'club.edit' : 'club.new')} footer={footer}>
+      <FormText
+        form={form}
+        name="name"
+        label={t('club.name')}
+        autoCapitalize="words"
+      />
+      <Section title={t('club.sports')}>
+        <SportTiles
+          value={form.watch('sports')}
+          onChange={sports => set('sports', sports)}
+        />
+      </Section>
+      <Section title={t('club.venue')}>
+        <VenuePicker value={venue} onChange={chooseVenue} />
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,42 @@
+import {useTranslation} from 'react-i18next';
+import {reportInput} from '../../../../rules/input/accounts.js';
+import {call} from '../../../api/client';
+import useAction from '../../../api/useAction';
+import useSchemaForm from '../../../api/useSchemaForm';
+import Action from '../../../components/Action';
+import FormText from '../../../components/FormText';
+import Sheet from '../../../components/Sheet';
+import {showToast} from '../../../components/toast';
+
+// Closes with whatever is still unsent, so that it can be offered again.
+export default function ReportSheet({user, draft, onClose}) {
+  const {t} = useTranslation();
+  const form = useSchemaForm(reportInput, {reason: draft});
+  const report = useAction(
+    input => call('post', `/users/${user.id}/report`, input),
+    {
+      onSuccess() {
+        showToast(t('profile.reported'));
+        onClose('');
+      },
+    },
+  );
+  return (
+    <Sheet
+      title={t('profile.reportTitle', {name: user.displayName})}
+      onClose={() => onClose(form.getValues('reason'))}>
+      <FormText
+        form={form}
+        name="reason"
+        label={t('profile.reason')}
+        hint={t('profile.reasonHint')}
+        multiline
+      />
+      <Action
+        label={t('profile.sendReport')}
+        busy={report.isPending}
+        onPress={form.handleSubmit(input => report.mutate(input))}
+      />
+    </Sheet>
+  );
+}

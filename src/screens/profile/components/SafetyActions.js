@@ -1,0 +1,55 @@
+import {useState} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {call} from '../../../api/client';
+import useAction from '../../../api/useAction';
+import {confirm} from '../../../components/confirm';
+import Panel from '../../../components/Panel';
+import Row from '../../../components/Row';
+import ReportSheet from './ReportSheet';
+
+export default function SafetyActions({user}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const [reporting, setReporting] = useState(false);
+  const [reason, setReason] = useState('');
+  const block = useAction(() => call('put', `/users/${user.id}/block`), {
+    onSuccess: () => navigation.goBack(),
+  });
+
+  async function askToBlock() {
+    const question = {
+      title: t('profile.blockTitle', {name: user.displayName}),
+      text: t('profile.blockText'),
+      yes: t('profile.block'),
+      danger: true,
+    };
+    if (await confirm(question)) {
+      block.mutate();
+    }
+  }
+
+  function closeReport(draft) {
+    setReason(draft);
+    setReporting(false);
+  }
+
+  return (
+    <Panel>
+      <Row
+        icon="flag"
+        title={t('profile.report')}
+        onPress={() => setReporting(true)}
+      />
+      <Row
+        icon="cancel"
+        title={t('profile.block')}
+        danger
+        onPress={askToBlock}
+      />
+      {reporting && (
+        <ReportSheet user={user} draft={reason} onClose={closeReport} />
+      )}
+    </Panel>
+  );
+}

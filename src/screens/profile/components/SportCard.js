@@ -1,0 +1,51 @@
+import {View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import {Text} from 'react-native-paper';
+import {RATED_AFTER} from '../../../../rules/index.js';
+import Note from '../../../components/Note';
+import Panel from '../../../components/Panel';
+import Photo from '../../../components/Photo';
+import PixelText from '../../../components/PixelText';
+import SportArt from '../../../components/SportArt';
+import {layout} from '../../../components/styles/layout';
+import {useProfileStyles} from '../styles/profile';
+import PhotoActions from './PhotoActions';
+
+export default function SportCard({entry, mine}) {
+  const {t} = useTranslation();
+  const styles = useProfileStyles();
+  const {sport, selfLevel, photoUrl, rating, games} = entry;
+  return (
+    <Panel role="group" aria-label={t(`common.sports.${sport}`)}>
+      <View style={styles.card}>
+        <View style={styles.sportPicture}>
+          {photoUrl ? (
+            <Photo url={photoUrl} size={96} />
+          ) : (
+            <SportArt sport={sport} size={72} />
+          )}
+        </View>
+        <View style={layout.grow}>
+          <PixelText>{t(`common.sports.${sport}`)}</PixelText>
+          {selfLevel && (
+            <Text variant="bodyLarge">{t(`common.levels.${selfLevel}`)}</Text>
+          )}
+          <Text variant="titleMedium">
+            {rating === null
+              ? t('profile.ratingLater', {count: RATED_AFTER})
+              : t('profile.rating', {rating: Math.round(rating)})}
+          </Text>
+          <Note>{t('profile.games', {count: games})}</Note>
+        </View>
+      </View>
+      {mine && selfLevel && (
+        <View style={layout.wrap}>
+          <PhotoActions
+            url={`/me/sports/${sport}/photo`}
+            hasPhoto={Boolean(photoUrl)}
+          />
+        </View>
+      )}
+    </Panel>
+  );
+}

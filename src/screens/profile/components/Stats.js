@@ -1,0 +1,62 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useInfiniteQuery} from '@tanstack/react-query';
+import {useTranslation} from 'react-i18next';
+import {Text} from 'react-native-paper';
+import {call} from '../../../api/client';
+import Action from '../../../components/Action';
+import Fetched from '../../../components/Fetched';
+import Note from '../../../components/Note';
+import Panel from '../../../components/Panel';
+import Section from '../../../components/Section';
+import WinLossBar from './WinLossBar';
+
+export default function Stats({userId}) {
+  const {t} = useTranslation();
+  const url = `/users/${userId}/stats`;
+  const query = useInfiniteQuery({
+    queryKey: [url],
+    queryFn: ({pageParam, signal}) =>
+      call('get', url, undefined, {params: {cursor: pageParam}, signal}),
+    getNextPageParam: page => page.next,
+    subscribed: useIsFocused(),
+  });
+  return (
+    <Section title={t('profile.stats')}>
+      <Fetched query={query}>
+        {({pages}) => {
+          const sessions = pages.flatMap(page => page.sessions);
+          const mostGames = Math.max(
+            ...sessions.map(({wins, losses}) => wins + losses),
+          );
+          const [{wins, losses}] = pages;
+          return (
+            <Panel>
+              {sessions.length ? (
+                <Text variant="titleMedium">
+                  {t('profile.record', {wins, losses})}
+                </Text>
+              ) : (
+                <Note>{t('profile.noGames')}</Note>
+              )}
+              {sessions.map(session => (
+                <WinLossBar
+                  key={session.sessionId}
+                  session={session}
+                  mostGames={mostGames}
+                />
+              ))}
+              {query.hasNextPage && (
+                <Action
+                  kind="text"
+                  label={t('common.showMore')}
+                  busy={query.isFetchingNextPage}
+                  onPress={query.fetchNextPage}
+                />
+              )}
+            </Panel>
+          );
+        }}
+      </Fetched>
+    </Section>
+  );
+}

@@ -1,0 +1,56 @@
+import {View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import Note from '../../../components/Note';
+import PixelText from '../../../components/PixelText';
+import {dateText} from '../../../i18n/dates';
+import {useColors} from '../../../theme';
+import {useProfileStyles} from '../styles/profile';
+
+// The fullest night spans the whole width, so that nights can be compared.
+export default function WinLossBar({session, mostGames}) {
+  const {t} = useTranslation();
+  const styles = useProfileStyles();
+  const colors = useColors();
+  const {wins, losses, localDate, name, sport} = session;
+  const title = `${dateText(localDate)} · ${t(`common.sports.${sport}`)} · ${name}`;
+  const parts = [
+    {
+      key: 'winsShort',
+      games: wins,
+      style: styles.wins,
+      color: colors.onPrimary,
+    },
+    {
+      key: 'lossesShort',
+      games: losses,
+      style: styles.losses,
+      color: colors.onPeg,
+    },
+  ];
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`${title}: ${t('profile.record', {wins, losses})}`}
+      style={styles.night}>
+      <Note numberOfLines={1}>{title}</Note>
+      <View style={styles.bar}>
+        {parts
+          .filter(part => part.games > 0)
+          .map(({key, games, style, color}) => (
+            <View
+              key={key}
+              style={[
+                styles.part,
+                style,
+                {width: `${(100 * games) / mostGames}%`},
+              ]}>
+              <PixelText size={22} color={color} numberOfLines={1}>
+                {t(`profile.${key}`, {games})}
+              </PixelText>
+            </View>
+          ))}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,36 @@
+import {useTranslation} from 'react-i18next';
+import {call} from '../../../api/client';
+import useAction from '../../../api/useAction';
+import useFetch from '../../../api/useFetch';
+import Action from '../../../components/Action';
+import Panel from '../../../components/Panel';
+import Row from '../../../components/Row';
+import Section from '../../../components/Section';
+
+export default function BlockedPlayers() {
+  const {t} = useTranslation();
+  const blocks = useFetch('/me/blocks').data?.blocks ?? [];
+  const unblock = useAction(id => call('delete', `/users/${id}/block`));
+  if (blocks.length === 0) {
+    return null;
+  }
+  return (
+    <Section title={t('settings.blocked')}>
+      <Panel>
+        {blocks.map(({id, displayName}) => (
+          <Row
+            key={id}
+            title={displayName}
+            end={
+              <Action
+                kind="text"
+                label={t('settings.unblock')}
+                onPress={() => unblock.mutate(id)}
+              />
+            }
+          />
+        ))}
+      </Panel>
+    </Section>
+  );
+}

@@ -1,0 +1,17 @@
+import {useTranslation} from 'react-i18next';
+import SwitchRow from '../../../components/SwitchRow';
+import {useSettings} from '../../../settings/store';
+
+export default function NotificationSwitch() {
+  const {t} = useTranslation();
+  const notifications = useSettings(settings => settings.notifications);
+  return (
+    <SwitchRow
+      icon="bell"
+      title={t('settings.notifications')}
+      detail={t('settings.notificationsHint')}
+      value={notifications}
+      onChange={on => useSettings.setState({notifications: on})}
+    />
+  );
+}

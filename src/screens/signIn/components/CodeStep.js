@@ -1,0 +1,49 @@
+import {useTranslation} from 'react-i18next';
+import {Text} from 'react-native-paper';
+import {signInInput} from '../../../../rules/input/accounts.js';
+import {beginSignIn} from '../../../api/account';
+import {call} from '../../../api/client';
+import useAction from '../../../api/useAction';
+import useSchemaForm, {showRefusalAt} from '../../../api/useSchemaForm';
+import Action from '../../../components/Action';
+import FormText from '../../../components/FormText';
+import {showToast} from '../../../components/toast';
+import useCodeRequest from '../useCodeRequest';
+
+export default function CodeStep({email, onBack}) {
+  const {t} = useTranslation();
+  const form = useSchemaForm(signInInput, {email, code: ''});
+  const again = useCodeRequest(() => showToast(t('signIn.sentAgain')));
+  const verify = useAction(input => call('post', '/auth/otp/verify', input), {
+    onSuccess: beginSignIn,
+    onError: showRefusalAt(form, 'code'),
+  });
+  const submit = form.handleSubmit(input => verify.mutate(input));
+  return (
+    <>
+      <Text variant="bodyLarge">{t('signIn.sentTo', {email})}</Text>
+      <FormText
+        form={form}
+        name="code"
+        label={t('signIn.code')}
+        autoFocus
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        enterKeyHint="go"
+        onSubmitEditing={() => submit()}
+      />
+      <Action
+        label={t('signIn.signIn')}
+        busy={verify.isPending}
+        onPress={submit}
+      />
+      <Action
+        kind="text"
+        label={t('signIn.sendAgain')}
+        busy={again.isPending}
+        onPress={() => again.mutate(email)}
+      />
+      <Action kind="text" label={t('signIn.otherAddress')} onPress={onBack} />
+    </>
+  );
+}

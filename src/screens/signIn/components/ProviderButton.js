@@ -1,0 +1,59 @@
+import {useEffect} from 'react';
+import {useNavigation, useRoute} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {beginSignIn} from '../../../api/account';
+import {call} from '../../../api/client';
+import useAction from '../../../api/useAction';
+import Action from '../../../components/Action';
+import {remembered} from '../../../device/remembered';
+import {openSignInSheet, signInReturnUrl} from '../../../device/signInSheet';
+import {REFUSALS, Refusal} from '../../../../rules/refusals/index.js';
+
+// Stored, because a browser leaves the page for the provider's.
+const verifier = remembered('oauthVerifier');
+
+async function visitProvider() {
+  const started = await call('post', '/auth/oauth/start', {
+    returnUrl: signInReturnUrl,
+  });
+  verifier.set(started.verifier);
+  return openSignInSheet(started.url);
+}
+
+async function exchange({code, error}) {
+  if (error) {
+    throw new Refusal(
+      Object.keys(REFUSALS).includes(error) ? error : 'oauth_failed',
+    );
+  }
+  return call('post', '/auth/oauth/finish', {code, verifier: verifier.get()});
+}
+
+export default function ProviderButton({name}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {code, error} = useRoute().params ?? {};
+  const visit = useAction(visitProvider, {
+    onSuccess: returned => returned && navigation.setParams(returned),
+  });
+  const {mutate: finish, isPending} = useAction(exchange, {
+    onSuccess: beginSignIn,
+  });
+
+  // The sheet's answer and the return link both arrive as this screen's params.
+  useEffect(() => {
+    if (code || error) {
+      navigation.setParams({code: undefined, error: undefined});
+      finish({code, error});
+    }
+  }, [code, error, finish, navigation]);
+
+  return (
+    <Action
+      kind="plain"
+      label={t('signIn.withProvider', {name})}
+      busy={visit.isPending || isPending}
+      onPress={visit.mutate}
+    />
+  );
+}
