@@ -49,7 +49,9 @@ export async function signUp(app, displayName, fields = {}) {
 }
 
 // The real handlers on an in-memory database. Pass `dataDir` for one on disk.
-export async function createTestApi({clock, env, dataDir, ...overrides} = {}) {
+// `env` holds settings as an operator gives them; `logStream` takes the log.
+export async function createTestApi(options = {}) {
+  const {clock, env, dataDir, logStream, ...overrides} = options;
   const folder =
     dataDir ?? (await fs.mkdtemp(path.join(os.tmpdir(), 'pegboard-')));
   const config = {
@@ -57,10 +59,15 @@ export async function createTestApi({clock, env, dataDir, ...overrides} = {}) {
     ...(!dataDir && {databaseFile: ':memory:'}),
     ...overrides,
   };
-  const app = await createApp(config, {clock});
+  const printed = [];
+  const print = line => printed.push(line);
+  const app = await createApp(config, {clock, logStream, print});
   return {
     app,
     context: app.context,
+    printed,
+    lastCode: email =>
+      printed.findLast(line => line.includes(` ${email}: `))?.slice(-6),
     signedOut: callerFor(app),
     signUp: (displayName, fields) => signUp(app, displayName, fields),
     listen: (port = 0) => app.listen({host: '127.0.0.1', port}),
@@ -72,3 +79,21 @@ export async function createTestApi({clock, env, dataDir, ...overrides} = {}) {
     },
   };
 }
+
+// One that closes when the test `t` ends.
+export async function apiFor(t, options) {
+  const api = await createTestApi(options);
+  t.after(() => api.close());
+  return api;
+}
+
+// The whole sign-in by e-mailed code.
+export async function signInByCode(api, email) {
+  await api.signedOut.post('/auth/otp/request', {email});
+  const code = api.lastCode(email);
+  const {body} = await api.signedOut.post('/auth/otp/verify', {email, code});
+  return callerFor(api.app, {...body.user, token: body.token});
+}
+
+// [status, refusal code], for one short assertion.
+export const verdictOf = ({status, body}) => [status, body.code];

@@ -19,6 +19,7 @@ export async function openDatabase(file) {
   // An ack promises that the op survives a power cut.
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('foreign_keys = ON');
+  sqlite.pragma('secure_delete = ON');
   const db = new Kysely({
     dialect: new SqliteDialect({database: withStatementCache(sqlite)}),
   });

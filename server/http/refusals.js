@@ -1,4 +1,5 @@
 import {Refusal, refusalText} from '../../rules/refusals/index.js';
+import {languageOf} from './language.js';
 
 function asRefusal(error) {
   if (error instanceof Refusal) {
@@ -14,14 +15,13 @@ function asRefusal(error) {
 
 export function answerWithRefusal(error, request, reply) {
   const refusal = asRefusal(error);
-  if (refusal.status >= 500) {
-    request.log.error(error);
+  if (refusal.code === 'server_fault') {
+    request.log.error({req: request, err: error});
   }
   const {code, params, fields, status} = refusal;
-  const language = request.headers['accept-language']?.startsWith('pt')
-    ? 'pt'
-    : 'en';
+  const message = refusalText(refusal, languageOf(request));
   return reply
     .code(status)
-    .send({code, message: refusalText(refusal, language), params, fields});
+    .header('cache-control', 'no-store')
+    .send({code, message, params, fields});
 }

@@ -1,19 +1,51 @@
+import fs from 'node:fs';
+import path from 'node:path';
 import fastifyStatic from '@fastify/static';
-import {Refusal} from '../../rules/refusals/index.js';
+import {Refusal, refusalText} from '../../rules/refusals/index.js';
+import {PUBLIC} from '../auth/requireSignIn.js';
+import {languageOf} from './language.js';
 
-// Serves the browser build. The app's own paths, such as /board/:id, get its page.
-export async function serveWebApp(app, {config}) {
+const CACHE_FOR_EVER = 'public, max-age=31536000, immutable';
+
+const PLAIN_FILE = /^(assets\/)?[\w@-][\w@.-]{0,150}$/;
+
+function sayNotBuilt(request, reply) {
+  const refusal = new Refusal('web_app_missing');
+  return reply
+    .code(refusal.status)
+    .headers({refresh: 3, 'retry-after': 3})
+    .type('text/plain; charset=utf-8')
+    .send(refusalText(refusal, languageOf(request)));
+}
+
+// Serves the browser build, which may appear after the server has started.
+// The app's own paths, such as /board/:id, get its page.
+export async function serveWebApp(app, {config: {webDir}}) {
   await app.register(fastifyStatic, {
-    root: config.webDir,
     serve: false,
     preCompressed: true,
+    cacheControl: false,
   });
-  app.get('/*', {config: {public: true}}, (request, reply) => {
+  const has = file => fs.existsSync(path.join(webDir, file));
+  const send = (reply, file, caching) =>
+    reply
+      .headers({'cache-control': caching, vary: 'accept-encoding'})
+      .sendFile(file, webDir);
+
+  app.get('/*', PUBLIC, (request, reply) => {
     const file = request.params['*'];
-    const isPage =
-      file === '' ||
-      (!file.includes('.') && request.headers.accept?.includes('text/html'));
-    return reply.sendFile(isPage ? 'index.html' : file);
+    const isAsset = file.startsWith('assets/');
+    if (PLAIN_FILE.test(file) && file.includes('.') && has(file)) {
+      // An asset's name holds a hash of its content.
+      return send(reply, file, isAsset ? CACHE_FOR_EVER : 'no-cache');
+    }
+    const wantsPage = request.headers.accept?.includes('text/html');
+    if (file && (isAsset || file.includes('.') || !wantsPage)) {
+      throw new Refusal('not_found');
+    }
+    return has('index.html')
+      ? send(reply, 'index.html', 'no-cache')
+      : sayNotBuilt(request, reply);
   });
   app.setNotFoundHandler(() => {
     throw new Refusal('not_found');

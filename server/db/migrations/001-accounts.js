@@ -15,6 +15,12 @@ export async function up(db) {
     .addColumn('deletedAt', 'text')
     .execute();
 
+  // Upkeep that is owed, and must outlive a restart.
+  await db.schema
+    .createTable('chores')
+    .addColumn('name', 'text', key)
+    .execute();
+
   await db.schema
     .createTable('sportProfiles')
     .addColumn('userId', 'text', belongsTo('users.id'))

@@ -1,0 +1,41 @@
+import {sql} from 'kysely';
+
+// Rewriting more than this would hold up live boards for too long.
+const QUICK_BYTES = 64 * 1024 * 1024;
+
+// secure_delete blanks a deleted row, but not the copies that SQLite left when
+// it moved that row between pages. Only rewriting the file removes those.
+export const oweScrub = db =>
+  db
+    .insertInto('chores')
+    .values({name: 'scrub'})
+    .onConflict(conflict => conflict.doNothing())
+    .execute();
+
+const emptyLog = db => sql`pragma wal_checkpoint(truncate)`.execute(db);
+
+// A failure, such as a full disk, leaves the scrub owed for the next start.
+export async function scrubIfOwed({db, log}) {
+  const owed = await db
+    .selectFrom('chores')
+    .select('name')
+    .where('name', '=', 'scrub')
+    .executeTakeFirst();
+  if (!owed) {
+    return;
+  }
+  try {
+    await sql`vacuum`.execute(db);
+    await db.deleteFrom('chores').where('name', '=', 'scrub').execute();
+    await emptyLog(db);
+  } catch (error) {
+    log.error(error);
+  }
+}
+
+export function scrubIfQuick(context) {
+  const size = name => context.sqlite.pragma(name, {simple: true});
+  return size('page_count') * size('page_size') <= QUICK_BYTES
+    ? scrubIfOwed(context)
+    : emptyLog(context.db);
+}
