@@ -1,19 +1,27 @@
 import {Refusal} from '../../rules/refusals/index.js';
-import {findToken} from './tokens.js';
+import {findToken, renewToken} from './tokens.js';
+
+export const PUBLIC = {config: {public: true}};
 
 // Every route needs a token unless it sets `config: {public: true}`.
 export function requireSignIn(app, context) {
   app.decorateRequest('userId', null);
-  app.addHook('onRequest', async request => {
-    if (request.is404 || request.routeOptions.config.public) {
+  app.decorateRequest('tokenHash', null);
+  app.addHook('onRequest', async (request, reply) => {
+    const isPublic = request.is404 || request.routeOptions.config.public;
+    const [, token] =
+      /^Bearer +(\S+)$/i.exec(request.headers.authorization) ?? [];
+    const found = !isPublic && token && (await findToken(context, token));
+    if (found) {
+      request.userId = found.userId;
+      request.tokenHash = found.hash;
+      await app.limits.account(request, reply);
+      await renewToken(context, found);
       return;
     }
-    const [, token = ''] =
-      /^Bearer (\S+)$/i.exec(request.headers.authorization) ?? [];
-    const found = await findToken(context, token);
-    if (!found) {
+    await app.limits.address(request, reply);
+    if (!isPublic) {
       throw new Refusal('signed_out');
     }
-    request.userId = found.userId;
   });
 }

@@ -1,16 +1,27 @@
 import {createHash, randomBytes} from 'node:crypto';
+import {DAY_MS, isoNow} from '../clock.js';
 
-const TOKEN_LIFE_MS = 180 * 24 * 60 * 60 * 1000;
+const TOKEN_LIFE_MS = 180 * DAY_MS;
+
+export const newSecret = () => randomBytes(32).toString('base64url');
 
 export const hashSecret = secret =>
   createHash('sha256').update(secret).digest('hex');
 
 export async function issueToken({db, clock}, userId) {
-  const token = randomBytes(32).toString('base64url');
-  const expiresAt = new Date(clock.now() + TOKEN_LIFE_MS).toISOString();
+  const token = newSecret();
+  await db
+    .deleteFrom('tokens')
+    .where('userId', '=', userId)
+    .where('expiresAt', '<=', isoNow(clock))
+    .execute();
   await db
     .insertInto('tokens')
-    .values({hash: hashSecret(token), userId, expiresAt})
+    .values({
+      hash: hashSecret(token),
+      userId,
+      expiresAt: isoNow(clock, TOKEN_LIFE_MS),
+    })
     .execute();
   return token;
 }
@@ -21,6 +32,24 @@ export function findToken({db, clock}, token) {
     .selectFrom('tokens')
     .select(['hash', 'userId', 'expiresAt'])
     .where('hash', '=', hashSecret(token))
-    .where('expiresAt', '>', new Date(clock.now()).toISOString())
+    .where('expiresAt', '>', isoNow(clock))
     .executeTakeFirst();
+}
+
+// A tablet in weekly use is never signed out mid-night. This writes at most
+// once a day, and a full disk must not fail the request that it rides on.
+export async function renewToken({db, clock, log}, {hash, expiresAt}) {
+  if (expiresAt < isoNow(clock, TOKEN_LIFE_MS - DAY_MS)) {
+    await db
+      .updateTable('tokens')
+      .set({expiresAt: isoNow(clock, TOKEN_LIFE_MS)})
+      .where('hash', '=', hash)
+      .execute()
+      .catch(error => log.error(error));
+  }
+}
+
+export async function endToken({db, boards}, hash) {
+  await db.deleteFrom('tokens').where('hash', '=', hash).execute();
+  await boards.endToken(hash);
 }

@@ -1,0 +1,85 @@
+import assert from 'node:assert/strict';
+import {once} from 'node:events';
+import {text} from 'node:stream/consumers';
+import {test} from 'node:test';
+import {SMTPServer} from 'smtp-server';
+import {apiFor, verdictOf} from '../../testing/api.js';
+
+const smtpError = responseCode =>
+  Object.assign(new Error('No'), {responseCode});
+
+async function setUp(t, {env, ...options} = {}) {
+  const mailbox = {messages: [], isBusy: false};
+  const smtp = new SMTPServer({
+    disabledCommands: ['STARTTLS'],
+    disableReverseLookup: true,
+    allowInsecureAuth: true,
+    onAuth: ({username, password}, _, done) =>
+      done(password === 'p@ss/word' ? null : smtpError(535), {user: username}),
+    onRcptTo: ({address}, _, done) =>
+      done(
+        (mailbox.isBusy && smtpError(451)) ||
+          (address.startsWith('nobody@') && smtpError(550)),
+      ),
+    async onData(stream, {envelope}, done) {
+      mailbox.messages.push({
+        from: envelope.mailFrom.address,
+        to: envelope.rcptTo.map(({address}) => address),
+        source: await text(stream),
+      });
+      done();
+    },
+  });
+  await once(smtp.listen(0, '127.0.0.1'), 'listening');
+  t.after(() => smtp.close());
+  const {port} = smtp.server.address();
+  const SMTP_URL = `smtp://club%40example.test:p%40ss%2Fword@127.0.0.1:${port}`;
+  const api = await apiFor(t, {env: {SMTP_URL, ...env}, ...options});
+  const request = (email, headers) =>
+    api.signedOut.post('/auth/otp/request', {email}, headers);
+  return {api, mailbox, request};
+}
+
+test('with a mail server the code is mailed and never printed', async t => {
+  const {api, mailbox, request} = await setUp(t);
+  const email = 'ana+club@example.test';
+  await request(email);
+  const [{from, to, source}] = mailbox.messages;
+  assert.deepEqual([from, to, api.printed], ['club@example.test', [email], []]);
+  const [, code] = /Your Pegboard code is (\d{6})/.exec(source);
+  const answer = await api.signedOut.post('/auth/otp/verify', {email, code});
+  assert.equal(answer.status, 200);
+});
+
+test("the mail is in the caller's language, from MAIL_FROM", async t => {
+  const {mailbox, request} = await setUp(t, {
+    env: {MAIL_FROM: 'Clube <ola@example.test>'},
+  });
+  await request('ana@example.test', {'accept-language': 'pt-PT,pt;q=0.9'});
+  const [{from, source}] = mailbox.messages;
+  assert.equal(from, 'ola@example.test');
+  assert.match(source, /O seu c=C3=B3digo do Pegboard =C3=A9 \d{6}/);
+});
+
+test('mail that fails says so and does not use up the five codes', async t => {
+  const {mailbox, request} = await setUp(t);
+  const unknown = await request('nobody@example.test');
+  assert.deepEqual(verdictOf(unknown), [422, 'mail_rejected']);
+  mailbox.isBusy = true;
+  const answers = await Promise.all(
+    Array.from({length: 5}, () => request('ana@example.test')),
+  );
+  assert.deepEqual(answers.map(verdictOf), Array(5).fill([503, 'mail_failed']));
+  mailbox.isBusy = false;
+  assert.equal((await request('ana@example.test')).status, 204);
+});
+
+test("the demo's sample accounts get their codes printed", async t => {
+  const demoAccounts = [{role: 'host', email: 'host@example.test'}];
+  const {api, mailbox, request} = await setUp(t, {demoAccounts});
+  await request('host@example.test');
+  assert.match(api.lastCode('host@example.test'), /^\d{6}$/);
+  assert.deepEqual(mailbox.messages, []);
+  const {body} = await api.signedOut.get('/auth/options');
+  assert.deepEqual(body, {oauth: null, demoAccounts});
+});
