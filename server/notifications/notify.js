@@ -1,10 +1,11 @@
+import {isoNow} from '../clock.js';
 import {newId} from '../ids.js';
 
 // Leaves a notice for each user. An unseen one about the same target is
 // replaced, so a session that reopens three times raises one alert.
 export async function notify({db, clock}, userIds, notice) {
   const {type, targetType, targetId, name} = notice;
-  const createdAt = new Date(clock.now()).toISOString();
+  const createdAt = isoNow(clock);
   await db.transaction().execute(async transaction => {
     for (const userId of userIds) {
       const id = newId();

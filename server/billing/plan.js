@@ -1,0 +1,4 @@
+import {isoNow} from '../clock.js';
+
+export const planOf = ({plan, proUntil}, clock) =>
+  proUntil && proUntil <= isoNow(clock) ? 'free' : plan;

@@ -1,0 +1,66 @@
+import {reportInput} from '../../rules/input/accounts.js';
+import {parseInput} from '../../rules/input/parse.js';
+import {Refusal} from '../../rules/refusals/index.js';
+import {isoNow} from '../clock.js';
+import {noContent} from '../http/noContent.js';
+import {findUser} from '../users/findUser.js';
+
+export function moderationRoutes(app, {db, clock, boards}) {
+  async function otherUserId({params, userId}) {
+    if (params.id === userId) {
+      throw new Refusal('not_yourself');
+    }
+    return (await findUser(db, params.id)).id;
+  }
+
+  app.post(
+    '/users/:id/report',
+    {onRequest: app.limits.costly},
+    noContent(async request => {
+      const {reason} = parseInput(reportInput, request.body);
+      const report = {
+        reporterId: request.userId,
+        subjectId: await otherUserId(request),
+        reason,
+        createdAt: isoNow(clock),
+      };
+      await db.insertInto('reports').values(report).execute();
+    }),
+  );
+
+  app.put(
+    '/users/:id/block',
+    noContent(async request => {
+      const {userId} = request;
+      const blockedId = await otherUserId(request);
+      await db
+        .insertInto('blocks')
+        .values({userId, blockedId})
+        .onConflict(conflict => conflict.doNothing())
+        .execute();
+      await boards.refreshUser(userId);
+    }),
+  );
+
+  app.delete(
+    '/users/:id/block',
+    noContent(async ({params, userId}) => {
+      await db
+        .deleteFrom('blocks')
+        .where('userId', '=', userId)
+        .where('blockedId', '=', params.id)
+        .execute();
+      await boards.refreshUser(userId);
+    }),
+  );
+
+  app.get('/me/blocks', async ({userId}) => ({
+    blocks: await db
+      .selectFrom('blocks')
+      .innerJoin('users', 'users.id', 'blocks.blockedId')
+      .select(['users.id', 'users.displayName'])
+      .where('blocks.userId', '=', userId)
+      .orderBy('users.displayName')
+      .execute(),
+  }));
+}
