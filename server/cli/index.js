@@ -1,0 +1,47 @@
+#!/usr/bin/env node
+import {createRequire} from 'node:module';
+import {program} from 'commander';
+import {Refusal} from '../../rules/refusals/index.js';
+import {OperatorError} from './OperatorError.js';
+import {demo, serve} from './serve.js';
+import {backup, postcodes, reports, restoreBackup} from './upkeep.js';
+
+const {description, version} = createRequire(import.meta.url)(
+  '../../package.json',
+);
+
+const COMMANDS = [
+  ['serve', serve, 'run the server'],
+  ['demo', demo, 'run it with sample clubs, in a data folder of its own'],
+  ['backup <file>', backup, 'save the database and photos, even while serving'],
+  ['restore <file>', restoreBackup, 'put a backup into an empty data folder'],
+  ['postcodes <file>', postcodes, 'load a GeoNames postal code export'],
+  ['reports', reports, 'list the reports that players have made'],
+];
+
+program
+  .name('pegboard')
+  .description(description)
+  .version(version)
+  .showHelpAfterError()
+  .addHelpText(
+    'after',
+    '\nSettings come from the environment: PORT, HOST, DATA_DIR, SMTP_URL and\nthe others in docs/operators.md.',
+  );
+for (const [usage, action, summary] of COMMANDS) {
+  program.command(usage).description(summary).action(action);
+}
+
+// The system's own errors, such as a missing file, already read plainly.
+const isPlain = error =>
+  error instanceof OperatorError ||
+  error instanceof Refusal ||
+  error.syscall ||
+  error.name === 'SqliteError';
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  console.error(isPlain(error) ? error.message : error);
+  process.exit(1);
+}

@@ -1,0 +1,45 @@
+import fs from 'node:fs/promises';
+import {ensureWebApp, webAppDir} from '../../scripts/webApp.js';
+import {createApp} from '../app.js';
+import {readConfig} from '../config.js';
+import {listen} from './listen.js';
+import {lockDataDir} from './lockDataDir.js';
+
+const start = config => createApp(config, {logStream: process.stderr});
+
+// A WEB_DIR of the operator's own is served as it is.
+async function buildFor({webDir}) {
+  if (webDir === webAppDir) {
+    await ensureWebApp();
+  }
+}
+
+export async function serve() {
+  const config = readConfig(process.env);
+  lockDataDir(config.dataDir);
+  await listen(await start(config));
+  if (!config.smtpUrl) {
+    console.log('SMTP_URL is not set, so sign-in codes are printed here.');
+  }
+  await buildFor(config).catch(error =>
+    console.error(`The browser app was not built: ${error.message}`),
+  );
+}
+
+// The samples are dated from today, so each run starts afresh.
+export async function demo() {
+  const config = readConfig(process.env, 'demo');
+  const {dataDir, databaseFile, photoDir} = config;
+  lockDataDir(dataDir);
+  await buildFor(config);
+  const journals = [`${databaseFile}-wal`, `${databaseFile}-shm`];
+  for (const file of [databaseFile, ...journals, photoDir]) {
+    await fs.rm(file, {recursive: true, force: true});
+  }
+  const {seedDemo} = await import('../demo/index.js');
+  const app = await start(config);
+  console.log('Adding the sample clubs…');
+  const lines = await seedDemo(app);
+  await listen(app);
+  console.log(lines.join('\n'));
+}
