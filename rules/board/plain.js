@@ -1,0 +1,59 @@
+// Ids are user input, and "constructor" is a valid one.
+export const own = (map, key) =>
+  map && Object.hasOwn(map, key) ? map[key] : undefined;
+
+export function sameJson(first, second) {
+  return first === second || JSON.stringify(first) === JSON.stringify(second);
+}
+
+// A copy with the changes, where `undefined` removes a key. It is the same
+// object when nothing differs, so that screens and patches can compare by identity.
+export function withChanges(object, changes) {
+  let next = object;
+  for (const key in changes) {
+    const value = changes[key];
+    if (value === object[key]) {
+      continue;
+    }
+    if (next === object) {
+      next = {...object};
+    }
+    if (value === undefined) {
+      delete next[key];
+    } else {
+      next[key] = value;
+    }
+  }
+  return next;
+}
+
+export function without(object, keys) {
+  return withChanges(
+    object,
+    Object.fromEntries(keys.map(key => [key, undefined])),
+  );
+}
+
+export function only(object, keys) {
+  return Object.fromEntries(
+    keys
+      .filter(key => object[key] !== undefined)
+      .map(key => [key, object[key]]),
+  );
+}
+
+// `filter`, but the same list when nothing goes.
+export function keeping(list, test) {
+  return list.every(test) ? list : list.filter(test);
+}
+
+// Remembers a result for as long as its (never mutated) argument lives.
+export function memoised(compute) {
+  const results = new WeakMap();
+  return source => {
+    if (!results.has(source)) {
+      results.set(source, compute(source));
+    }
+    return results.get(source);
+  };
+}

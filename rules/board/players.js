@@ -1,0 +1,72 @@
+import {DEFAULT_RATING, openingRating} from '../ratings/strength.js';
+import {Refusal} from '../refusals/index.js';
+import {own, withChanges} from './plain.js';
+
+export const MAX_PLAYERS = 500;
+
+export const playerOf = (board, id) => own(board.players, id);
+
+export function requirePlayer(board, id) {
+  const player = playerOf(board, id);
+  if (!player) {
+    throw new Refusal('player_not_found');
+  }
+  return player;
+}
+
+export function statusOf(board, id) {
+  const state = playerOf(board, id)?.state ?? 'absent';
+  if (state !== 'checkedIn') {
+    return state;
+  }
+  return board.queue.includes(id) ? 'waiting' : 'playing';
+}
+
+export const placesTaken = board =>
+  Object.values(board.players).filter(player => player.state !== 'left').length;
+
+// `changesFor(player, index)` gives the changes to each of those players.
+export function changePlayers(board, ids, changesFor) {
+  let {players} = board;
+  ids.forEach((id, index) => {
+    const changed = withChanges(players[id], changesFor(players[id], index));
+    if (changed !== players[id]) {
+      players = players === board.players ? {...players} : players;
+      players[id] = changed;
+    }
+  });
+  return withChanges(board, {players});
+}
+
+export const changePlayer = (board, id, changes) =>
+  changePlayers(board, [id], () => changes);
+
+export function addPerson(board, id, person) {
+  const others = Object.values(board.players);
+  if (others.length >= MAX_PLAYERS) {
+    throw new Refusal('too_many_players', {limit: MAX_PLAYERS});
+  }
+  const tier = person.tier ?? null;
+  const ratedGames = person.ratedGames ?? 0;
+  const rating = ratedGames
+    ? (person.rating ?? DEFAULT_RATING)
+    : openingRating(tier);
+  const player = {
+    id,
+    number: Math.max(0, ...others.map(other => other.number)) + 1,
+    guest: person.guest ?? false,
+    name: person.name ?? 'Player',
+    nickname: person.nickname ?? null,
+    sayAs: person.sayAs ?? null,
+    state: 'joined',
+    queuePos: null,
+    checkedInAt: null,
+    gender: person.gender ?? 'unspecified',
+    tier,
+    rating,
+    ratedGames,
+    startRating: rating,
+    startGames: ratedGames,
+  };
+  return {...board, players: {...board.players, [id]: player}};
+}

@@ -1,0 +1,65 @@
+import {isGendered, isWoman} from '../picking/formats.js';
+import {pickWindow} from '../picking/window.js';
+import {memoised, without} from './plain.js';
+
+const NOT_FOR_PLAYERS = [
+  'checkInCode',
+  'boardDeviceId',
+  'members',
+  'keepApart',
+  'disputes',
+  'undo',
+];
+
+// A rating gives a tier away, and so does the change that a game made to it.
+const publicPlayer = memoised(player =>
+  without(player, [
+    'gender',
+    'tier',
+    'rating',
+    'ratedGames',
+    'startRating',
+    'startGames',
+  ]),
+);
+const publicGame = memoised(game => without(game, ['ratingChange', 'passed']));
+
+const publicPlayers = memoised(players => {
+  const shown = {};
+  for (const id in players) {
+    shown[id] = publicPlayer(players[id]);
+  }
+  return shown;
+});
+const publicGames = memoised(games => games.map(publicGame));
+
+// A picker's phone needs to know who fits the women's places: as far back as
+// the window reaches, and only while a pick is open.
+function womenToPickFrom(board) {
+  const reach = board.queue.indexOf(pickWindow(board).at(-1));
+  return board.queue.slice(0, reach + 1).filter(id => isWoman(board, id));
+}
+
+function playerView(board) {
+  const view = {
+    ...without(board, NOT_FOR_PLAYERS),
+    view: 'player',
+    players: publicPlayers(board.players),
+    games: publicGames(board.games),
+  };
+  if (isGendered(board.format) && board.turn?.kind === 'pick') {
+    view.women = womenToPickFrom(board);
+  }
+  return view;
+}
+
+const VIEWS = {
+  player: memoised(playerView),
+  organiser: memoised(board => ({
+    ...without(board, ['keepApart']),
+    view: 'organiser',
+  })),
+  board: memoised(board => ({...board, view: 'board'})),
+};
+
+export const viewBoard = (board, kind) => VIEWS[kind](board);

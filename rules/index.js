@@ -1,0 +1,42 @@
+// docs/ops.md describes each of these.
+export {createBoard} from './board/createBoard.js';
+export {
+  currentGameOf,
+  gameById,
+  gameOnCourt,
+  historyOf,
+  playersIn,
+} from './board/games.js';
+export {placesTaken, playerOf, statusOf} from './board/players.js';
+export {dueOp, nextDeadline} from './board/timers.js';
+export {viewBoard} from './board/viewBoard.js';
+export {
+  CODE_DIGITS,
+  OPEN_LOCK,
+  afterWrongCode,
+  lockSecondsLeft,
+  tryCode,
+} from './checkIn/keypad.js';
+export {checkInOpensAt, isAtVenue} from './checkIn/presence.js';
+export {labelOf, namesakesOf, spokenNameOf} from './names/labels.js';
+export {parseNameList} from './names/parseNameList.js';
+export {matchNames, searchNames} from './names/searchNames.js';
+export {applyOp, refusalFor} from './ops/applyOp.js';
+export {anonymiseOp, isPersonsAction, storableOp} from './ops/stored.js';
+export {mayAct, worksOffline} from './ops/table.js';
+export {undoable} from './ops/undo.js';
+export {calledAt, matchReady} from './picking/matchReady.js';
+export {pickOptions, startPayload, togglePick} from './picking/pickList.js';
+export {suggestGame} from './picking/suggestGame.js';
+export {pickWindow, playersShort} from './picking/window.js';
+export {pairRequestsFor, partnerOf} from './queue/pairs.js';
+export {waitEstimates} from './queue/waitEstimates.js';
+export {ratingChangesOf} from './ratings/elo.js';
+export {
+  DEFAULT_RATING,
+  RATED_AFTER,
+  strengthOf,
+  tierStrength,
+} from './ratings/strength.js';
+export {finishPayload} from './scoring/results.js';
+export {MAX_SCORE, scoreRefusal, targetScore} from './scoring/scores.js';

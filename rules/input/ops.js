@@ -1,0 +1,149 @@
+import * as z from 'zod';
+import {
+  FORMATS,
+  GENDERS,
+  MAX_COURTS,
+  PICK_MODES,
+  SCORE_MODES,
+  SPORTS,
+  TIERS,
+} from '../vocabulary.js';
+import {
+  MAX_NAME_LENGTH,
+  id,
+  latitude,
+  longitude,
+  name,
+  optionalLine,
+} from './fields.js';
+
+const MAX_NICKNAME_LENGTH = 30;
+
+// Names something that already exists, so the board is what checks it.
+const ref = z.string().min(1).max(64);
+
+const time = z.iso.datetime({offset: true});
+const tier = z.literal(TIERS).nullable();
+const courtNumber = z.int().min(1).max(MAX_COURTS);
+const side = z.array(ref).min(1).max(2);
+const places = z.array(ref.nullable()).min(1).max(2);
+const winner = z.enum(['A', 'B']);
+const scores = {scoreA: z.number().nullish(), scoreB: z.number().nullish()};
+const lineup = {courtNumber, sideA: side, sideB: side};
+const nothing = z.object({});
+const aboutPlayer = z.object({attendanceId: ref});
+const aboutGame = z.object({gameId: ref});
+const arrived = z.boolean().default(true);
+
+const personFields = {
+  name,
+  nickname: optionalLine(MAX_NICKNAME_LENGTH),
+  sayAs: optionalLine(MAX_NAME_LENGTH),
+  gender: z.enum(GENDERS).nullish(),
+};
+
+export const guestFields = {...personFields, tier: tier.optional()};
+
+const settings = z
+  .object({
+    pickMode: z.enum(PICK_MODES),
+    scoreMode: z.enum(SCORE_MODES),
+    format: z.enum(FORMATS),
+    winnersFirst: z.boolean(),
+    courtCount: courtNumber,
+  })
+  .partial();
+
+const spot = z.object({lat: latitude, lon: longitude});
+
+const profile = z.object({
+  name: z.string().nullish(),
+  gender: z.enum(GENDERS).nullish(),
+  tier: tier.optional(),
+  rating: z.number().nullish(),
+  ratedGames: z.int().nullish(),
+});
+
+const context = settings
+  .extend({
+    sport: z.enum(SPORTS),
+    startsAt: time.nullable(),
+    endsAt: time.nullable(),
+    venue: spot.nullable(),
+    capacity: z.int().nullable(),
+    accepting: z.boolean(),
+    checkInCode: z.string().nullable(),
+    keepApart: z.array(z.tuple([ref, ref])),
+    members: z.record(ref, profile.nullable()),
+  })
+  .partial();
+
+export const payloadSchemas = {
+  join: nothing,
+  unjoin: nothing,
+  checkIn: z.object({
+    attendanceId: ref.optional(),
+    code: z.string().max(16).optional(),
+    position: spot.extend({accuracy: z.number().min(0).nullish()}).optional(),
+  }),
+  addGuest: z.object({attendanceId: id, ...guestFields, arrived}),
+  addPlayer: aboutPlayer.extend({name: name.optional(), arrived}),
+  editPlayer: aboutPlayer.extend({...personFields, name: name.optional()}),
+  setTier: aboutPlayer.extend({tier}),
+  away: aboutPlayer,
+  back: aboutPlayer,
+  leave: aboutPlayer,
+  call: aboutPlayer,
+  pairUp: aboutPlayer.extend({partnerId: ref}),
+  unpair: aboutPlayer,
+  movePeg: aboutPlayer.extend({beforeId: ref.nullable()}),
+  setPick: z.object({turnId: ref, sideA: places, sideB: places}),
+  skipTurn: z.object({turnId: ref}),
+  startGame: z.object({
+    gameId: id,
+    ...lineup,
+    turnId: ref.nullish(),
+    auto: z.boolean().optional(),
+    hostPick: z.boolean().optional(),
+  }),
+  closeCard: aboutGame,
+  finishGame: z.object({
+    gameId: id,
+    ...lineup,
+    winner,
+    ...scores,
+    startedAt: time.optional(),
+  }),
+  freeCourt: aboutGame.extend({reason: z.enum(['neverStarted', 'noResult'])}),
+  swapPlayer: aboutGame.extend({outId: ref, inId: ref}),
+  undo: z.object({opId: ref}),
+  setCourt: z.object({courtNumber, enabled: z.boolean()}),
+  setCourtCount: z.object({courtCount: courtNumber}),
+  setFlow: z.object({flow: z.enum(['running', 'paused', 'lastGames'])}),
+  editSettings: settings,
+  endSession: nothing,
+  editResult: aboutGame.extend({
+    winner: winner.optional(),
+    ...scores,
+    sideA: side.optional(),
+    sideB: side.optional(),
+  }),
+  voidGame: aboutGame,
+  settleResult: z.object({
+    disputeId: ref,
+    choice: z.enum(['use', 'discard', 'separate']),
+  }),
+  assignBoard: z.object({deviceId: id.nullable()}),
+  setContext: context,
+  setBoardReachable: z.object({reachable: z.boolean()}),
+  goLive: nothing,
+  forgetPlayer: aboutPlayer,
+};
+
+export const opSchema = z.object({
+  opId: id,
+  type: z.string().max(40),
+  payload: z.looseObject({}).default({}),
+  at: z.number().optional(),
+  rev: z.int().min(0).optional(),
+});

@@ -1,0 +1,52 @@
+import {memoised} from '../board/plain.js';
+import {playerOf} from '../board/players.js';
+import {foldText} from '../text.js';
+
+const INITIAL = /^\p{L}\.?$/u;
+
+// An initial given to tell namesakes apart goes after the name; a nickname replaces it.
+function shownName({name, nickname}) {
+  return nickname && INITIAL.test(nickname)
+    ? `${name} ${nickname}`
+    : (nickname ?? name);
+}
+
+const foldedName = memoised(player => foldText(shownName(player)));
+
+// Takes [id, person] entries, and numbers the second and later of each name.
+export function distinctLabels(people) {
+  const labels = new Map();
+  const taken = new Set();
+  for (const [id, person] of people) {
+    let suffix = '';
+    for (let count = 2; taken.has(foldedName(person) + suffix); count++) {
+      suffix = ` (${count})`;
+    }
+    taken.add(foldedName(person) + suffix);
+    labels.set(id, shownName(person) + suffix);
+  }
+  return labels;
+}
+
+export const inArrivalOrder = players =>
+  Object.entries(players).sort(
+    ([, first], [, second]) => first.number - second.number,
+  );
+
+const labelsOf = memoised(players => distinctLabels(inArrivalOrder(players)));
+
+export const labelOf = (board, id) => labelsOf(board.players).get(id) ?? '';
+
+export const spokenNameOf = (board, id) =>
+  playerOf(board, id)?.sayAs ?? labelOf(board, id);
+
+export const nameParams = (board, id) => ({name: labelOf(board, id)});
+
+export function namesakesOf(board, name, exceptId) {
+  const folded = foldText(name);
+  return Object.values(board.players).filter(
+    player =>
+      player.id !== exceptId &&
+      (foldedName(player) === folded || foldText(player.name) === folded),
+  );
+}

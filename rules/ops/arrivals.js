@@ -1,0 +1,131 @@
+import {own, withChanges, without} from '../board/plain.js';
+import {
+  addPerson,
+  changePlayer,
+  placesTaken,
+  playerOf,
+} from '../board/players.js';
+import {isoTime} from '../board/time.js';
+import {checkCode, checkPresence} from '../checkIn/presence.js';
+import {toTail} from '../queue/queue.js';
+import {Refusal} from '../refusals/index.js';
+import {leave} from './pegs.js';
+import {checkOwnAction, isPlayer} from './rights.js';
+
+const isHere = player =>
+  player?.state === 'checkedIn' || player?.state === 'away';
+
+function checkRoom(board, actor) {
+  if (!board.accepting) {
+    throw new Refusal('session_closed');
+  }
+  if (actor.clubClosed) {
+    throw new Refusal('club_closed');
+  }
+  if (board.capacity !== null && placesTaken(board) >= board.capacity) {
+    throw new Refusal('session_full');
+  }
+}
+
+// Puts a registered player on the list. A device may go by the name in the op
+// until the server, which knows whom an organiser may add, answers.
+function enrol(board, id, {actor, payload}) {
+  if (playerOf(board, id)) {
+    return board;
+  }
+  const isVouchedFor = id === actor.userId || board.view;
+  const profile =
+    actor.profile ??
+    own(board.members, id) ??
+    (isVouchedFor && {name: payload.name});
+  if (!profile) {
+    throw new Refusal('player_not_known');
+  }
+  return addPerson(board, id, profile);
+}
+
+// A late arrival counts as attendance, but there is no queue left for it to join.
+function pegOn(board, id, {actor, at, isLate}) {
+  const player = board.players[id];
+  if (isHere(player)) {
+    return player.after === 'left' && !isLate
+      ? changePlayer(board, id, {after: undefined})
+      : board;
+  }
+  const checkedInAt = player.checkedInAt ?? isoTime(at);
+  if (isLate) {
+    return changePlayer(board, id, {checkedInAt});
+  }
+  const pegRev = actor.role === 'board' ? undefined : board.rev + 1;
+  const arrived = changePlayer(board, id, {
+    state: 'checkedIn',
+    checkedInAt,
+    pegRev,
+  });
+  return withChanges(toTail(arrived, [id]), {state: 'live'});
+}
+
+function expect(board, id) {
+  return board.players[id].state === 'left'
+    ? changePlayer(board, id, {state: 'joined'})
+    : board;
+}
+
+export function join(board, op) {
+  const id = op.actor.userId;
+  const player = playerOf(board, id);
+  if (isPlayer(op.actor) && (!player || player.state === 'left')) {
+    checkRoom(board, op.actor);
+  }
+  return expect(enrol(board, id, op), id);
+}
+
+// Someone who never came leaves no trace; someone who did stays in the attendance.
+export function unjoin(board, op) {
+  const player = playerOf(board, op.actor.userId);
+  if (!player) {
+    return board;
+  }
+  return player.checkedInAt
+    ? leave(board, {...op, payload: {attendanceId: player.id}})
+    : {...board, players: without(board.players, [player.id])};
+}
+
+export function checkIn(board, op) {
+  const {actor, payload} = op;
+  const id = payload.attendanceId ?? actor.userId;
+  const player = playerOf(board, id);
+  checkOwnAction(actor, id);
+  if (payload.code !== undefined) {
+    checkCode(board, payload.code);
+  }
+  if (isPlayer(actor) && !isHere(player)) {
+    checkPresence(board, payload, op.at);
+  }
+  if (isPlayer(actor) && !player) {
+    checkRoom(board, actor);
+  }
+  return pegOn(enrol(board, id, op), id, op);
+}
+
+export function addPlayer(board, op) {
+  const {attendanceId, arrived} = op.payload;
+  return (arrived ? pegOn : expect)(
+    enrol(board, attendanceId, op),
+    attendanceId,
+    op,
+  );
+}
+
+export function addGuest(board, op) {
+  const {attendanceId, arrived, ...guest} = op.payload;
+  const holder =
+    playerOf(board, attendanceId) ?? own(board.members, attendanceId);
+  if (holder && !(holder.guest && holder.name === guest.name)) {
+    throw new Refusal('id_taken');
+  }
+  const listed = holder
+    ? board
+    : addPerson(board, attendanceId, {...guest, guest: true});
+  return arrived ? pegOn(listed, attendanceId, op) : listed;
+}

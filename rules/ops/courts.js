@@ -1,0 +1,61 @@
+import {
+  changeCourt,
+  courtOf,
+  freeCourtNumbered,
+  requireCourt,
+} from '../board/courts.js';
+import {Refusal} from '../refusals/index.js';
+
+export function setCourt(board, {payload: {courtNumber, enabled}}) {
+  const court = requireCourt(board, courtNumber);
+  if (court.enabled === enabled) {
+    return board;
+  }
+  if (court.state === 'playing') {
+    throw new Refusal('court_still_playing', {court: courtNumber});
+  }
+  return changeCourt(board, courtNumber, {
+    enabled,
+    state: enabled ? 'free' : 'off',
+  });
+}
+
+function withMoreCourts(board, count) {
+  const courts = [...board.courts];
+  for (let number = 1; courts.length < count; number++) {
+    if (!courtOf(board, number)) {
+      courts.push(freeCourtNumbered(number, board.sessionId));
+    }
+  }
+  return {
+    ...board,
+    courts: courts.sort((first, second) => first.number - second.number),
+  };
+}
+
+function withFewerCourts(board, count) {
+  const idle = board.courts.filter(court => court.state !== 'playing');
+  const playing = board.courts.length - idle.length;
+  if (count < playing) {
+    throw new Refusal('too_few_courts', {playing});
+  }
+  const removed = idle.slice(count - playing);
+  return {
+    ...board,
+    courts: board.courts.filter(court => !removed.includes(court)),
+  };
+}
+
+// Courts are never renumbered: the numbers are painted on the hall's floor.
+export function setCourtCount(
+  board,
+  {payload: {courtCount = board.courts.length}},
+) {
+  if (courtCount === board.courts.length) {
+    return board;
+  }
+  return (courtCount > board.courts.length ? withMoreCourts : withFewerCourts)(
+    board,
+    courtCount,
+  );
+}

@@ -1,0 +1,59 @@
+import {keeping, only, withChanges, without} from '../board/plain.js';
+import {
+  changePlayer,
+  playerOf,
+  requirePlayer,
+  statusOf,
+} from '../board/players.js';
+import {markLeft} from '../queue/queue.js';
+import {openingRating} from '../ratings/strength.js';
+import {Refusal} from '../refusals/index.js';
+import {checkOwnAction} from './rights.js';
+
+export function editPlayer(board, {actor, payload}) {
+  const player = requirePlayer(board, payload.attendanceId);
+  const changes = only(payload, ['name', 'nickname', 'sayAs', 'gender']);
+  checkOwnAction(actor, player.id);
+  if (!player.guest && (changes.name || changes.gender)) {
+    throw new Refusal('only_guests_renamed');
+  }
+  if (changes.gender === null) {
+    changes.gender = 'unspecified';
+  }
+  return changePlayer(board, player.id, changes);
+}
+
+// The tier sets the starting rating only until a first game has been rated.
+export function setTier(board, {payload: {attendanceId, tier}}) {
+  const {ratedGames} = requirePlayer(board, attendanceId);
+  const rating = openingRating(tier);
+  return changePlayer(
+    board,
+    attendanceId,
+    ratedGames ? {tier} : {tier, rating, startRating: rating},
+  );
+}
+
+const FORMER_PLAYER = {
+  former: true,
+  name: 'Former player',
+  nickname: null,
+  sayAs: null,
+  gender: 'unspecified',
+  tier: null,
+};
+
+// Their ratings stay, so that a later replay gives everyone else the same figures.
+export function forgetPlayer(board, {payload: {attendanceId}}) {
+  const next = withChanges(board, {
+    members: without(board.members, [attendanceId]),
+    keepApart: keeping(board.keepApart, pair => !pair.includes(attendanceId)),
+  });
+  if (!playerOf(board, attendanceId)) {
+    return next;
+  }
+  const anonymous = changePlayer(next, attendanceId, FORMER_PLAYER);
+  return statusOf(board, attendanceId) === 'playing'
+    ? changePlayer(anonymous, attendanceId, {after: 'left'})
+    : markLeft(anonymous, [attendanceId]);
+}

@@ -1,0 +1,128 @@
+import {isIn, playersIn} from '../board/games.js';
+import {sameJson, withChanges} from '../board/plain.js';
+import {requirePlayer, statusOf} from '../board/players.js';
+import {nameParams} from '../names/labels.js';
+import {sideFitsFormat, sideSize} from '../picking/formats.js';
+import {matchReady, pickDeadline} from '../picking/matchReady.js';
+import {canBeCompleted, isBeingPicked} from '../picking/pickList.js';
+import {boundPartner, pickWindow} from '../picking/window.js';
+import {withPartner} from '../queue/pairs.js';
+import {shareOutPlaces} from '../queue/queue.js';
+import {Refusal} from '../refusals/index.js';
+import {isPlayer} from './rights.js';
+import {remember} from './undoRecords.js';
+
+export function checkPicker({turn}, actor) {
+  if (isPlayer(actor) && turn?.pickerId !== actor.userId) {
+    throw new Refusal('not_your_turn');
+  }
+}
+
+export function checkSideSizes({format}, {sideA, sideB}) {
+  const size = sideSize(format);
+  if (sideA.length !== size || sideB.length !== size) {
+    throw new Refusal('wrong_side_size', {size});
+  }
+}
+
+// What a player's own pick must keep to, whole or in part.
+export function checkFairPick(board, places) {
+  const {turn} = board;
+  const window = pickWindow(board);
+  if (!isIn(places, turn.pickerId)) {
+    throw new Refusal('picker_must_play');
+  }
+  for (const id of playersIn(places)) {
+    requirePlayer(board, id);
+    if (!window.includes(id) && !isIn(turn, id)) {
+      const code =
+        statusOf(board, id) === 'waiting' ? 'outside_window' : 'not_waiting';
+      throw new Refusal(code, nameParams(board, id));
+    }
+  }
+  if (!canBeCompleted(board, places)) {
+    const paired = playersIn(places).find(id => boundPartner(board, id));
+    const fits = side => side.includes(null) || sideFitsFormat(board, side);
+    throw paired && fits(places.sideA) && fits(places.sideB)
+      ? new Refusal('pair_split', nameParams(board, paired))
+      : new Refusal(
+          board.format === 'mixed' ? 'side_not_mixed' : 'pick_does_not_fit',
+        );
+  }
+}
+
+export function setPick(board, {actor, payload: {turnId, ...places}}) {
+  const {turn} = board;
+  if (turn?.id !== turnId || !isBeingPicked(turn)) {
+    // A half-made pick from a backlog has been overtaken, and nothing is lost with it.
+    if (!isPlayer(actor)) {
+      return board;
+    }
+    throw new Refusal('turn_over');
+  }
+  const ids = playersIn(places);
+  checkPicker(board, actor);
+  checkSideSizes(board, places);
+  if (new Set(ids).size < ids.length) {
+    throw new Refusal('player_twice');
+  }
+  ids.forEach(id => requirePlayer(board, id));
+  if (isPlayer(actor)) {
+    checkFairPick(board, places);
+  }
+  const picked = {...turn, ...places};
+  return sameJson(picked, turn) ? board : {...board, turn: picked};
+}
+
+export function skipTurn(board, {opId, actor, payload}) {
+  const {turn} = board;
+  if (turn?.id !== payload.turnId || turn.kind !== 'pick') {
+    throw new Refusal('turn_over');
+  }
+  checkPicker(board, actor);
+  if (board.skipped.includes(turn.pickerId)) {
+    throw new Refusal('already_skipped', nameParams(board, turn.pickerId));
+  }
+  const skipping = withPartner(board, turn.pickerId);
+  const window = pickWindow(board);
+  const nextId = window
+    .slice(window.indexOf(turn.pickerId))
+    .find(id => !skipping.includes(id));
+  const order = [...withPartner(board, nextId), ...skipping];
+  const places = Object.fromEntries(
+    order.map(id => [id, board.players[id].queuePos]),
+  );
+  return remember(
+    {
+      ...shareOutPlaces(board, order),
+      turn: null,
+      skipped: [...board.skipped, turn.pickerId],
+    },
+    {opId, type: 'skipTurn', attendanceId: turn.pickerId, places},
+  );
+}
+
+export function closeCard(board, {at, actor, payload: {gameId}}) {
+  const {turn} = board;
+  const game = matchReady(board, at)?.game;
+  if (game?.id !== gameId) {
+    return board;
+  }
+  // An onlooker closing their own copy of the card must not start the picker's clock.
+  if (
+    isPlayer(actor) &&
+    !isIn(game, actor.userId) &&
+    turn?.pickerId !== actor.userId
+  ) {
+    return board;
+  }
+  const closed = {...board, cardClosed: gameId};
+  return turn?.kind === 'pick'
+    ? {
+        ...closed,
+        turn: withChanges(turn, {
+          deadline: Math.min(turn.deadline, pickDeadline(closed, at)),
+        }),
+      }
+    : closed;
+}

@@ -1,0 +1,83 @@
+import {strengthOf} from '../ratings/strength.js';
+import {groupKey, meetingsAmong} from './meetings.js';
+import {MAX_PASSES, passesInARow} from './passes.js';
+
+function keptApartAmong(board, seats) {
+  return (board.keepApart ?? [])
+    .filter(pair => pair.every(id => seats.has(id)))
+    .map(pair => pair.map(id => seats.get(id)));
+}
+
+const sumOver = (seated, values) =>
+  seated.reduce((sum, seat) => sum + values[seat], 0);
+
+// Returns a function that gives the facts about a lineup from this pool:
+//   group     the same for the same players; lower is nearer the head of the queue
+//   gap       between the sides' summed strength; spread: strongest less weakest
+//   partners, opponents, sameGroup   earlier meetings tonight; known: twos that have met
+//   passed    players passed over; passes: their earlier passes; overdue: those at the limit
+//   clashes   1 for each kept-apart two in the game, 2 if they share a side
+export function assessor(board, pool) {
+  const seats = new Map(pool.map((id, seat) => [id, seat]));
+  const strengths = pool.map(id => strengthOf(board.players[id]));
+  const passes = pool.map(id => passesInARow(board, id));
+  const {partnered, opposed, groups} = meetingsAmong(board, seats);
+  const keptApart = keptApartAmong(board, seats);
+
+  function addMeetings(facts, seated, sideSize) {
+    seated.forEach((seat, place) => {
+      for (let before = 0; before < place; before++) {
+        const other = seated[before];
+        const areTogether = place < sideSize === before < sideSize;
+        facts.partners += areTogether ? partnered[seat][other] : 0;
+        facts.opponents += areTogether ? 0 : opposed[seat][other];
+        facts.known +=
+          partnered[seat][other] + opposed[seat][other] > 0 ? 1 : 0;
+        facts.spread = Math.max(
+          facts.spread,
+          Math.abs(strengths[seat] - strengths[other]),
+        );
+      }
+    });
+  }
+
+  function addPasses(facts, seated) {
+    for (let seat = Math.max(...seated); seat >= 0; seat--) {
+      if (!seated.includes(seat)) {
+        facts.passed++;
+        facts.passes += passes[seat];
+        facts.overdue += passes[seat] >= MAX_PASSES ? 1 : 0;
+      }
+    }
+  }
+
+  return lineup => {
+    const seatsA = lineup.sideA.map(id => seats.get(id));
+    const seatsB = lineup.sideB.map(id => seats.get(id));
+    const seated = seatsA.concat(seatsB);
+    const group = groupKey(seated);
+    const facts = {
+      lineup,
+      group,
+      gap: Math.abs(sumOver(seatsA, strengths) - sumOver(seatsB, strengths)),
+      sameGroup: groups.get(group) ?? 0,
+      spread: 0,
+      partners: 0,
+      opponents: 0,
+      known: 0,
+      passed: 0,
+      passes: 0,
+      overdue: 0,
+      clashes: 0,
+    };
+    addMeetings(facts, seated, seatsA.length);
+    addPasses(facts, seated);
+    for (const [first, second] of keptApart) {
+      if (seated.includes(first) && seated.includes(second)) {
+        facts.clashes +=
+          seatsA.includes(first) === seatsA.includes(second) ? 2 : 1;
+      }
+    }
+    return facts;
+  };
+}

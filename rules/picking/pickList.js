@@ -1,0 +1,108 @@
+import {isIn, playersIn} from '../board/games.js';
+import {isOrganiser} from '../ops/rights.js';
+import {waitingIds} from '../queue/queue.js';
+import {poolWith} from './chooseGame.js';
+import {lineupsKeeping} from './lineups.js';
+import {isComplete} from './suggestGame.js';
+import {boundPartner, pickWindow} from './window.js';
+
+const RECENT_GAMES = 2;
+
+export const isBeingPicked = turn =>
+  turn?.kind === 'pick' || turn?.kind === 'manual';
+
+export const canBeCompleted = (board, places) =>
+  lineupsKeeping(board, poolWith(board, places), places).length > 0;
+
+const unitOf = (board, id) => [id, boundPartner(board, id)].filter(Boolean);
+
+function withoutPlayers({sideA, sideB}, ids) {
+  const places = side => side.map(id => (ids.includes(id) ? null : id));
+  return {sideA: places(sideA), sideB: places(sideB)};
+}
+
+// Each way to seat these players together, side A first.
+function placements(turn, ids, side) {
+  const rest = withoutPlayers(turn, ids);
+  return (side ? [`side${side}`] : ['sideA', 'sideB']).flatMap(key => {
+    const unseated = [...ids];
+    const seated = rest[key].map(id => id ?? unseated.shift() ?? null);
+    return unseated.length ? [] : [{...rest, [key]: seated}];
+  });
+}
+
+function fittingPlacement(board, id, side) {
+  return placements(board.turn, unitOf(board, id), side).find(places =>
+    canBeCompleted(board, places),
+  );
+}
+
+export function togglePick(board, id, side) {
+  const {turn} = board;
+  if (!isBeingPicked(turn)) {
+    return null;
+  }
+  const places = isIn(turn, id)
+    ? withoutPlayers(turn, unitOf(board, id))
+    : (fittingPlacement(board, id, side) ?? placements(turn, [id], side)[0]);
+  return places ? {turnId: turn.id, ...places} : null;
+}
+
+function recentFlags(board, pickerId) {
+  const flags = new Map();
+  const games = board.games.filter(
+    game => game.state !== 'void' && isIn(game, pickerId),
+  );
+  for (const game of games.slice(-RECENT_GAMES)) {
+    const ownSide = game.sideA.includes(pickerId) ? game.sideA : game.sideB;
+    playersIn(game).forEach(id =>
+      flags.set(id, ownSide.includes(id) ? 'partner' : 'opponent'),
+    );
+  }
+  flags.delete(pickerId);
+  return flags;
+}
+
+export function pickOptions(board, actor) {
+  const {turn} = board;
+  if (!isBeingPicked(turn)) {
+    return [];
+  }
+  const window = pickWindow(board);
+  const placesAnyone =
+    isOrganiser(actor) || (actor.role === 'board' && turn.kind === 'manual');
+  const mayPick = actor.role === 'board' || actor.userId === turn.pickerId;
+  const flags = recentFlags(board, turn.pickerId ?? playersIn(turn)[0]);
+
+  function isEnabled(id) {
+    if (placesAnyone) {
+      return isIn(turn, id) || !isComplete(turn);
+    }
+    if (!mayPick || unitOf(board, id).includes(turn.pickerId)) {
+      return false;
+    }
+    return isIn(turn, id) || fittingPlacement(board, id) !== undefined;
+  }
+
+  return waitingIds(board)
+    .filter(id => placesAnyone || window.includes(id) || isIn(turn, id))
+    .map(id => ({
+      id,
+      picked: isIn(turn, id),
+      enabled: isEnabled(id),
+      inWindow: window.includes(id),
+      flag: flags.get(id) ?? null,
+    }));
+}
+
+export function startPayload({turn}) {
+  if (!turn || !isComplete(turn)) {
+    return null;
+  }
+  return {
+    turnId: turn.id,
+    courtNumber: turn.courtNumber,
+    sideA: turn.sideA,
+    sideB: turn.sideB,
+  };
+}

@@ -1,0 +1,61 @@
+import {partnerOf} from '../queue/pairs.js';
+import {waitingIds} from '../queue/queue.js';
+import {
+  gameSize,
+  isGendered,
+  isWoman,
+  missingAmong,
+  sideFitsFormat,
+} from './formats.js';
+
+export const WINDOW = 8;
+
+// The partner whom this player must be picked with. A pair binds nobody while
+// one of them is away, or when it is no side for this format.
+export function boundPartner(board, id) {
+  const partnerId = partnerOf(board, id);
+  const binds =
+    partnerId &&
+    board.players[partnerId].state === 'checkedIn' &&
+    board.queue.includes(partnerId) &&
+    sideFitsFormat(board, [id, partnerId]);
+  return binds ? partnerId : null;
+}
+
+function isNeeded(board, window, id) {
+  if (!isGendered(board.format)) {
+    return window.length < gameSize(board.format);
+  }
+  return (
+    missingAmong(board, window)[isWoman(board, id) ? 'women' : 'others'] > 0
+  );
+}
+
+// The first eligible players, in queue order. It reaches further back only for
+// places that those cannot fill.
+export function windowOf(board, size = WINDOW) {
+  const waiting = waitingIds(board);
+  const eligible =
+    board.format === 'ladies'
+      ? waiting.filter(id => isWoman(board, id))
+      : waiting;
+  const front = eligible.slice(0, size);
+  const window = front.filter(id =>
+    front.includes(boundPartner(board, id) ?? id),
+  );
+  if (window.length >= gameSize(board.format) && !isGendered(board.format)) {
+    return window;
+  }
+  for (const id of eligible) {
+    if (!window.includes(id) && isNeeded(board, window, id)) {
+      window.push(...[id, boundPartner(board, id)].filter(Boolean));
+    }
+  }
+  return eligible.filter(id => window.includes(id));
+}
+
+export const pickWindow = board =>
+  board.turn?.kind === 'pick' ? windowOf(board) : [];
+
+export const playersShort = board =>
+  Math.max(0, gameSize(board.format) - waitingIds(board).length);

@@ -1,0 +1,66 @@
+import {keeping, withChanges} from '../board/plain.js';
+import {changePlayers} from '../board/players.js';
+
+// What holds only until a player next goes to the tail or leaves.
+export const FOR_ONE_WAIT = {
+  after: undefined,
+  partnerId: undefined,
+  asks: undefined,
+  movedByHost: undefined,
+};
+
+export const waitingIds = board =>
+  board.queue.filter(id => board.players[id].state === 'checkedIn');
+
+export const dequeue = (board, ids) =>
+  withChanges(board, {queue: keeping(board.queue, id => !ids.includes(id))});
+
+export function toTail(board, ids) {
+  const placed = changePlayers(board, ids, (_, index) => ({
+    queuePos: board.nextPos + index,
+  }));
+  return {
+    ...placed,
+    queue: [...dequeue(board, ids).queue, ...ids],
+    nextPos: board.nextPos + ids.length,
+  };
+}
+
+// A player on court keeps their queuePos, so that they can be put back by it.
+export function toOwnPlaces(board, ids) {
+  const position = id => board.players[id].queuePos;
+  const queue = [...dequeue(board, ids).queue, ...ids];
+  return {
+    ...board,
+    queue: queue.sort((first, second) => position(first) - position(second)),
+  };
+}
+
+// Hands the places that these players hold out again, in the order given.
+export function shareOutPlaces(board, ids) {
+  const places = ids
+    .map(id => board.players[id].queuePos)
+    .sort((first, second) => first - second);
+  const moved = changePlayers(board, ids, (_, index) => ({
+    queuePos: places[index],
+  }));
+  return moved === board ? board : toOwnPlaces(moved, ids);
+}
+
+// `beforeId` null is the tail.
+export function moveBefore(board, ids, beforeId) {
+  const order = board.queue.filter(id => !ids.includes(id));
+  order.splice(
+    beforeId === null ? order.length : order.indexOf(beforeId),
+    0,
+    ...ids,
+  );
+  return shareOutPlaces(board, order);
+}
+
+export const markLeft = (board, ids) =>
+  changePlayers(dequeue(board, ids), ids, () => ({
+    ...FOR_ONE_WAIT,
+    state: 'left',
+    queuePos: null,
+  }));

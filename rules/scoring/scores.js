@@ -1,0 +1,37 @@
+import {Refusal} from '../refusals/index.js';
+
+export const MAX_SCORE = 99;
+
+const TARGET_SCORES = {
+  badminton: 21,
+  squash: 11,
+  pickleball: 11,
+  tabletennis: 11,
+  padel: 6,
+};
+
+export const targetScore = sport => TARGET_SCORES[sport];
+
+export const sideAhead = ({scoreA, scoreB}) => (scoreA > scoreB ? 'A' : 'B');
+
+const isScore = score =>
+  Number.isInteger(score) && score >= 0 && score <= MAX_SCORE;
+
+// A result has both scores or neither.
+export function scoreRefusal({winner, scoreA = null, scoreB = null}) {
+  if (scoreA === null && scoreB === null) {
+    return null;
+  }
+  if (scoreA === null || scoreB === null) {
+    return new Refusal('score_incomplete');
+  }
+  if (!isScore(scoreA) || !isScore(scoreB)) {
+    return new Refusal('score_out_of_range', {limit: MAX_SCORE});
+  }
+  if (scoreA === scoreB) {
+    return new Refusal('score_tied');
+  }
+  return winner === sideAhead({scoreA, scoreB})
+    ? null
+    : new Refusal('score_winner_behind');
+}
