@@ -1,0 +1,102 @@
+import assert from 'node:assert/strict';
+import {randomUUID} from 'node:crypto';
+import {suggestGame} from '../../rules/index.js';
+import {PHONE, TABLET} from '../support/browser.js';
+
+const HOUR_MS = 60 * 60 * 1000;
+
+export const NAMES = (
+  'Ana Ben Cara Dev Eve Finn Gita Hugo Ines Jon ' +
+  'Kemi Liam Mei Noor Omar Pia Quinn Rui Sara Tom'
+).split(' ');
+
+async function created(caller, url, body) {
+  const answer = await caller.post(url, body);
+  assert.ok(answer.status < 300, JSON.stringify(answer.body));
+  return answer.body;
+}
+
+async function createSession(host, now, settings) {
+  const venue = await created(host, '/venues', {
+    name: 'Riverside Hall',
+    lat: 51.5,
+    lon: -0.12,
+  });
+  const thisHour = now - (now % HOUR_MS);
+  return created(host, '/sessions', {
+    venueId: venue.id,
+    startsAt: new Date(thisHour).toISOString(),
+    endsAt: new Date(thisHour + 4 * HOUR_MS).toISOString(),
+    sport: 'badminton',
+    courtCount: 2,
+    format: 'doubles',
+    levelMin: 'beginner',
+    levelMax: 'advanced',
+    pickMode: 'pegboard',
+    scoreMode: 'full',
+    capacity: 100,
+    ...settings,
+  });
+}
+
+// A live session with `players` (a count, or names and {name, tier, gender})
+// checked in, in order. Those in `phones` have accounts; the rest are guests.
+export async function openNight(
+  stage,
+  {players = 0, phones = [], ...settings} = {},
+) {
+  const host = await stage.api.signUp('Hana Host');
+  const {id, checkInCode} = await createSession(
+    host,
+    stage.api.context.clock.now(),
+    settings,
+  );
+  const ids = new Map();
+  const open = (user, options) => stage.open(user, `/board/${id}`, options);
+
+  const night = {
+    id,
+    host,
+    code: checkInCode,
+    users: {},
+    idOf: name => ids.get(name),
+    board: () => stage.api.context.boards.view(id, {userId: host.id}),
+    send: (type, payload, user = host) =>
+      stage.api.context.boards.submit(id, {type, payload}, {userId: user.id}),
+    async startGame() {
+      const game = {gameId: randomUUID(), ...suggestGame(await night.board())};
+      await night.send('startGame', game);
+      await night.send('closeCard', {gameId: game.gameId});
+      return game;
+    },
+    tablet: options => open(host, {size: TABLET, ...options}),
+    phone: (user, options) => open(user, {size: PHONE, ...options}),
+  };
+
+  for (const name of phones) {
+    night.users[name] = await stage.api.signUp(name);
+    ids.set(name, night.users[name].id);
+  }
+  const arrivals = Array.isArray(players) ? players : NAMES.slice(0, players);
+  for (const arrival of arrivals) {
+    const guest = typeof arrival === 'string' ? {name: arrival} : arrival;
+    if (phones.includes(guest.name)) {
+      await night.send('checkIn', {code: night.code}, night.users[guest.name]);
+    } else {
+      ids.set(guest.name, randomUUID());
+      await night.send('addGuest', {
+        attendanceId: ids.get(guest.name),
+        ...guest,
+      });
+    }
+  }
+  return night;
+}
+
+// Makes a host's open page the board device, without the PIN lock.
+export async function becomeBoard(night, page) {
+  const deviceId = await page.waitForFunction(() =>
+    localStorage.getItem('pegboard:deviceId'),
+  );
+  await night.send('assignBoard', {deviceId: await deviceId.jsonValue()});
+}

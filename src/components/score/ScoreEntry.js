@@ -1,0 +1,61 @@
+import {View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import {scoreRefusal, targetScore} from '../../../rules/index.js';
+import {errorText} from '../../api/errorText';
+import Note from '../Note';
+import {layout} from '../styles/layout';
+import ScoreKeys from './ScoreKeys';
+import SideScore from './SideScore';
+import {useScoreStyles} from './styles/score';
+
+const OTHER = {A: 'B', B: 'A'};
+
+// `value` is {winner?, scoreA?, scoreB?} and `names` is {A: […], B: […]}.
+// Unless `scored`, it is the two sides' buttons alone.
+export default function ScoreEntry({sport, scored, names, value, onChange}) {
+  const {t} = useTranslation();
+  const styles = useScoreStyles();
+  const {winner} = value;
+  const scoreOf = side => value[`score${side}`];
+  const setScore = (side, score) =>
+    onChange({...value, [`score${side}`]: score});
+  const hasScores = scored && typeof value.scoreA === 'number';
+  const refusal = hasScores && scoreRefusal(value);
+
+  function choose(side) {
+    const [high, low] = hasScores
+      ? [value.scoreA, value.scoreB].sort((a, b) => b - a)
+      : [targetScore(sport), 0];
+    onChange({
+      winner: side,
+      ...(scored && {[`score${side}`]: high, [`score${OTHER[side]}`]: low}),
+    });
+  }
+
+  return (
+    <View style={layout.stack}>
+      <View style={styles.sides}>
+        {['A', 'B'].map(side => (
+          <SideScore
+            key={side}
+            side={side}
+            names={names[side]}
+            won={winner === side}
+            score={hasScores ? scoreOf(side) : undefined}
+            onWin={() => choose(side)}
+            onScore={score => setScore(side, score)}
+          />
+        ))}
+      </View>
+      {hasScores && (
+        <ScoreKeys
+          label={t('board.score.ofLoser', {side: OTHER[winner]})}
+          count={targetScore(sport)}
+          value={scoreOf(OTHER[winner])}
+          onChange={score => setScore(OTHER[winner], score)}
+        />
+      )}
+      {refusal ? <Note error>{errorText(refusal)}</Note> : null}
+    </View>
+  );
+}

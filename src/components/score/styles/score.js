@@ -1,0 +1,34 @@
+import {CORNER, TOUCH, themedStyles} from '../../../theme';
+
+const centred = {alignItems: 'center', justifyContent: 'center'};
+
+export const useScoreStyles = themedStyles(colors => ({
+  sides: {flexDirection: 'row', gap: 8},
+  side: {flex: 1, borderRadius: CORNER, borderWidth: 4},
+  A: {backgroundColor: colors.sideA, borderColor: colors.sideA},
+  B: {backgroundColor: colors.sideB, borderColor: colors.sideB},
+  winner: {borderColor: colors.brass},
+  sideButton: {...centred, flexGrow: 1, minHeight: 124, padding: 8},
+  name: {
+    maxWidth: '100%',
+    fontSize: 20,
+    fontWeight: '700',
+    textAlign: 'center',
+    color: colors.onSide,
+  },
+  stepper: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    backgroundColor: 'rgba(0, 0, 0, 0.25)',
+  },
+  keys: {flexDirection: 'row', flexWrap: 'wrap', gap: 3},
+  key: {
+    ...centred,
+    width: TOUCH,
+    height: TOUCH,
+    borderRadius: CORNER,
+    backgroundColor: colors.surfaceVariant,
+  },
+  chosenKey: {backgroundColor: colors.primary},
+}));
