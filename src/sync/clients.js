@@ -1,0 +1,62 @@
+import {getAccount, onAccountChange} from '../api/account';
+import {openClient} from './openClient';
+
+// Long enough to move between two screens of one board without reconnecting.
+const LINGER_MS = 5000;
+
+// Session id → {client, holders, timer}, for the account that is signed in.
+const open = new Map();
+
+function close(sessionId) {
+  const {client, timer} = open.get(sessionId);
+  clearTimeout(timer);
+  open.delete(sessionId);
+  client.close();
+}
+
+// A client that nobody shows stays open until its outbox is empty.
+function closeWhenUnused(sessionId, entry) {
+  clearTimeout(entry.timer);
+  entry.timer = setTimeout(() => {
+    if (open.get(sessionId) !== entry || entry.holders > 0) {
+      return;
+    }
+    if (entry.client.hasUnsentOps()) {
+      closeWhenUnused(sessionId, entry);
+    } else {
+      close(sessionId);
+    }
+  }, LINGER_MS);
+}
+
+export function clientFor(sessionId) {
+  if (!open.has(sessionId)) {
+    const entry = {client: openClient(getAccount(), sessionId), holders: 0};
+    open.set(sessionId, entry);
+    closeWhenUnused(sessionId, entry);
+  }
+  return open.get(sessionId).client;
+}
+
+// Keeps a session's client open until the returned function is called.
+export function hold(sessionId) {
+  clientFor(sessionId);
+  const entry = open.get(sessionId);
+  entry.holders++;
+  return () => {
+    entry.holders--;
+    closeWhenUnused(sessionId, entry);
+  };
+}
+
+// One op straight to the server; rejects with its refusal.
+export function sendOnce(sessionId, type, payload) {
+  const release = hold(sessionId);
+  return clientFor(sessionId).request(type, payload).finally(release);
+}
+
+onAccountChange((account, before) => {
+  if (account?.token !== before?.token) {
+    [...open.keys()].forEach(close);
+  }
+});

@@ -1,0 +1,91 @@
+import {worksOffline} from '../../../rules/index.js';
+import {Refusal} from '../../../rules/refusals/index.js';
+import {refusalOf} from '../../../rules/sync/protocol.js';
+import {createAlarm} from './alarm.js';
+
+const REQUEST_TIMEOUT_MS = 15_000;
+
+export function createActions({clock, newId, onRefusal}, parts) {
+  const {outbox, replica, memo} = parts;
+
+  function makeOp(type, payload = {}, unlocked) {
+    const {role, accountRole} = replica.viewer;
+    const at = clock.stamp();
+    return {
+      opId: newId(),
+      type,
+      payload,
+      at,
+      rev: replica.confirmed.rev,
+      role: unlocked ? accountRole : role,
+    };
+  }
+
+  function record(type, payload, unlocked) {
+    if (!replica.view) {
+      throw new Refusal('board_not_loaded');
+    }
+    if (memo.takeover) {
+      throw new Refusal('board_replaced');
+    }
+    const op = makeOp(type, payload, unlocked);
+    const isCutOff = op.role === 'player' && parts.link.connection !== 'online';
+    if (isCutOff && !worksOffline(type)) {
+      throw new Refusal('needs_connection');
+    }
+    const next = replica.preview(op);
+    // A second tap on the same button is not one more pending action.
+    if (next === replica.view && op.role === 'board') {
+      return;
+    }
+    if (!outbox.add(op)) {
+      throw new Refusal('op_not_stored');
+    }
+    replica.view = next;
+  }
+
+  function send(type, payload, options = {}) {
+    try {
+      record(type, payload, options.unlocked);
+    } catch (error) {
+      if (!(error instanceof Refusal)) {
+        throw error;
+      }
+      (options.onRefusal ?? onRefusal)(error);
+      return false;
+    }
+    parts.sender.pump();
+    parts.changed({isFresh: true});
+    return true;
+  }
+
+  // An op that means nothing without the server's answer. It skips the outbox,
+  // but waits for it to empty, so it overtakes nothing.
+  const request = (type, payload) =>
+    new Promise((resolve, reject) => {
+      const stopWaiting = parts.subscribe(tryNow);
+      const timeout = createAlarm(clock, () =>
+        end(new Refusal('needs_connection')),
+      );
+      function end(refusal) {
+        stopWaiting();
+        timeout.clear();
+        return refusal ? reject(refusal) : resolve();
+      }
+      function tryNow() {
+        const {link} = parts;
+        if (link.isJoined && outbox.pending.length === 0) {
+          stopWaiting();
+          link.emitOp(makeOp(type, payload, true), verdict =>
+            end(verdict.ok ? undefined : refusalOf(verdict)),
+          );
+        } else if (memo.loadError || link.connection === 'offline') {
+          end(memo.loadError ?? new Refusal('needs_connection'));
+        }
+      }
+      timeout.set(REQUEST_TIMEOUT_MS);
+      tryNow();
+    });
+
+  return {send, request};
+}

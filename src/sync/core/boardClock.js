@@ -1,0 +1,42 @@
+import {readStored, writeStored} from './stored.js';
+
+const KEY = 'boardClock';
+
+// The server's time as this device best knows it. `device` is
+// {now, setTimeout, clearTimeout}, and its `now` may be wrong by years.
+export function createBoardClock(device, storage) {
+  let {offset = 0, latest = 0} = readStored(storage, KEY) ?? {};
+
+  // If this write fails, the next answer from the server makes up for it.
+  const save = () => writeStored(storage, KEY, {offset, latest});
+
+  // A clock that was set back carries on from where it had got to.
+  function now() {
+    offset = Math.max(offset, latest - device.now());
+    latest = Math.max(latest, device.now() + offset);
+    return latest;
+  }
+
+  return {
+    setTimeout: (callback, ms) => device.setTimeout(callback, ms),
+    clearTimeout: timer => device.clearTimeout(timer),
+    now,
+
+    // The time for an op: no op made after a restart gets an earlier one.
+    stamp() {
+      now();
+      save();
+      return latest;
+    },
+
+    // The server said `serverTime` at most `delay` ms ago.
+    correct(serverTime, delay) {
+      const believed = now();
+      if (believed < serverTime || believed > serverTime + delay) {
+        offset += serverTime - believed;
+        latest = serverTime;
+        save();
+      }
+    },
+  };
+}

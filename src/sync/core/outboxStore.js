@@ -1,0 +1,35 @@
+import {Refusal} from '../../../rules/refusals/index.js';
+import {keysUnder, readStored} from './stored.js';
+
+// Each op has a key of its own, outbox:<user>:<session>:<opId>. A tap then costs
+// the same however many wait, and two browser tabs never overwrite each other.
+// An entry is {version, number, op, refusal?}; `number` gives the order.
+export const outboxPrefix = (...owners) => `outbox:${owners.join(':')}:`;
+
+function unreadable(opId) {
+  const {code, params, message} = new Refusal('op_unreadable');
+  return {number: 0, op: {opId}, refusal: {code, params, message}};
+}
+
+const inOrder = (a, b) =>
+  a.number - b.number || (a.op.opId < b.op.opId ? -1 : 1);
+
+export function readEntries(storage, prefix) {
+  return keysUnder(storage, prefix)
+    .map(key => {
+      const entry = readStored(storage, key);
+      return entry?.op?.opId ? entry : unreadable(key.split(':').pop());
+    })
+    .sort(inOrder);
+}
+
+export function sessionsWithUnsentOps(storage, userId) {
+  const sessionIds = keysUnder(storage, outboxPrefix(userId)).map(
+    key => key.split(':')[2],
+  );
+  return [...new Set(sessionIds)].filter(sessionId =>
+    readEntries(storage, outboxPrefix(userId, sessionId)).some(
+      entry => !entry.refusal,
+    ),
+  );
+}

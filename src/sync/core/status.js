@@ -1,0 +1,90 @@
+import {Refusal} from '../../../rules/refusals/index.js';
+import {reusing} from '../../../rules/sync/patch.js';
+import {createAlarm} from './alarm.js';
+import {isResult} from './takeover.js';
+
+const ALL_SENT_MS = 4000;
+
+const {code, params, message} = new Refusal('board_not_loaded');
+const NOT_LOADED = {code, params, message};
+
+// What the banner and the screens read. Each part keeps its identity until it changes.
+export function createStatus({clock, userId}, parts, actions) {
+  const {outbox, replica, memo} = parts;
+  let backlog = null;
+  let attention = {entries: [], list: []};
+  const allSent = createAlarm(clock, () => {
+    backlog = null;
+    parts.changed();
+  });
+
+  function progress() {
+    if (!backlog || parts.link.connection !== 'online') {
+      return null;
+    }
+    if (!backlog.isDone) {
+      backlog.total = Math.max(backlog.total, outbox.actions);
+      backlog.isDone = outbox.actions === 0;
+    }
+    if (backlog.isDone) {
+      allSent.setIfIdle(ALL_SENT_MS);
+    }
+    const {total, isDone} = backlog;
+    return {sent: isDone ? total : total - outbox.actions, total};
+  }
+
+  function needsAttention() {
+    if (attention.entries !== outbox.rejected) {
+      const entries = outbox.rejected;
+      attention = {
+        entries,
+        list: entries.map(({op, refusal}) => ({...op, refusal})),
+      };
+    }
+    return attention.list;
+  }
+
+  const status = {
+    sync: null,
+    viewer: null,
+
+    beginBacklog() {
+      allSent.clear();
+      backlog = outbox.actions > 0 ? {total: outbox.actions} : null;
+    },
+
+    update() {
+      const {view, viewer} = replica;
+      const {connection} = parts.link;
+      const {takeover, heardAt, loadError} = memo;
+      const role = viewer?.role ?? 'player';
+      status.viewer = reusing(status.viewer, {
+        userId,
+        role,
+        accountRole: viewer?.accountRole ?? 'player',
+        isBoard: role === 'board',
+        isOrganiser: role !== 'player',
+        readOnly: Boolean(takeover),
+        hasBoardDevice: Boolean(view) && view.boardStatus !== 'none',
+      });
+      status.sync = reusing(status.sync, {
+        ...actions,
+        connection,
+        pending: outbox.actions,
+        progress: progress(),
+        lastHeardAt: heardAt,
+        boardReachable: role === 'board' || view?.boardStatus !== 'unreachable',
+        needsAttention: needsAttention(),
+        resultsDelivered: takeover?.delivered ?? 0,
+        resultsPending: takeover
+          ? outbox.pending.filter(({op}) => isResult(op)).length
+          : 0,
+        loadError:
+          loadError ?? (!view && connection === 'offline' ? NOT_LOADED : null),
+      });
+    },
+
+    stop: allSent.clear,
+  };
+  return status;
+}

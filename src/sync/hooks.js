@@ -1,0 +1,67 @@
+import {useContext, useEffect, useMemo, useRef} from 'react';
+import {useSyncExternalStoreWithSelector} from 'use-sync-external-store/with-selector';
+import {ClientContext} from './LiveBoardProvider';
+import {toastRefusal} from './openClient';
+
+const whole = value => value;
+
+const useClient = () => useContext(ClientContext);
+
+function usePart(getter, selector, isEqual) {
+  const client = useClient();
+  const get = client[getter];
+  return useSyncExternalStoreWithSelector(
+    client.subscribe,
+    get,
+    get,
+    selector,
+    isEqual,
+  );
+}
+
+export const useBoard = (selector = whole, isEqual = Object.is) =>
+  usePart('getBoard', selector, isEqual);
+
+export const useGetBoard = () => useClient().getBoard;
+
+export const useViewer = () => usePart('getViewer', whole);
+
+export const useSend = () => useClient().send;
+
+export const useSyncStatus = (selector = whole, isEqual = Object.is) =>
+  usePart('getStatus', selector, isEqual);
+
+function succeeded(request) {
+  return request.then(
+    () => true,
+    refusal => {
+      toastRefusal(refusal);
+      return false;
+    },
+  );
+}
+
+export function useBoardControl() {
+  const client = useClient();
+  return useMemo(
+    () => ({
+      takeOver: () => succeeded(client.takeOver()),
+      handBack: () => succeeded(client.handBack()),
+      resume: client.resume,
+    }),
+    [client],
+  );
+}
+
+// For speech and alerts: a load or a catch-up is old news and is left out.
+export function useBoardChanges(listener) {
+  const client = useClient();
+  const latest = useRef(listener);
+  useEffect(() => {
+    latest.current = listener;
+  });
+  useEffect(
+    () => client.onFreshChange((...boards) => latest.current(...boards)),
+    [client],
+  );
+}

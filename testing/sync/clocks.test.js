@@ -1,0 +1,71 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import {
+  finishOn,
+  goOffline,
+  goOnline,
+  hallFor,
+  playOn,
+  startOn,
+} from './night.js';
+
+const MINUTE = 60_000;
+const HOUR = 60 * MINUTE;
+const YEAR = 365 * 24 * HOUR;
+
+const timesOf = ({games}) =>
+  games.flatMap(game => [game.startedAt, game.endedAt]).map(Date.parse);
+
+for (const [name, skew] of Object.entries({
+  'three hours slow': -3 * HOUR,
+  'three hours fast': 3 * HOUR,
+  'in 1970': -57 * YEAR,
+  'ten years fast': 10 * YEAR,
+})) {
+  test(`a tablet whose clock is ${name} stores true times`, async t => {
+    const hall = await hallFor(t);
+    const tablet = await hall.tablet({skew});
+    await goOffline(hall, tablet);
+    const startedAt = hall.clock.now();
+    startOn(tablet.restart());
+    await hall.wait(12 * MINUTE);
+    finishOn(tablet);
+    await hall.wait(30 * MINUTE);
+    await goOnline(hall, tablet);
+    assert.deepEqual(timesOf(await hall.board()), [
+      startedAt,
+      startedAt + 12 * MINUTE,
+    ]);
+  });
+
+  test(`a tablet whose clock is ${name} fills an idle pick on time`, async t => {
+    const hall = await hallFor(t, {pickMode: 'pegboard'});
+    const tablet = await hall.tablet({skew});
+    tablet.line.cut();
+    await hall.wait(tablet.board().turn.deadline - hall.clock.now() - 1000);
+    assert.equal(tablet.board().games.length, 0);
+    await hall.wait(1000);
+    assert.equal(tablet.board().games.length, 1);
+  });
+
+  test(`a clock that is set ${name} while offline disturbs no order`, async t => {
+    const hall = await hallFor(t);
+    const tablet = await hall.tablet();
+    const began = hall.clock.now();
+    await goOffline(hall, tablet);
+    playOn(tablet);
+    tablet.skew = skew;
+    await hall.wait(MINUTE);
+    startOn(tablet.restart());
+    await hall.wait(12 * MINUTE);
+    finishOn(tablet);
+    await goOnline(hall, tablet);
+    const times = timesOf(await hall.board());
+    const all = [began, ...times, hall.clock.now()];
+    assert.deepEqual(
+      all,
+      [...all].sort((a, b) => a - b),
+    );
+    assert.equal(times[3] - times[2], 12 * MINUTE);
+  });
+}

@@ -1,0 +1,92 @@
+import {createBoards} from '../../server/board/index.js';
+import {openDatabase} from '../../server/db/open.js';
+import {createEmitter} from '../emitter.js';
+import {createDevice} from './device.js';
+import {createFakeClock} from './fakeClock.js';
+import {addClub, addSession, addUser} from './rows.js';
+
+export const EVENING = Date.parse('2027-01-12T19:00:00Z');
+
+let emptyDatabase;
+
+// Migrating once and copying the result is far quicker than migrating each time.
+async function openEmptyDatabase() {
+  emptyDatabase ??= openDatabase(':memory:').then(async ({db, sqlite}) => {
+    const bytes = sqlite.serialize();
+    await db.destroy();
+    return bytes;
+  });
+  return openDatabase(await emptyDatabase);
+}
+
+// One club night on the real board authority and an in-memory database, with a
+// fake clock. `session` overrides the session's columns.
+export async function openHall(session) {
+  const clock = createFakeClock(EVENING);
+  const errors = [];
+  const log = {error: error => errors.push(error)};
+  const context = {clock, log, ...(await openEmptyDatabase())};
+  const emitter = createEmitter(clock);
+  const host = await addUser(context, 'Host');
+  const club = await addClub(context, host);
+  const sessionId = await addSession(context, club, session);
+
+  const hall = {
+    clock,
+    context,
+    emitter,
+    errors,
+    host,
+    club,
+    sessionId,
+    wait: (ms = 100) => clock.advance(ms),
+    addUser: (name, fields) => addUser(context, name, fields),
+    rows: table => context.db.selectFrom(table).selectAll().execute(),
+
+    board: (user = host, deviceId = undefined) =>
+      context.boards.view(sessionId, {userId: user.id, deviceId}),
+
+    submit: (type, payload = {}, user = host, id = sessionId) =>
+      context.boards.submit(id, {type, payload}, {userId: user.id}),
+
+    async device(user, name, options) {
+      const device = createDevice(hall, user, name, options);
+      await hall.wait();
+      return device;
+    },
+
+    // The host's tablet, in board mode.
+    async tablet(options) {
+      await hall.submit('assignBoard', {deviceId: 'device-tablet'});
+      return hall.device(host, 'tablet', options);
+    },
+
+    // Every write fails while the disk is full.
+    fillDisk: (isFull = true) =>
+      context.sqlite.pragma(`query_only = ${isFull}`),
+
+    async startServer() {
+      context.boards = createBoards(context);
+      emitter.serve(context);
+      await context.boards.start();
+    },
+
+    async stopServer() {
+      const closing = context.boards.close();
+      emitter.stop();
+      await closing;
+    },
+
+    async restartServer() {
+      await hall.stopServer();
+      await hall.startServer();
+    },
+
+    async close() {
+      await hall.stopServer();
+      await context.db.destroy();
+    },
+  };
+  await hall.startServer();
+  return hall;
+}

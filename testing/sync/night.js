@@ -1,0 +1,62 @@
+import {finishPayload, gameOnCourt, statusOf} from '../../rules/index.js';
+import {openHall} from './hall.js';
+
+export const guestId = number => `guest-${String(number).padStart(4, '0')}`;
+
+export const guest = number => ({
+  attendanceId: guestId(number),
+  name: `Guest ${number}`,
+});
+
+// A hall with guests checked in, which closes when the test `t` ends.
+export async function hallFor(t, {guests = 8, ...session} = {}) {
+  const hall = await openHall(session);
+  t.after(hall.close);
+  for (let number = 1; number <= guests; number++) {
+    await hall.submit('addGuest', guest(number));
+  }
+  return hall;
+}
+
+// The first four who wait, as a `startGame` payload.
+export function nextGame(board, gameId, courtNumber = 1) {
+  const ids = board.queue.filter(id => statusOf(board, id) === 'waiting');
+  return {gameId, courtNumber, sideA: ids.slice(0, 2), sideB: ids.slice(2, 4)};
+}
+
+export const WIN_FOR_A = {winner: 'A', scoreA: 21, scoreB: 17};
+
+export const startOn = (device, court = 1) =>
+  device.send('startGame', nextGame(device.board(), device.newId(), court));
+
+export const finishOn = (device, court = 1, result = WIN_FOR_A) =>
+  device.send(
+    'finishGame',
+    finishPayload(gameOnCourt(device.board(), court), result),
+  );
+
+export const playOn = (device, court) =>
+  startOn(device, court) && finishOn(device, court);
+
+export const finishedIn = board =>
+  board.games.filter(game => game.state === 'finished');
+
+// Every board that the device shows from now on.
+export function boardsShownBy(device) {
+  const shown = [];
+  device.client.subscribe(() => shown.push(device.board()));
+  return shown;
+}
+
+// Long enough for both ends to notice a silent link, or to connect again.
+export const NOTICE_MS = 10_000;
+
+export async function goOffline(hall, device) {
+  device.line.cut();
+  await hall.wait(NOTICE_MS);
+}
+
+export async function goOnline(hall, device) {
+  device.line.mend();
+  await hall.wait(3100);
+}
