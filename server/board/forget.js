@@ -1,0 +1,68 @@
+import {anonymiseOp, applyOp} from '../../rules/index.js';
+import {SERVER, commit, opOfServer} from './room/commit.js';
+import {knows} from './room/refresh.js';
+
+async function anonymiseOps(trx, userId) {
+  const rows = await trx
+    .selectFrom('ops')
+    .select(['sessionId', 'opId', 'data'])
+    .where('data', 'is not', null)
+    .where(eb =>
+      eb.or([eb('userId', '=', userId), eb('data', 'like', `%${userId}%`)]),
+    )
+    .execute();
+  for (const {data, ...key} of rows) {
+    const anonymous = JSON.stringify(anonymiseOp(JSON.parse(data), userId));
+    if (anonymous !== data) {
+      await trx
+        .updateTable('ops')
+        .set({data: anonymous})
+        .where(eb => eb.and(key))
+        .execute();
+    }
+  }
+}
+
+// A stored refusal may name them by any label that they had that night.
+async function anonymiseRefusals(trx, sessionId) {
+  const rows = await trx
+    .selectFrom('ops')
+    .select(['opId', 'refusal'])
+    .where('sessionId', '=', sessionId)
+    .where('refusal', 'like', '%"name":%')
+    .execute();
+  for (const {opId, refusal} of rows) {
+    const {code, params} = JSON.parse(refusal);
+    await trx
+      .updateTable('ops')
+      .set({refusal: JSON.stringify({code, params: {...params, name: '…'}})})
+      .where(eb => eb.and({sessionId, opId}))
+      .execute();
+  }
+}
+
+function forgetOnBoard(room, userId) {
+  const op = opOfServer(room, 'forgetPlayer', {attendanceId: userId});
+  return commit(room, applyOp(room.board, op, SERVER), op, trx =>
+    anonymiseRefusals(trx, room.sessionId),
+  );
+}
+
+// Safe to repeat after a failure half way.
+export async function forgetEverywhere({db}, rooms, userId) {
+  const attended = await db
+    .selectFrom('attendance')
+    .select('sessionId')
+    .where('userId', '=', userId)
+    .execute();
+  const listed = rooms.all().filter(room => room.board && knows(room, userId));
+  for (const {sessionId} of [...attended, ...listed]) {
+    await rooms.run(sessionId, room => forgetOnBoard(room, userId));
+  }
+  await db.transaction().execute(async trx => {
+    await anonymiseOps(trx, userId);
+    for (const table of ['results', 'startingRatings', 'codeLocks']) {
+      await trx.deleteFrom(table).where('userId', '=', userId).execute();
+    }
+  });
+}

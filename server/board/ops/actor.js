@@ -1,0 +1,52 @@
+import {roleOf} from '../room/viewers.js';
+import {hasConsented} from '../store/consent.js';
+import {isClubClosedTo} from '../store/memberships.js';
+import {loadProfiles} from '../store/profiles.js';
+
+const ARRIVALS = ['join', 'checkIn', 'addPlayer'];
+
+// `op.role` is the role that the device held when it made the op. It can give
+// the board device its account's own rights, and never more than those.
+function standingOf(room, op, caller) {
+  const role = roleOf(room.board, caller);
+  if (role === 'player' || role === 'server') {
+    return {role};
+  }
+  if (op.role && op.role !== 'board') {
+    return {role: caller.accountRole};
+  }
+  const wasBoard =
+    op.role === 'board' ||
+    (caller.deviceId &&
+      caller.deviceId === room.replacedDeviceId &&
+      op.type !== 'assignBoard');
+  return role !== 'board' && wasBoard
+    ? {role: 'board', replaced: true}
+    : {role};
+}
+
+// The user whom this op brings to the board, if it is that kind of op.
+export function arrivalOf(op, {userId}) {
+  const id = op.payload?.attendanceId ?? userId;
+  return ARRIVALS.includes(op.type) && typeof id === 'string' ? id : undefined;
+}
+
+export async function actorFor(room, op, caller) {
+  const {context, session} = room;
+  const actor = {...standingOf(room, op, caller), userId: caller.userId};
+  const id = arrivalOf(op, caller);
+  const mayAdd =
+    id &&
+    (id === actor.userId ||
+      actor.role === 'server' ||
+      (actor.role !== 'player' &&
+        (await hasConsented(context.db, session, id))));
+  if (mayAdd) {
+    const [profile] = Object.values(
+      await loadProfiles(context.db, session, [id]),
+    );
+    actor.profile = profile;
+    actor.clubClosed = await isClubClosedTo(context.db, session, id);
+  }
+  return actor;
+}

@@ -1,0 +1,75 @@
+import {
+  OPEN_LOCK,
+  afterWrongCode,
+  applyOp,
+  lockSecondsLeft,
+} from '../../../rules/index.js';
+import {Refusal} from '../../../rules/refusals/index.js';
+import {MAX_OP_BYTES} from '../limits.js';
+import {commit} from '../room/commit.js';
+import {knows} from '../room/refresh.js';
+import {loadLock, saveLock} from '../store/codeLocks.js';
+import {saveOwnChoice} from '../store/saveBoard.js';
+import {saveAccepted, saveRejected} from '../store/verdicts.js';
+import {actorFor, arrivalOf} from './actor.js';
+import {timeOf} from './opTime.js';
+
+const typesCode = ({type, payload}, {role}) =>
+  role === 'player' && type === 'checkIn' && payload?.code !== undefined;
+
+// {next} or {refusal}. A fault in the rules is a refusal too: trying again
+// would fail for ever and hold back the sender's other results.
+function attempt({board, context}, op, actor, lock) {
+  try {
+    if (Buffer.byteLength(JSON.stringify(op)) > MAX_OP_BYTES) {
+      throw new Refusal('too_large');
+    }
+    const seconds = lock && lockSecondsLeft(lock, context.clock.now());
+    if (seconds) {
+      throw new Refusal('keypad_locked', {seconds});
+    }
+    return {next: applyOp(board, op, actor)};
+  } catch (error) {
+    if (error instanceof Refusal) {
+      return {refusal: error};
+    }
+    context.log.error(error);
+    return {refusal: new Refusal('op_failed')};
+  }
+}
+
+// Judges a new op and stores it with its verdict and its changes. Resolves to
+// the refusal, if there is one; rejects only if nothing could be stored.
+export async function decide(room, sent, caller) {
+  const {context, sessionId} = room;
+  const {userId} = caller;
+  const actor = await actorFor(room, sent, caller);
+  const {opId, type, payload, rev} = sent;
+  const op = {opId, type, payload, rev, at: timeOf(room, sent, actor)};
+  const key = {sessionId, opId, userId: userId ?? 'server'};
+  const lock = typesCode(op, actor) && (await loadLock(context.db, userId));
+  const {next, refusal} = attempt(room, op, actor, lock);
+  if (refusal) {
+    await commit(room, room.board, op, async trx => {
+      await saveRejected(trx, key, refusal);
+      if (lock && refusal.code === 'wrong_code') {
+        await saveLock(trx, userId, afterWrongCode(lock, context.clock.now()));
+      }
+    });
+    return refusal;
+  }
+  const arrival = arrivalOf(op, caller);
+  const isKnown = !arrival || knows(room, arrival);
+  await commit(room, next, op, async (trx, newRev) => {
+    await saveAccepted(trx, key, op, newRev);
+    if (arrival && arrival === userId) {
+      await saveOwnChoice(trx, sessionId, userId);
+    }
+    if (lock) {
+      await saveLock(trx, userId, OPEN_LOCK);
+    }
+  });
+  room.lastOpAt = Math.max(room.lastOpAt, op.at);
+  room.hasNewcomer ||= !isKnown;
+  return undefined;
+}

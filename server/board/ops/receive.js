@@ -1,0 +1,54 @@
+import * as z from 'zod';
+import {id} from '../../../rules/input/fields.js';
+import {opSchema} from '../../../rules/input/ops.js';
+import {parseInput} from '../../../rules/input/parse.js';
+import {refusedVerdict, retryVerdict} from '../../../rules/sync/protocol.js';
+import {OPS_PER_MINUTE, createRateCounter} from '../limits.js';
+import {findVerdict} from '../store/verdicts.js';
+import {decide} from './decide.js';
+
+const envelope = opSchema.extend({
+  after: id.optional(),
+  role: z.enum(['host', 'deputy', 'board', 'player']).optional(),
+});
+
+function secondsToWait({rateCounters, context}, {userId, accountRole}) {
+  if (!rateCounters.has(userId)) {
+    rateCounters.set(userId, createRateCounter(context.clock));
+  }
+  const kind = accountRole === 'player' ? 'player' : 'organiser';
+  return rateCounters.get(userId)(OPS_PER_MINUTE[kind]);
+}
+
+// An op from a device. However often it comes, it is decided once.
+export async function receiveOp(room, watcher, sent) {
+  const op = parseInput(envelope, sent);
+  const {db} = room.context;
+  const seconds = secondsToWait(room, watcher);
+  if (seconds) {
+    return retryVerdict({code: 'too_many_requests', params: {seconds}});
+  }
+  const first = await findVerdict(db, room.sessionId, op.opId);
+  if (first) {
+    return first;
+  }
+  // Ops travel several at a time; none may overtake one that was lost or failed.
+  if (op.after && !(await findVerdict(db, room.sessionId, op.after))) {
+    return retryVerdict({code: 'earlier_op_missing'});
+  }
+  const refusal = await decide(room, op, watcher);
+  return refusal ? refusedVerdict(refusal) : {ok: true, rev: room.board.rev};
+}
+
+// The verdicts already given to the ops at the head of a device's outbox.
+export async function verdictsOf({context, sessionId}, opIds) {
+  const verdicts = [];
+  for (const opId of opIds) {
+    const verdict = await findVerdict(context.db, sessionId, opId);
+    if (!verdict) {
+      break;
+    }
+    verdicts.push({opId, ...verdict});
+  }
+  return verdicts;
+}

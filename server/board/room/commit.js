@@ -1,0 +1,59 @@
+import {applyOp, placesTaken} from '../../../rules/index.js';
+import {newId} from '../../ids.js';
+import {saveBoard, saveReplacedDevice} from '../store/saveBoard.js';
+import {publishChange} from './watchers.js';
+
+export const SERVER = {role: 'server'};
+
+const isTakeover = (before, after) =>
+  before.boardDeviceId &&
+  after.boardDeviceId &&
+  before.boardDeviceId !== after.boardDeviceId;
+
+const freesPlace = (before, after) =>
+  before.players !== after.players &&
+  after.state !== 'ended' &&
+  placesTaken(before) >= before.capacity &&
+  placesTaken(after) < before.capacity;
+
+// Stores the next board, with whatever `saveMore(trx, rev)` writes, in one
+// transaction. Only then does the room change, so a failed write changes nothing.
+export async function commit(room, next, op, saveMore) {
+  const {board: before, context, session} = room;
+  const after = next === before ? before : {...next, rev: before.rev + 1};
+  if (after === before && !saveMore) {
+    return;
+  }
+  await context.db.transaction().execute(async trx => {
+    if (after !== before) {
+      await saveBoard(trx, session, before, after);
+    }
+    if (isTakeover(before, after)) {
+      await saveReplacedDevice(trx, session.id, before.boardDeviceId);
+    }
+    await saveMore?.(trx, after.rev);
+  });
+  if (after === before) {
+    return;
+  }
+  room.board = after;
+  if (isTakeover(before, after)) {
+    room.replacedDeviceId = before.boardDeviceId;
+  }
+  publishChange(room, before, op);
+  if (freesPlace(before, after)) {
+    room.events.emit('placeFreed', session.id);
+  }
+}
+
+export const opOfServer = ({context}, type, payload = {}) => ({
+  opId: newId(),
+  type,
+  payload,
+  at: context.clock.now(),
+});
+
+export function commitAsServer(room, type, payload) {
+  const op = opOfServer(room, type, payload);
+  return commit(room, applyOp(room.board, op, SERVER), op);
+}

@@ -1,0 +1,47 @@
+import {applyOp, playerOf} from '../../../rules/index.js';
+import {reusing} from '../../../rules/sync/patch.js';
+import {loadBoard} from '../store/loadBoard.js';
+import {loadKeepApart, loadRoster, registeredIds} from '../store/roster.js';
+import {contextOf, loadSession} from '../store/session.js';
+import {SERVER, commit, commitAsServer, opOfServer} from './commit.js';
+import {refreshRights} from './watchers.js';
+
+export const knows = ({board}, userId) =>
+  Boolean(playerOf(board, userId)) || Object.hasOwn(board.members, userId);
+
+// `setContext` only adds members, so those who have gone are taken out first.
+function commitContext(room, roster) {
+  const {board, session} = room;
+  const op = opOfServer(room, 'setContext', {...contextOf(session), ...roster});
+  const next = applyOp({...board, members: roster.members}, op, SERVER);
+  return commit(room, reusing(board, next), op);
+}
+
+export async function openRoom(room) {
+  const {db} = room.context;
+  const session = await loadSession(db, room.sessionId);
+  const {board, row} = await loadBoard(db, session);
+  const roster = await loadRoster(db, session, board);
+  room.session = session;
+  room.board = {...board, ...roster};
+  room.replacedDeviceId = row?.replacedDeviceId;
+  await commitContext(room, roster);
+}
+
+// Takes in whatever changed outside the board: the session, people and rights.
+export async function refreshRoom(room) {
+  const {db} = room.context;
+  room.session = await loadSession(db, room.sessionId);
+  await refreshRights(room);
+  await commitContext(room, await loadRoster(db, room.session, room.board));
+}
+
+// A newcomer may have blocked someone who is here, or the other way round.
+export async function refreshKeepApart(room) {
+  const {board, context} = room;
+  const userIds = [...Object.keys(board.members), ...registeredIds(board)];
+  const keepApart = await loadKeepApart(context.db, userIds);
+  if (reusing(board.keepApart, keepApart) !== board.keepApart) {
+    await commitAsServer(room, 'setContext', {keepApart});
+  }
+}

@@ -1,0 +1,72 @@
+import {findBoardsDueBy} from '../store/loadBoard.js';
+import {createRoom} from './createRoom.js';
+
+const SWEEP_MS = 60_000;
+const IDLE_MS = 5 * 60_000;
+
+// The boards in memory. An idle one is let go, and one whose stored deadline
+// draws near is opened again, which is also how timers survive a restart.
+export function createRooms(context, events) {
+  const {clock, db, log} = context;
+  const rooms = new Map();
+  let timer;
+  let sweeping;
+  let isClosed = false;
+
+  function close(sessionId) {
+    const room = rooms.get(sessionId);
+    rooms.delete(sessionId);
+    return room?.close();
+  }
+
+  async function run(sessionId, task) {
+    if (!rooms.has(sessionId)) {
+      rooms.set(sessionId, createRoom(context, events, sessionId));
+    }
+    const room = rooms.get(sessionId);
+    try {
+      return await room.run(task);
+    } finally {
+      if (!room.board && room.tasks === 0 && rooms.get(sessionId) === room) {
+        close(sessionId);
+      }
+    }
+  }
+
+  async function sweep() {
+    const now = clock.now();
+    const soon = now + 2 * SWEEP_MS;
+    timer = clock.setTimeout(start, SWEEP_MS);
+    timer?.unref?.();
+    for (const {sessionId, watchers, tasks, usedAt, dueAt} of rooms.values()) {
+      const isUnused = watchers.size + tasks === 0 && usedAt < now - IDLE_MS;
+      if (isUnused && (dueAt === null || dueAt > soon)) {
+        close(sessionId);
+      }
+    }
+    for (const sessionId of await findBoardsDueBy(db, soon)) {
+      if (!rooms.has(sessionId) && !isClosed) {
+        await run(sessionId, () => {}).catch(error => log.error(error));
+      }
+    }
+  }
+
+  function start() {
+    sweeping = sweep().catch(error => log.error(error));
+    return sweeping;
+  }
+
+  return {
+    run,
+    close,
+    start,
+    find: sessionId => rooms.get(sessionId),
+    all: () => [...rooms.values()],
+    async closeAll() {
+      isClosed = true;
+      clock.clearTimeout(timer);
+      await sweeping;
+      await Promise.all([...rooms.keys()].map(close));
+    },
+  };
+}

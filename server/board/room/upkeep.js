@@ -1,0 +1,42 @@
+import {dueOp, nextDeadline} from '../../../rules/index.js';
+import {newId} from '../../ids.js';
+import {commitAsServer} from './commit.js';
+import {refreshKeepApart} from './refresh.js';
+
+const RETRY_MS = 5000;
+
+async function noteBoardStatus(room) {
+  const {boardDeviceId, boardStatus} = room.board;
+  if (boardDeviceId) {
+    const reachable = [...room.watchers].some(({role}) => role === 'board');
+    if (reachable !== (boardStatus === 'reachable')) {
+      await commitAsServer(room, 'setBoardReachable', {reachable});
+    }
+  }
+}
+
+async function runDueOps(room) {
+  const now = room.context.clock.now();
+  for (let due; (due = dueOp(room.board, now, 'server'));) {
+    const {type, payload} = due;
+    const gameId = type === 'startGame' && {gameId: newId()};
+    await commitAsServer(room, type, {...payload, ...gameId});
+  }
+}
+
+// Does what the server owes a board, and returns when it next owes anything
+// (ms, or null). A failure here must not fail the caller's own read or op.
+export async function keepUp(room) {
+  try {
+    if (room.hasNewcomer) {
+      await refreshKeepApart(room);
+      room.hasNewcomer = false;
+    }
+    await noteBoardStatus(room);
+    await runDueOps(room);
+    return nextDeadline(room.board, 'server');
+  } catch (error) {
+    room.context.log.error(error);
+    return room.context.clock.now() + RETRY_MS;
+  }
+}

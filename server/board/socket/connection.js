@@ -1,0 +1,114 @@
+import * as z from 'zod';
+import {parseInput} from '../../../rules/input/parse.js';
+import {Refusal} from '../../../rules/refusals/index.js';
+import {
+  MAX_JOIN_OP_IDS,
+  refusedVerdict,
+  retryVerdict,
+} from '../../../rules/sync/protocol.js';
+import {JOINS_PER_MINUTE, createRateCounter} from '../limits.js';
+
+const joinInput = z.object({
+  sessionId: z.string().max(64),
+  opIds: z.array(z.string().max(64)).max(MAX_JOIN_OP_IDS).default([]),
+});
+
+export const channelOf = (sessionId, kind) => `${kind}:${sessionId}`;
+
+// One socket's events. They run in the order they came, so an op may follow
+// its `board:join` without waiting.
+export function serveConnection(socket, {boards, clock, log}) {
+  const waitToJoin = createRateCounter(clock);
+  let last = Promise.resolve();
+  let watching;
+  let channel;
+
+  function listenTo(next) {
+    if (channel) {
+      socket.leave(channel);
+    }
+    channel = next;
+    if (channel) {
+      socket.join(channel);
+    }
+  }
+
+  function leave() {
+    watching?.stop();
+    watching = undefined;
+    listenTo(undefined);
+  }
+
+  function joined() {
+    if (!watching) {
+      throw new Refusal('board_not_joined');
+    }
+    return watching;
+  }
+
+  const watcher = {
+    userId: socket.data.userId,
+    deviceId: socket.data.deviceId,
+    onState(state, kind) {
+      listenTo(channelOf(state.sessionId, kind));
+      socket.emit('board:state', state);
+    },
+    onGone() {
+      leave();
+      socket.emit('board:gone');
+    },
+  };
+
+  async function join(input) {
+    const seconds = waitToJoin(JOINS_PER_MINUTE);
+    if (seconds) {
+      return retryVerdict({code: 'too_many_requests', params: {seconds}});
+    }
+    const {sessionId, opIds} = parseInput(joinInput, input);
+    if (watching?.sessionId !== sessionId) {
+      leave();
+    }
+    watching = await boards.watch(sessionId, watcher, opIds);
+    return {ok: true, rev: watching.rev()};
+  }
+
+  function verdictOfError(error) {
+    if (error instanceof Refusal) {
+      return refusedVerdict(error);
+    }
+    log.error(error);
+    return retryVerdict({code: 'server_fault'});
+  }
+
+  function serve(event, handle, afterwards) {
+    socket.on(event, (...args) => {
+      const ack = typeof args.at(-1) === 'function' ? args.pop() : undefined;
+      last = last.then(async () => {
+        if (!socket.data.isSignedOut) {
+          const verdict = await handle(args[0]).catch(verdictOfError);
+          afterwards?.(verdict, args[0]);
+          ack?.(verdict);
+        }
+      });
+    });
+  }
+
+  function announceRejection({ok, retry, ...refusal}, op) {
+    if (!ok && !retry) {
+      const opId = typeof op?.opId === 'string' ? op.opId.slice(0, 64) : null;
+      socket.emit('op:rejected', {opId, ...refusal});
+    }
+  }
+
+  serve('board:join', join);
+  serve('board:check', async () => ({
+    ok: true,
+    rev: joined().rev(),
+    role: watcher.role,
+    now: clock.now(),
+  }));
+  serve('op', async op => joined().send(op), announceRejection);
+  socket.on('disconnect', () => {
+    last = last.then(leave);
+  });
+}

@@ -1,0 +1,49 @@
+import {mayBeAdded} from './consent.js';
+import {loadProfiles} from './profiles.js';
+
+export const isRegistered = player => !player.guest && !player.former;
+
+async function memberIds(db, session) {
+  const rows = await db
+    .selectFrom('clubMembers')
+    .innerJoin('users', 'users.id', 'clubMembers.userId')
+    .select('users.id')
+    .where('clubMembers.clubId', '=', session.clubId)
+    .where(mayBeAdded(session))
+    .execute();
+  return rows.map(row => row.id);
+}
+
+// Sorted within and between pairs, so that nothing tells who blocked whom.
+export async function loadKeepApart(db, userIds) {
+  const blocks = await db
+    .selectFrom('blocks')
+    .select(['userId', 'blockedId'])
+    .where('userId', 'in', userIds)
+    .execute();
+  const known = new Set(userIds);
+  const pairs = blocks
+    .filter(block => known.has(block.blockedId))
+    .map(block => [block.userId, block.blockedId].sort().join(' '));
+  return [...new Set(pairs)].sort().map(pair => pair.split(' '));
+}
+
+export const registeredIds = board =>
+  Object.values(board.players)
+    .filter(isRegistered)
+    .map(player => player.id);
+
+// What a board needs to check people in and pick with no connection. It is
+// read afresh whenever the board opens, and never stored with it.
+export async function loadRoster(db, session, board) {
+  if (board.state === 'ended') {
+    return {members: {}, keepApart: []};
+  }
+  const userIds = [
+    ...new Set([...registeredIds(board), ...(await memberIds(db, session))]),
+  ];
+  return {
+    members: await loadProfiles(db, session, userIds),
+    keepApart: await loadKeepApart(db, userIds),
+  };
+}

@@ -1,0 +1,42 @@
+import {storableOp} from '../../../rules/index.js';
+import {refusedVerdict} from '../../../rules/sync/protocol.js';
+import {prepared} from './prepared.js';
+
+const readOp = prepared(['sessionId', 'opId'], (db, slots) =>
+  db
+    .selectFrom('ops')
+    .select(['rev', 'refusal'])
+    .where(eb => eb.and(slots)),
+);
+
+const writeOp = prepared(
+  ['sessionId', 'opId', 'userId', 'data', 'rev', 'refusal'],
+  (db, slots) => db.insertInto('ops').values(slots),
+);
+
+// The verdict that this op was given, or undefined for a new op.
+export async function findVerdict(db, sessionId, opId) {
+  const [row] = await readOp(db, {sessionId, opId});
+  if (!row) {
+    return undefined;
+  }
+  return row.refusal
+    ? refusedVerdict(JSON.parse(row.refusal))
+    : {ok: true, rev: row.rev};
+}
+
+export const saveAccepted = (trx, key, op, rev) =>
+  writeOp(trx, {
+    ...key,
+    data: JSON.stringify(storableOp(op)),
+    rev,
+    refusal: null,
+  });
+
+export const saveRejected = (trx, key, {code, params}) =>
+  writeOp(trx, {
+    ...key,
+    data: null,
+    rev: null,
+    refusal: JSON.stringify({code, params}),
+  });
