@@ -1,9 +1,23 @@
+import {AppState} from 'react-native';
+import {getAccount, useAccount} from '../api/account';
 import {storedState} from '../settings/storedState';
 
-// While `sessionId` is set the app shows that board alone. `toolsOpen` means
-// that the PIN was given, and is never stored.
-export const useBoardLock = storedState(
-  'boardLock',
-  {sessionId: null, toolsOpen: false},
-  {partialize: ({toolsOpen, ...stored}) => stored},
-);
+const NO_LOCK = {sessionId: null, userId: null, pin: null};
+
+// While it is set, that account sees that board alone. The PIN is kept as typed:
+// four digits survive no hash, and the account's token lies in the same storage.
+export const useBoardLock = storedState('boardLock', NO_LOCK);
+
+export const lockTo = (sessionId, pin) =>
+  useBoardLock.setState({sessionId, pin, userId: getAccount().user.id});
+
+export const liftLock = () => useBoardLock.setState(NO_LOCK);
+
+// The lock guards one account. Another that signs in here uses the app as usual.
+export function useLockedSession() {
+  const userId = useAccount()?.user.id;
+  return useBoardLock(lock => (lock.userId === userId ? lock.sessionId : null));
+}
+
+// A browser tab that was already open obeys a lock made in another.
+AppState.addEventListener('change', () => useBoardLock.persist.rehydrate());

@@ -1,8 +1,8 @@
 import {useRoute} from '@react-navigation/native';
-import {useBoardLock} from './lock';
+import {useLockedSession} from './lock';
 
 // In board mode a link to another session still shows the locked one.
 export default function useSessionId() {
   const asked = useRoute().params?.sessionId;
-  return useBoardLock(lock => lock.sessionId) ?? asked;
+  return useLockedSession() ?? asked;
 }

@@ -19,7 +19,7 @@ const SLIDE = {duration: 160};
 
 // Open while it is mounted. It draws in the nearest Portal.Host (each Screen
 // has one), so its content sees only the contexts above that host.
-export default function Sheet({title, onClose, children}) {
+export default function Sheet({title, onBack, onClose, children}) {
   const {t} = useTranslation();
   const styles = useOverlayStyles();
   const insets = useSafeAreaInsets();
@@ -64,6 +64,13 @@ export default function Sheet({title, onClose, children}) {
                 {paddingBottom: insets.bottom + 16},
               ]}>
               <View style={styles.sheetHeader}>
+                {onBack && (
+                  <IconAction
+                    icon="arrow-left"
+                    label={t('common.back')}
+                    onPress={onBack}
+                  />
+                )}
                 <Text
                   role="heading"
                   variant="titleLarge"

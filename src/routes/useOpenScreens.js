@@ -1,5 +1,6 @@
 import {useAccount} from '../api/account';
-import {useBoardLock} from '../boardMode/lock';
+import {useLockedSession} from '../boardMode/lock';
+import {useToolsOpen} from '../boardMode/tools';
 import {SCREENS} from './screens';
 
 const ENTRANCES = ['SignIn', 'ProfileSetup'];
@@ -9,7 +10,8 @@ const EVERYDAY = Object.keys(SCREENS).filter(name => !ENTRANCES.includes(name));
 // can reach the others.
 export default function useOpenScreens() {
   const account = useAccount();
-  const {sessionId, toolsOpen} = useBoardLock();
+  const sessionId = useLockedSession();
+  const toolsOpen = useToolsOpen();
   if (!account) {
     return {names: ['SignIn']};
   }

@@ -1,0 +1,61 @@
+import {useTranslation} from 'react-i18next';
+import {confirm} from '../components/confirm';
+import {useBoardControl, useSyncStatus, useViewer} from '../sync';
+import {liftLock, lockTo} from './lock';
+import {closeTools} from './tools';
+import useHostRights from './useHostRights';
+import useSessionId from './useSessionId';
+
+// Into and out of board mode. Each step resolves to whether it happened.
+export default function useBoardMode() {
+  const {t} = useTranslation();
+  const sessionId = useSessionId();
+  const {isBoard, hasBoardDevice, readOnly} = useViewer();
+  const {takeOver, handBack, resume} = useBoardControl();
+  const online = useSyncStatus(status => status.connection === 'online');
+  const {unlock} = useHostRights();
+
+  const ask = name =>
+    confirm({
+      title: t(`desk.boardMode.${name}.title`),
+      text: t(`desk.boardMode.${name}.text`),
+      yes: t(`desk.boardMode.${name}.yes`),
+    });
+
+  const becomeBoard = async () =>
+    isBoard || ((!hasBoardDevice || (await ask('takeOver'))) && takeOver());
+
+  async function start(pin) {
+    const isOurs = await becomeBoard();
+    if (isOurs) {
+      closeTools();
+      lockTo(sessionId, pin);
+    }
+    return isOurs;
+  }
+
+  // The lock is the device's own, so lifting it must never need the server.
+  async function leave() {
+    if (!(await unlock())) {
+      return false;
+    }
+    const stillBoard = isBoard && !(online && (await handBack()));
+    if (stillBoard && !(await ask('leaveOffline'))) {
+      return false;
+    }
+    if (readOnly) {
+      resume();
+    }
+    liftLock();
+    closeTools();
+    return true;
+  }
+
+  return {
+    start,
+    leave,
+    becomeBoard,
+    giveToServer: async () =>
+      (isBoard || (await ask('handBack'))) && handBack(),
+  };
+}

@@ -1,0 +1,60 @@
+import {useState} from 'react';
+import {View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import {Text} from 'react-native-paper';
+import {CODE_DIGITS} from '../../../rules/index.js';
+import {useTypedKeys} from '../../device/typedKeys';
+import useAnnouncement from '../useAnnouncement';
+import Countdown from './Countdown';
+import Keys from './Keys';
+import Slots from './Slots';
+import {useKeypadStyles} from './styles/keypad';
+
+// Calls `onCode` at the last digit and empties itself. `problem` says what was
+// wrong with that code, and `lockedFor` is in seconds.
+export default function Keypad({
+  prompt,
+  problem,
+  lockedFor = 0,
+  secret = false,
+  busy = false,
+  onCode,
+}) {
+  const {t} = useTranslation();
+  const styles = useKeypadStyles();
+  const [typed, setTyped] = useState('');
+  const disabled = busy || lockedFor > 0;
+  const warning = lockedFor > 0 ? t('desk.keypad.locked') : !typed && problem;
+
+  function press(key) {
+    if (key === 'Backspace') {
+      setTyped(typed.slice(0, -1));
+    } else if (/^\d$/.test(key) && !disabled) {
+      const code = typed + key;
+      setTyped(code.length < CODE_DIGITS ? code : '');
+      if (code.length === CODE_DIGITS) {
+        onCode(code);
+      }
+    }
+  }
+  useTypedKeys(press);
+  useAnnouncement(warning);
+
+  return (
+    <View style={styles.pad}>
+      {lockedFor > 0 ? (
+        <Countdown seconds={lockedFor} />
+      ) : (
+        <Slots length={CODE_DIGITS} typed={typed} secret={secret} />
+      )}
+      <View role="status" style={styles.message}>
+        <Text
+          variant="bodyLarge"
+          style={warning ? styles.problem : styles.prompt}>
+          {warning || prompt}
+        </Text>
+      </View>
+      <Keys disabled={disabled} onKey={press} />
+    </View>
+  );
+}

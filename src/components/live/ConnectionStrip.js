@@ -1,0 +1,37 @@
+import {useTranslation} from 'react-i18next';
+import {useBoard, useSyncStatus} from '../../sync';
+import OfflineStrip from './OfflineStrip';
+import Strip from './Strip';
+import useLasting from './useLasting';
+
+const USUAL_CONNECTING_MS = 2000;
+
+// Offline with the pending count, then the backlog going out, then "All sent".
+export default function ConnectionStrip() {
+  const {t} = useTranslation();
+  const loaded = useBoard(Boolean);
+  const connection = useSyncStatus(status => status.connection);
+  const progress = useSyncStatus(status => status.progress);
+  const connecting = connection === 'connecting';
+  const isSlow = useLasting(connecting, USUAL_CONNECTING_MS);
+
+  if (!loaded || (connecting && !isSlow)) {
+    return null;
+  }
+  if (connection !== 'online') {
+    return <OfflineStrip />;
+  }
+  if (!progress) {
+    return null;
+  }
+  const pending = progress.total - progress.sent;
+  const state = t(pending ? 'desk.sync.sending' : 'desk.sync.allSent');
+  return (
+    <Strip
+      tone={pending ? 'notice' : 'good'}
+      icon={pending ? 'cloud-upload-outline' : 'cloud-check-outline'}
+      title={t('desk.sync.withPending', {state, pending})}
+      detail={t('desk.sync.progress', progress)}
+    />
+  );
+}

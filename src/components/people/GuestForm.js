@@ -1,0 +1,63 @@
+import {useState} from 'react';
+import {useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {labelOf, namesakesOf} from '../../../rules/index.js';
+import {errorText} from '../../api/errorText';
+import useHostRights from '../../boardMode/useHostRights';
+import useHostSend from '../../boardMode/useHostSend';
+import {newId} from '../../device/ids';
+import {useGetBoard} from '../../sync';
+import Action from '../Action';
+import Note from '../Note';
+import {showToast} from '../toast';
+import GenderChoices from './GenderChoices';
+import NameFields from './NameFields';
+import TierChoices from './TierChoices';
+import useGuestForm from './useGuestForm';
+
+export default function GuestForm({onDone}) {
+  const {t} = useTranslation();
+  const {form, forget} = useGuestForm();
+  const {gender, tier} = useWatch({control: form.control});
+  const {canManage} = useHostRights();
+  const getBoard = useGetBoard();
+  const send = useHostSend();
+  const [problem, setProblem] = useState(null);
+
+  function add(guest) {
+    const shownAs = guest.nickname || guest.name;
+    if (namesakesOf(getBoard(), shownAs).length > 0) {
+      setProblem(t('desk.person.namesake', {name: shownAs}));
+      form.setFocus('nickname');
+      return;
+    }
+    const attendanceId = newId();
+    const payload = {...guest, attendanceId, tier: canManage ? tier : null};
+    const onRefusal = refusal => setProblem(errorText(refusal));
+    if (send('addGuest', payload, {onRefusal})) {
+      forget();
+      showToast(
+        t('desk.guest.added', {name: labelOf(getBoard(), attendanceId)}),
+      );
+      onDone();
+    }
+  }
+
+  return (
+    <>
+      <NameFields form={form} withName />
+      <GenderChoices
+        value={gender}
+        onChange={value => form.setValue('gender', value)}
+      />
+      {canManage && (
+        <TierChoices
+          value={tier}
+          onChange={value => form.setValue('tier', value)}
+        />
+      )}
+      {problem && <Note error>{problem}</Note>}
+      <Action label={t('desk.guest.add')} onPress={form.handleSubmit(add)} />
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {errorText} from '../../api/errorText';
+import {currentPosition} from '../../device/location';
+import {sendOnce} from '../../sync';
+import useNow from '../useNow';
+
+// A player's own check-in. `busy` and `failure.by` are 'code' or 'position'.
+export default function useOwnCheckIn(sessionId, {onDone, onOffline}) {
+  const {t} = useTranslation();
+  const [busy, setBusy] = useState(null);
+  const [failure, setFailure] = useState(null);
+  const [lockedUntil, setLockedUntil] = useState(0);
+  const now = useNow(250);
+
+  async function attempt(by, payload) {
+    setBusy(by);
+    setFailure(null);
+    try {
+      await sendOnce(sessionId, 'checkIn', payload);
+      onDone();
+    } catch (refusal) {
+      if (refusal.code === 'keypad_locked') {
+        setLockedUntil(Date.now() + refusal.params.seconds * 1000);
+      } else if (refusal.code === 'needs_connection' && onOffline) {
+        onOffline(payload);
+      } else {
+        setFailure({by, text: errorText(refusal)});
+      }
+    }
+    setBusy(null);
+  }
+
+  async function byPosition() {
+    setBusy('position');
+    try {
+      await attempt('position', {position: await currentPosition({ask: true})});
+    } catch (error) {
+      const cause = error.code === 'denied' ? 'locationDenied' : 'noLocation';
+      setFailure({by: 'position', text: t(`desk.checkIn.${cause}`)});
+      setBusy(null);
+    }
+  }
+
+  return {
+    busy,
+    failure,
+    lockedFor: Math.max(0, Math.ceil((lockedUntil - now) / 1000)),
+    byCode: code => attempt('code', {code}),
+    byPosition,
+  };
+}

@@ -1,0 +1,49 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useBoardLock} from '../../../../boardMode/lock';
+import Action from '../../../../components/Action';
+import GuardedKeypad, {
+  forgetTries,
+} from '../../../../components/keypad/GuardedKeypad';
+import NewPin from '../../../../components/keypad/NewPin';
+import Sheet from '../../../../components/Sheet';
+import MailedCode from './MailedCode';
+
+// Asks for the PIN, or replaces it once the host proves who they are by e-mail.
+export default function PinSheet({onAnswer}) {
+  const {t} = useTranslation();
+  const pin = useBoardLock(lock => lock.pin);
+  const [step, setStep] = useState('ask');
+
+  function replace(newPin) {
+    useBoardLock.setState({pin: newPin});
+    forgetTries('pin');
+    onAnswer(true);
+  }
+
+  return (
+    <Sheet
+      title={t(step === 'ask' ? 'desk.pin.title' : 'desk.pin.reset')}
+      onClose={() => onAnswer(false)}>
+      {step === 'ask' && (
+        <>
+          <GuardedKeypad
+            secret
+            name="pin"
+            code={pin}
+            prompt={t('desk.pin.prompt')}
+            wrongKey="desk.pin.wrong"
+            onRight={() => onAnswer(true)}
+          />
+          <Action
+            kind="text"
+            label={t('desk.pin.forgot')}
+            onPress={() => setStep('mail')}
+          />
+        </>
+      )}
+      {step === 'mail' && <MailedCode onProved={() => setStep('choose')} />}
+      {step === 'choose' && <NewPin onChosen={replace} />}
+    </Sheet>
+  );
+}

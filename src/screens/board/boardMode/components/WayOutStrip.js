@@ -1,0 +1,29 @@
+import {useTranslation} from 'react-i18next';
+import useBoardMode from '../../../../boardMode/useBoardMode';
+import Action from '../../../../components/Action';
+import Strip from '../../../../components/live/Strip';
+import useLasting from '../../../../components/live/useLasting';
+import {useBoard, useViewer} from '../../../../sync';
+
+const SETTLING_MS = 1500;
+
+// A locked device with no night to run: the session is over, deleted or out of
+// reach, or this account no longer runs it. SyncBanner speaks for a replaced one.
+export default function WayOutStrip() {
+  const {t} = useTranslation();
+  const {isBoard, readOnly} = useViewer();
+  const isOn = useBoard(board => Boolean(board) && board.state !== 'ended');
+  const isIdle = useLasting(!(isOn && (isBoard || readOnly)), SETTLING_MS);
+  const {leave} = useBoardMode();
+  return (
+    isIdle && (
+      <Strip icon="lock" title={t('desk.boardMode.stillLocked')}>
+        <Action
+          kind="wood"
+          label={t('desk.tools.device.leave')}
+          onPress={leave}
+        />
+      </Strip>
+    )
+  );
+}

@@ -1,0 +1,21 @@
+import {useTranslation} from 'react-i18next';
+import SelfCheckIn from '../../../../components/people/SelfCheckIn';
+import {showToast} from '../../../../components/toast';
+import {useBoard, useSend} from '../../../../sync';
+
+export default function OwnCheckIn({onClose}) {
+  const {t} = useTranslation();
+  const sessionId = useBoard(board => board.sessionId);
+  const send = useSend();
+
+  function queue(payload) {
+    if (send('checkIn', payload)) {
+      showToast(t('desk.checkIn.queued'));
+      onClose();
+    }
+  }
+
+  return (
+    <SelfCheckIn sessionId={sessionId} onClose={onClose} onOffline={queue} />
+  );
+}

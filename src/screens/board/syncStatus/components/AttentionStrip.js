@@ -1,0 +1,54 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import Action from '../../../../components/Action';
+import Strip from '../../../../components/live/Strip';
+import Note from '../../../../components/Note';
+import Sheet from '../../../../components/Sheet';
+import {useSyncStatus} from '../../../../sync';
+import RefusedAction from './RefusedAction';
+
+export default function AttentionStrip() {
+  const {t} = useTranslation();
+  const {needsAttention, dismiss} = useSyncStatus();
+  const [isOpen, setOpen] = useState(false);
+  if (needsAttention.length === 0) {
+    return null;
+  }
+
+  function drop(entries) {
+    setOpen(entries.length < needsAttention.length);
+    entries.forEach(entry => dismiss(entry.opId));
+  }
+
+  return (
+    <Strip
+      tone="bad"
+      icon="alert"
+      title={t('desk.attention.count', {count: needsAttention.length})}>
+      <Action
+        kind="wood"
+        label={t('desk.attention.review')}
+        onPress={() => setOpen(true)}
+      />
+      {isOpen && (
+        <Sheet title={t('desk.attention.title')} onClose={() => setOpen(false)}>
+          <Note>{t('desk.attention.explained')}</Note>
+          {needsAttention.map(entry => (
+            <RefusedAction
+              key={entry.opId}
+              entry={entry}
+              onDismiss={() => drop([entry])}
+            />
+          ))}
+          {needsAttention.length > 1 && (
+            <Action
+              kind="plain"
+              label={t('desk.attention.dismissAll')}
+              onPress={() => drop(needsAttention)}
+            />
+          )}
+        </Sheet>
+      )}
+    </Strip>
+  );
+}

@@ -1,0 +1,20 @@
+import ConnectionStrip from '../../../components/live/ConnectionStrip';
+import {useSyncStatus, useViewer} from '../../../sync';
+import AttentionStrip from './components/AttentionStrip';
+import ReplacedStrip from './components/ReplacedStrip';
+import UnreachableStrip from './components/UnreachableStrip';
+
+export default function SyncBanner() {
+  const {isBoard, readOnly} = useViewer();
+  const boardIsSilent = useSyncStatus(
+    status => status.connection === 'online' && !status.boardReachable,
+  );
+  return (
+    <>
+      <ConnectionStrip />
+      {readOnly && <ReplacedStrip />}
+      {boardIsSilent && !isBoard && !readOnly && <UnreachableStrip />}
+      <AttentionStrip />
+    </>
+  );
+}

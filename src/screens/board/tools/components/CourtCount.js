@@ -1,0 +1,19 @@
+import {useTranslation} from 'react-i18next';
+import {MAX_COURTS} from '../../../../../rules/vocabulary.js';
+import NumberStepper from '../../../../components/NumberStepper';
+import {useBoard, useSend} from '../../../../sync';
+
+export default function CourtCount() {
+  const {t} = useTranslation();
+  const count = useBoard(board => board.courts.length);
+  const send = useSend();
+  return (
+    <NumberStepper
+      label={t('desk.tools.courts')}
+      value={count}
+      min={1}
+      max={MAX_COURTS}
+      onChange={courtCount => send('setCourtCount', {courtCount})}
+    />
+  );
+}

@@ -1,0 +1,45 @@
+import {useTranslation} from 'react-i18next';
+import {useLockedSession} from '../../../../boardMode/lock';
+import useBoardMode from '../../../../boardMode/useBoardMode';
+import useHostRights from '../../../../boardMode/useHostRights';
+import Row from '../../../../components/Row';
+import {useBoard, useViewer} from '../../../../sync';
+
+// Which device runs the night: this one, another, or the server.
+export default function DeviceRows({onOpen, onDone}) {
+  const {t} = useTranslation();
+  const isLocked = Boolean(useLockedSession());
+  const {isBoard, hasBoardDevice} = useViewer();
+  const isOver = useBoard(board => board.state === 'ended');
+  const {unlock} = useHostRights();
+  const {leave, becomeBoard, giveToServer} = useBoardMode();
+
+  const row = (name, icon, onPress) => (
+    <Row
+      icon={icon}
+      title={t(`desk.tools.device.${name}`)}
+      detail={t(`desk.tools.device.${name}Hint`)}
+      onPress={onPress}
+    />
+  );
+  const thenClose = step => async () =>
+    (await unlock()) && (await step()) && onDone();
+
+  return (
+    <>
+      {isLocked &&
+        row('leave', 'exit-to-app', async () => (await leave()) && onDone())}
+      {!isLocked &&
+        !isOver &&
+        row('start', 'tablet', () => onOpen('boardMode'))}
+      {hasBoardDevice &&
+        !isBoard &&
+        !isOver &&
+        row('takeOver', 'swap-horizontal', thenClose(becomeBoard))}
+      {hasBoardDevice &&
+        !isLocked &&
+        !isOver &&
+        row('handBack', 'cloud-outline', thenClose(giveToServer))}
+    </>
+  );
+}

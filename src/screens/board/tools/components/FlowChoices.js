@@ -1,0 +1,21 @@
+import {useTranslation} from 'react-i18next';
+import useHostSend from '../../../../boardMode/useHostSend';
+import Choices from '../../../../components/Choices';
+import {optionsOf} from '../../../../i18n/options';
+import {useBoard} from '../../../../sync';
+
+const FLOWS = ['running', 'paused', 'lastGames'];
+
+export default function FlowChoices() {
+  const {t} = useTranslation();
+  const current = useBoard(board => board.flow);
+  const send = useHostSend();
+  return (
+    <Choices
+      label={t('desk.tools.flow')}
+      options={optionsOf('desk.tools.flows', FLOWS)}
+      value={current}
+      onChange={flow => send('setFlow', {flow})}
+    />
+  );
+}

@@ -1,0 +1,43 @@
+import {useTranslation} from 'react-i18next';
+import {Divider} from 'react-native-paper';
+import useHostRights from '../../../../boardMode/useHostRights';
+import Row from '../../../../components/Row';
+import {useBoard, useViewer} from '../../../../sync';
+import CourtCount from './CourtCount';
+import DeviceRows from './DeviceRows';
+import EndNight from './EndNight';
+import FlowChoices from './FlowChoices';
+import ScreenLinks from './ScreenLinks';
+import SettingsRow from './SettingsRow';
+import Shortcuts from './Shortcuts';
+import TonightsCode from './TonightsCode';
+
+export default function Menu({onOpen, onDone}) {
+  const {t} = useTranslation();
+  const {canManage, canUnlock, unlock} = useHostRights();
+  const {isOrganiser, readOnly} = useViewer();
+  const isOver = useBoard(board => board.state === 'ended');
+  const mayRun = isOrganiser && !readOnly && !isOver;
+  const mayHost = canManage && !isOver;
+  return (
+    <>
+      {mayHost && <TonightsCode />}
+      {mayRun && <Shortcuts onOpen={onOpen} />}
+      {canManage && <ScreenLinks onDone={onDone} />}
+      {mayRun && <CourtCount />}
+      {mayHost && <FlowChoices />}
+      <Divider />
+      {mayHost && <SettingsRow onPress={() => onOpen('settings')} />}
+      {canUnlock && (
+        <Row
+          icon="lock"
+          title={t('desk.tools.unlock')}
+          detail={t('desk.tools.unlockHint')}
+          onPress={unlock}
+        />
+      )}
+      <DeviceRows onOpen={onOpen} onDone={onDone} />
+      {mayHost && <EndNight onDone={onDone} />}
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {keepToolsOpen} from '../../../boardMode/tools';
+import useHostRights from '../../../boardMode/useHostRights';
+import TouchWatcher from '../../../components/live/TouchWatcher';
+import GuestForm from '../../../components/people/GuestForm';
+import Sheet from '../../../components/Sheet';
+import {layout} from '../../../components/styles/layout';
+import Menu from './components/Menu';
+import PasteList from './components/PasteList';
+import PlaySettings from './components/PlaySettings';
+import StartBoardMode from './components/StartBoardMode';
+
+const PAGES = {
+  menu: Menu,
+  guest: GuestForm,
+  paste: PasteList,
+  settings: PlaySettings,
+  boardMode: StartBoardMode,
+};
+
+export default function HostTools({onClose}) {
+  const {t} = useTranslation();
+  const {canManage} = useHostRights();
+  const [asked, setPage] = useState('menu');
+  // The tools may lock again while the settings are showing.
+  const page = asked === 'settings' && !canManage ? 'menu' : asked;
+  const Page = PAGES[page];
+  return (
+    <Sheet
+      key={page}
+      title={t(`desk.tools.pages.${page}`)}
+      onBack={page === 'menu' ? undefined : () => setPage('menu')}
+      onClose={onClose}>
+      <TouchWatcher style={layout.stack} onTouch={keepToolsOpen}>
+        <Page onOpen={setPage} onDone={onClose} />
+      </TouchWatcher>
+    </Sheet>
+  );
+}
