@@ -11,6 +11,8 @@ import {onAccountChange} from './account';
 const STORAGE_KEY = 'lastResults';
 // Few and small, since they share a browser's storage with the outbox.
 const MOST_KEPT = 12;
+// So that trying many filters does not push Home's answer out.
+const MOST_OF_ONE_URL = 2;
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -19,16 +21,20 @@ export const queryClient = new QueryClient({
       networkMode: 'always',
       retry: false,
       staleTime: 2000,
-      gcTime: 60 * 60 * 1000,
+      gcTime: 24 * 60 * 60 * 1000,
     },
     mutations: {networkMode: 'always'},
   },
 });
 
+// The cursor goes too: it holds an exact distance from the user.
 function withFirstPageOnly(query) {
   const {data} = query.state;
   const firstPage = data.pages
-    ? {pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1)}
+    ? {
+        pages: [{...data.pages[0], next: undefined}],
+        pageParams: data.pageParams.slice(0, 1),
+      }
     : data;
   return {
     ...query,
@@ -42,17 +48,31 @@ function withFirstPageOnly(query) {
   };
 }
 
+// Exact distances to three venues would give away where the user stood.
+const withRoughDistances = (key, value) =>
+  key === 'distanceKm' && value !== null
+    ? Math.max(1, Math.round(value))
+    : value;
+
+const isAmongNewestOfItsUrl = ({queryKey: [url]}, index, queries) =>
+  queries.slice(0, index).filter(newer => newer.queryKey[0] === url).length <
+  MOST_OF_ONE_URL;
+
 function keepLastResults() {
   const {queries} = dehydrate(queryClient, {
     shouldDehydrateQuery: query => query.meta?.keep && query.state.data,
   });
   const newest = queries
     .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .filter(isAmongNewestOfItsUrl)
     .slice(0, MOST_KEPT);
   try {
     storage.set(
       STORAGE_KEY,
-      JSON.stringify({queries: newest.map(withFirstPageOnly)}),
+      JSON.stringify(
+        {queries: newest.map(withFirstPageOnly)},
+        withRoughDistances,
+      ),
     );
   } catch {
     // Only a cache: with no room for it, the next start fetches afresh.

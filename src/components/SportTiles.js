@@ -11,7 +11,7 @@ import Tap from './Tap';
 import {toggled} from './toggled';
 
 // Big picture tiles. An array as `value` allows several.
-export default function SportTiles({value, onChange}) {
+export default function SportTiles({value, large = false, onChange}) {
   const {t} = useTranslation();
   const styles = useChoiceStyles();
   const colors = useColors();
@@ -26,11 +26,15 @@ export default function SportTiles({value, onChange}) {
             role={several ? 'checkbox' : 'radio'}
             label={t(`common.sports.${sport}`)}
             aria-checked={chosen}
-            style={[styles.tile, chosen && styles.chosenTile]}
+            style={[
+              styles.tile,
+              large && styles.largeTile,
+              chosen && styles.chosenTile,
+            ]}
             onPress={() => onChange(several ? toggled(value, sport) : sport)}>
-            <SportArt sport={sport} size={72} />
+            <SportArt sport={sport} size={large ? 96 : 72} />
             <PixelText
-              size={22}
+              size={large ? 28 : 22}
               color={chosen ? colors.brass : colors.onFelt}
               style={layout.centredText}>
               {t(`common.sports.${sport}`)}

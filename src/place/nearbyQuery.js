@@ -3,12 +3,12 @@ import {queryClient} from '../api/queryClient';
 import {settledPlace} from './locate';
 import {onPlaceChange} from './store';
 
-const NEARBY = {queryKey: ['nearby']};
+const NEARBY = 'nearby';
 
 // Query options for a GET around the user's place. The position stays out of
 // the key, which is stored; so the last answer also shows before a fix arrives.
 export const nearbyQuery = (url, params) => ({
-  queryKey: [...NEARBY.queryKey, url, params ?? null],
+  queryKey: [url, params ?? null, NEARBY],
   async queryFn({signal, pageParam}) {
     const place = await settledPlace();
     return call('get', url, undefined, {
@@ -20,6 +20,7 @@ export const nearbyQuery = (url, params) => ({
 
 // Cancelled first, so that a slow answer for the old place is never shown.
 onPlaceChange(async () => {
-  await queryClient.cancelQueries(NEARBY);
-  await queryClient.invalidateQueries(NEARBY);
+  const nearby = {predicate: query => query.queryKey[2] === NEARBY};
+  await queryClient.cancelQueries(nearby);
+  await queryClient.invalidateQueries(nearby);
 });

@@ -37,7 +37,7 @@ export default function LocateAction({locate, onFix}) {
         <Action
           kind="text"
           label={t('places.openSettings')}
-          onPress={Linking.openSettings.bind(Linking)}
+          onPress={() => Linking.openSettings()}
         />
       )}
     </View>

@@ -9,6 +9,7 @@ import {directionText} from '../../place/distanceText';
 import Action from '../Action';
 import FormText from '../FormText';
 import Note from '../Note';
+import useLeaveGuard from '../useLeaveGuard';
 import VenueMap from './VenueMap';
 
 const OPENING_KM = 2;
@@ -19,6 +20,7 @@ const venueText = newVenue.pick({name: true, postcode: true});
 export default function NewVenue({centre, postcode, venues, onChoose}) {
   const {t} = useTranslation();
   const form = useSchemaForm(venueText, {name: '', postcode});
+  useLeaveGuard(form.formState.isDirty);
   const [dropped, setDropped] = useState(null);
   const pin = dropped?.centre === centre ? dropped.spot : centre;
   const save = useAction(

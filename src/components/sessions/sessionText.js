@@ -1,23 +1,30 @@
 import i18next from 'i18next';
+import {getTimeZone} from 'react-native-localize';
+import {addDays} from '../../../rules/sessions/calendar.js';
 import {LEVELS} from '../../../rules/vocabulary.js';
-import {addDays, dateText} from '../../i18n/dates';
+import {dateText} from '../../i18n/dates';
 import {distanceText} from '../../place/distanceText';
 
 export const joined = (...parts) => parts.filter(Boolean).join(' · ');
 
 export const titleOf = session => session.clubName ?? session.venue.name;
 
-// By the venue's clock, and worked out here because a stored answer's
-// `isToday` may be days old.
-export function dayText({startsAt, local}, now = Date.now()) {
-  const zoneOffset =
+// An instant as '2027-03-30T19:30…' on the venue's clock around that session.
+export function onVenueClock({startsAt, local}, ms) {
+  const offset =
     Date.parse(`${local.date}T${local.start}Z`) - Date.parse(startsAt);
-  const today = new Date(now + zoneOffset).toISOString().slice(0, 10);
-  const near = {
+  return new Date(ms + offset).toISOString();
+}
+
+// Worked out here, because a stored answer's `isToday` may be days old.
+export function dayText(session, now = Date.now()) {
+  const today = onVenueClock(session, now).slice(0, 10);
+  const names = {
     [today]: 'session.today',
     [addDays(today, 1)]: 'session.tomorrow',
-  }[local.date];
-  return near ? i18next.t(near) : dateText(local.date);
+  };
+  const {date} = session.local;
+  return names[date] ? i18next.t(names[date]) : dateText(date);
 }
 
 export const hoursText = ({start, end}) => `${start}–${end}`;
@@ -53,8 +60,21 @@ export const whereText = ({clubName, venue, distanceKm}) =>
 
 export function comingText({coming, attendeeCount}) {
   const names = coming
-    .map(name => name ?? i18next.t('common.formerPlayer'))
+    .map(name => name || i18next.t('common.formerPlayer'))
     .join(', ');
   const count = attendeeCount - coming.length;
   return count > 0 ? i18next.t('session.andMore', {names, count}) : names;
 }
+
+export const rulesText = ({pickMode, scoreMode, winnersFirst}) =>
+  joined(
+    i18next.t(`common.pickModes.${pickMode}`),
+    i18next.t(`common.scoreModes.${scoreMode}`),
+    winnersFirst && i18next.t('session.winnersFirst'),
+  );
+
+// Null when the venue keeps the device's own time.
+export const zoneText = ({timeZone}) =>
+  timeZone === getTimeZone()
+    ? null
+    : i18next.t('session.venueClock', {zone: timeZone.replace(/_/g, ' ')});

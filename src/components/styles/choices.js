@@ -45,6 +45,7 @@ export const useChoiceStyles = themedStyles(colors => ({
     borderColor: colors.felt,
     backgroundColor: colors.felt,
   },
+  largeTile: {flexBasis: '40%', paddingVertical: 16},
   chosenTile: {borderColor: colors.brass, backgroundColor: colors.feltDeep},
   tick: {
     position: 'absolute',

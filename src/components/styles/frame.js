@@ -15,6 +15,9 @@ export const useFrameStyles = themedStyles(colors => ({
   title: {flex: 1, marginHorizontal: 4},
   loneTitle: {marginLeft: 12},
   column: {...column, padding: 16, gap: 16},
+  wideColumn: {maxWidth: 1100},
+  pane: {gap: 16},
+  panes: {flexDirection: 'row', alignItems: 'flex-start', gap: 24},
   footer: {...column, paddingHorizontal: 16, paddingVertical: 8, gap: 8},
   footBar: {
     flexDirection: 'row',

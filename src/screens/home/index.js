@@ -1,5 +1,44 @@
+import {useTranslation} from 'react-i18next';
+import Columns from '../../components/Columns';
+import Fetched from '../../components/Fetched';
+import Credit from '../../components/places/Credit';
 import Screen from '../../components/Screen';
+import usePull from '../../components/usePull';
+import {usePlace} from '../../place/store';
+import useNearby from '../../place/useNearby';
+import Clubs from './components/Clubs';
+import FreeDays from './components/FreeDays';
+import Hosting from './components/Hosting';
+import Sessions from './components/Sessions';
+
+// Often enough for a card to turn live or finished by itself.
+const REFRESH_MS = 30000;
 
 export default function Home() {
-  return <Screen title="Home" main />;
+  const {t} = useTranslation();
+  const place = usePlace();
+  const query = useNearby('/home', {keep: true, refetchInterval: REFRESH_MS});
+  return (
+    <Screen
+      main
+      wide
+      title={t('common.appName')}
+      top={<FreeDays />}
+      refreshControl={usePull()}>
+      <Fetched query={query}>
+        {home => (
+          <Columns
+            first={<Sessions home={home} />}
+            second={
+              <>
+                <Clubs home={home} />
+                <Hosting />
+                <Credit place={place} />
+              </>
+            }
+          />
+        )}
+      </Fetched>
+    </Screen>
+  );
 }

@@ -1,5 +1,55 @@
+import {useTranslation} from 'react-i18next';
+import {isWorthRetrying} from '../../api/errorText';
+import Columns from '../../components/Columns';
+import Fetched from '../../components/Fetched';
+import Panel from '../../components/Panel';
 import Screen from '../../components/Screen';
+import SessionHero from '../../components/sessions/SessionHero';
+import usePull from '../../components/usePull';
+import useFetch from '../../api/useFetch';
+import Attendees from './components/Attendees';
+import Facts from './components/Facts';
+import MainActions from './components/MainActions';
+import Running from './components/Running';
+import Ways from './components/Ways';
 
-export default function Session() {
-  return <Screen title="Session" />;
+const REFRESH_MS = 15000;
+
+export default function Session({route}) {
+  const {t} = useTranslation();
+  const query = useFetch(`/sessions/${route.params.sessionId}`, {
+    keep: true,
+    refetchInterval: REFRESH_MS,
+  });
+  const refused = query.error && !isWorthRetrying(query.error);
+  const known = refused ? undefined : query.data;
+  return (
+    <Screen
+      wide
+      title={t(known ? `common.sports.${known.sport}` : 'session.title')}
+      refreshControl={usePull()}
+      footer={known && <MainActions session={known} />}>
+      <Fetched query={query}>
+        {session => (
+          <Columns
+            first={
+              <>
+                <Panel felt>
+                  <SessionHero session={session} />
+                </Panel>
+                <Facts session={session} />
+                <Ways session={session} />
+              </>
+            }
+            second={
+              <>
+                {session.myRole !== 'player' && <Running session={session} />}
+                <Attendees session={session} />
+              </>
+            }
+          />
+        )}
+      </Fetched>
+    </Screen>
+  );
 }

@@ -1,5 +1,28 @@
+import {useTranslation} from 'react-i18next';
+import useFetch from '../../api/useFetch';
+import Fetched from '../../components/Fetched';
 import Screen from '../../components/Screen';
+import Stepper from './components/Stepper';
 
-export default function SessionForm() {
-  return <Screen title="SessionForm" />;
+// With {sessionId} it edits that session; with {clubId} it starts from that club.
+export default function SessionForm({route}) {
+  const {t} = useTranslation();
+  const {sessionId, clubId} = route.params ?? {};
+  const needed = Boolean(sessionId || clubId);
+  const query = useFetch(
+    sessionId ? `/sessions/${sessionId}` : `/clubs/${clubId}`,
+    {enabled: needed},
+  );
+  if (needed && !query.data) {
+    return (
+      <Screen title={t('session.title')}>
+        <Fetched query={query} />
+      </Screen>
+    );
+  }
+  return sessionId ? (
+    <Stepper session={query.data} />
+  ) : (
+    <Stepper club={query.data} />
+  );
 }

@@ -13,6 +13,13 @@ export const useCardStyles = themedStyles(colors => ({
   body: {flex: 1, gap: 2, padding: 12},
   title: {fontWeight: '700'},
   badges: {flexDirection: 'row', flexWrap: 'wrap', gap: 4, marginTop: 4},
+  baseline: {
+    paddingBottom: 8,
+    borderBottomWidth: 2,
+    borderColor: colors.onFelt,
+  },
+  onFelt: {color: colors.onFelt},
+  onFeltMuted: {color: colors.onFeltMuted},
   coming: {marginTop: 4},
   follow: {
     borderRadius: 0,

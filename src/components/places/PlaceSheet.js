@@ -1,0 +1,33 @@
+import {useTranslation} from 'react-i18next';
+import {forgetChoice, usePlace, useSavedPostcode} from '../../place/store';
+import Action from '../Action';
+import Note from '../Note';
+import Sheet from '../Sheet';
+import Credit from './Credit';
+import PlaceChoices from './PlaceChoices';
+
+export default function PlaceSheet({onClose}) {
+  const {t} = useTranslation();
+  const place = usePlace();
+  const saved = useSavedPostcode();
+
+  function forget() {
+    forgetChoice();
+    onClose();
+  }
+
+  return (
+    <Sheet title={t('places.whereTitle')} onClose={onClose}>
+      <PlaceChoices onChosen={onClose} />
+      {saved && (
+        <Action
+          kind="text"
+          label={t('places.forget', {label: saved.label})}
+          onPress={forget}
+        />
+      )}
+      <Note variant="bodySmall">{t('places.privacy')}</Note>
+      <Credit place={place} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,36 @@
+import {useState} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import {useQueryClient} from '@tanstack/react-query';
+import {useTranslation} from 'react-i18next';
+import Action from '../Action';
+import SelfCheckIn from '../people/SelfCheckIn';
+
+export default function CheckInAction({sessionId, ...props}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+  const [open, setOpen] = useState(false);
+
+  function goToBoard() {
+    navigation.navigate('Board', {sessionId});
+    queryClient.invalidateQueries();
+  }
+
+  return (
+    <>
+      <Action
+        icon="login"
+        label={t('session.checkIn')}
+        onPress={() => setOpen(true)}
+        {...props}
+      />
+      {open && (
+        <SelfCheckIn
+          sessionId={sessionId}
+          onClose={() => setOpen(false)}
+          onCheckedIn={goToBoard}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import {View} from 'react-native';
+import {Text} from 'react-native-paper';
+import {useColors} from '../../theme';
+import PixelText from '../PixelText';
+import SportArt from '../SportArt';
+import {layout} from '../styles/layout';
+import SessionBadges from './SessionBadges';
+import {dayText, hoursText, titleOf, whereText} from './sessionText';
+import {useCardStyles} from './styles/card';
+
+// When and where, large, for a felt panel.
+export default function SessionHero({session}) {
+  const styles = useCardStyles();
+  const colors = useColors();
+  const where = whereText(session);
+  return (
+    <View style={layout.stack}>
+      <View style={[layout.row, styles.baseline]}>
+        <View style={layout.grow}>
+          <PixelText size={30} color={colors.brass}>
+            {dayText(session)}
+          </PixelText>
+          <PixelText size={46} color={colors.onFelt} maxFontSizeMultiplier={1}>
+            {hoursText(session.local)}
+          </PixelText>
+        </View>
+        <SportArt sport={session.sport} size={80} />
+      </View>
+      <View>
+        <Text variant="titleLarge" style={[styles.title, styles.onFelt]}>
+          {titleOf(session)}
+        </Text>
+        {where ? (
+          <Text variant="bodyLarge" style={styles.onFeltMuted}>
+            {where}
+          </Text>
+        ) : null}
+      </View>
+      <SessionBadges session={session} />
+    </View>
+  );
+}

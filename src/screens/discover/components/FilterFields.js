@@ -1,0 +1,61 @@
+import {View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import {MAX_RADIUS_KM} from '../../../../rules/sessions/limits.js';
+import {LEVELS} from '../../../../rules/vocabulary.js';
+import Choices from '../../../components/Choices';
+import Note from '../../../components/Note';
+import NumberStepper from '../../../components/NumberStepper';
+import {layout} from '../../../components/styles/layout';
+import {optionsOf} from '../../../i18n/options';
+import {distanceText} from '../../../place/distanceText';
+import {setFilters, useFilters} from '../../../place/filters';
+import {usePlace} from '../../../place/store';
+import {useFilterStyles} from '../styles/filters';
+
+const RADII = [5, 10, 25, MAX_RADIUS_KM];
+
+export default function FilterFields() {
+  const {t} = useTranslation();
+  const styles = useFilterStyles();
+  const place = usePlace();
+  const filters = useFilters();
+  const bind = name => ({
+    value: filters[name],
+    onChange: value => setFilters({[name]: value}),
+  });
+  return (
+    <View style={styles.fields}>
+      <Choices
+        label={t('discover.level')}
+        options={[
+          {value: null, label: t('discover.anyLevel')},
+          ...optionsOf('common.levels', LEVELS),
+        ]}
+        {...bind('level')}
+      />
+      {place ? (
+        <>
+          <View style={layout.stack}>
+            <NumberStepper
+              label={t('discover.distance')}
+              min={1}
+              max={MAX_RADIUS_KM}
+              {...bind('km')}
+            />
+            <Choices
+              options={RADII.map(km => ({value: km, label: distanceText(km)}))}
+              {...bind('km')}
+            />
+          </View>
+          <Choices
+            label={t('discover.order')}
+            options={optionsOf('discover.sorts', ['nearest', 'soonest'])}
+            {...bind('sort')}
+          />
+        </>
+      ) : (
+        <Note>{t('discover.needsPlace')}</Note>
+      )}
+    </View>
+  );
+}

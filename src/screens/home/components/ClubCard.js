@@ -1,0 +1,54 @@
+import {View} from 'react-native';
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {Text} from 'react-native-paper';
+import Badge from '../../../components/Badge';
+import Note from '../../../components/Note';
+import Panel from '../../../components/Panel';
+import {dayText, whereText} from '../../../components/sessions/sessionText';
+import SportArt from '../../../components/SportArt';
+import {layout} from '../../../components/styles/layout';
+import {useClubStyles} from '../styles/club';
+import Week from './Week';
+
+export default function ClubCard({club}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const styles = useClubStyles();
+  const {name, nextSession: next} = club;
+  const where = whereText({...club, clubName: name});
+  const sports = club.sports
+    .map(sport => t(`common.sports.${sport}`))
+    .join(', ');
+  const days = club.weekdays.map(day => t(`common.weekdays.${day}`));
+  const door = t(club.accepting ? 'home.accepting' : 'home.notAccepting');
+  const coming = next
+    ? t(next.status === 'live' ? 'home.playingNow' : 'home.nextAt', {
+        day: dayText(next),
+        time: next.local.start,
+      })
+    : t('home.nothingPlanned');
+  return (
+    <Panel
+      label={[name, where, sports, ...days, coming, door].join(', ')}
+      onPress={() => navigation.navigate('Club', {clubId: club.id})}>
+      <View style={styles.head}>
+        <View style={styles.crest}>
+          <SportArt sport={club.sports[0]} size={40} />
+        </View>
+        <View style={layout.grow}>
+          <Text variant="titleMedium" numberOfLines={2} style={styles.name}>
+            {name}
+          </Text>
+          <Note numberOfLines={2}>{where}</Note>
+          <Note>{sports}</Note>
+        </View>
+      </View>
+      {days.length > 0 && <Week weekdays={club.weekdays} />}
+      <View style={styles.foot}>
+        <Text variant="bodyMedium">{coming}</Text>
+        <Badge tone={club.accepting ? 'good' : 'bad'} label={door} />
+      </View>
+    </Panel>
+  );
+}

@@ -1,0 +1,39 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {Text} from 'react-native-paper';
+import Panel from '../../../components/Panel';
+import BoardAction from '../../../components/sessions/BoardAction';
+import CheckInAction from '../../../components/sessions/CheckInAction';
+import SessionHero from '../../../components/sessions/SessionHero';
+import {titleOf, whenText} from '../../../components/sessions/sessionText';
+import useCheckInWait from '../../../components/sessions/useCheckInWait';
+import Tap from '../../../components/Tap';
+import {useHomeStyles} from '../styles/home';
+
+export default function NextSession({session}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const styles = useHomeStyles();
+  const wait = useCheckInWait(session);
+  const {id: sessionId, myState} = session;
+  const Next = myState === 'joined' ? CheckInAction : BoardAction;
+  return (
+    <Panel felt>
+      <Tap
+        label={`${t('home.next')}: ${titleOf(session)}, ${whenText(session)}`}
+        onPress={() => navigation.navigate('Session', {sessionId})}>
+        <Text variant="labelLarge" style={styles.onFeltMuted}>
+          {t('home.next')}
+        </Text>
+        <SessionHero session={session} />
+      </Tap>
+      {wait && myState === 'joined' ? (
+        <Text variant="bodyMedium" style={styles.onFeltMuted}>
+          {wait}
+        </Text>
+      ) : (
+        <Next kind="brass" sessionId={sessionId} />
+      )}
+    </Panel>
+  );
+}

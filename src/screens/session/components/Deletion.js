@@ -1,0 +1,76 @@
+import {useState} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {call} from '../../../api/client';
+import {refusalIn} from '../../../api/errorText';
+import useAction from '../../../api/useAction';
+import {confirm} from '../../../components/confirm';
+import Row from '../../../components/Row';
+import {showToast} from '../../../components/toast';
+import {dateText} from '../../../i18n/dates';
+import ScopeSheet from './ScopeSheet';
+
+export default function Deletion({session}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const [asking, setAsking] = useState(false);
+  const ask = (title, text, yes) => confirm({title, text, yes, danger: true});
+  const send = params =>
+    call('delete', `/sessions/${session.id}`, undefined, {params});
+
+  // Resolves to null when the host would sooner keep the results.
+  async function deleteNights(scope) {
+    try {
+      return await send({scope});
+    } catch (error) {
+      const refusal = refusalIn(error);
+      if (refusal?.code !== 'session_has_results') {
+        throw error;
+      }
+      const agreed = await ask(
+        t('session.resultsTitle'),
+        refusal.message,
+        t('session.deleteResults'),
+      );
+      return agreed ? send({scope, withResults: true}) : null;
+    }
+  }
+
+  const deletion = useAction(deleteNights, {
+    onSuccess(answer) {
+      if (answer) {
+        showToast(t('session.deleted', {count: answer.deleted}));
+        navigation.popTo('Home');
+      }
+    },
+  });
+
+  async function start(scope) {
+    const title = t(`session.deleteTitles.${scope}`, {
+      date: dateText(session.local.date),
+    });
+    if (await ask(title, t('session.deleteText'), t('common.delete'))) {
+      deletion.mutate(scope);
+    }
+  }
+
+  return (
+    <>
+      <Row
+        danger
+        icon="delete"
+        title={t('session.delete')}
+        disabled={deletion.isPending}
+        onPress={() => (session.seriesId ? setAsking(true) : start('night'))}
+      />
+      {asking && (
+        <ScopeSheet
+          title={t('session.delete')}
+          session={session}
+          onChoose={start}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import {useTranslation} from 'react-i18next';
+import Panel from '../../../components/Panel';
+import Row from '../../../components/Row';
+import {
+  gameText,
+  joined,
+  levelText,
+  rulesText,
+  zoneText,
+} from '../../../components/sessions/sessionText';
+
+export default function Facts({session}) {
+  const {t} = useTranslation();
+  const {venue, local, pickMode} = session;
+  const timeNotes = [
+    session.repeat && t(`session.every.${local.weekday}`),
+    local.endsNextDay && t('session.endsNextDay'),
+    zoneText(venue),
+  ].filter(Boolean);
+  return (
+    <Panel>
+      <Row icon="map-marker" title={venue.name} detail={venue.postcode} />
+      {timeNotes.length > 0 && (
+        <Row
+          icon="clock-outline"
+          title={timeNotes[0]}
+          detail={joined(...timeNotes.slice(1))}
+        />
+      )}
+      <Row
+        icon="signal"
+        title={levelText(session)}
+        detail={gameText(session)}
+      />
+      <Row
+        icon="swap-vertical"
+        title={rulesText(session)}
+        detail={t(`common.pickModeHints.${pickMode}`)}
+      />
+    </Panel>
+  );
+}

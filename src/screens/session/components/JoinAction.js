@@ -1,0 +1,50 @@
+import {useQueryClient} from '@tanstack/react-query';
+import {useTranslation} from 'react-i18next';
+import {call} from '../../../api/client';
+import {refusalIn} from '../../../api/errorText';
+import useAction from '../../../api/useAction';
+import Action from '../../../components/Action';
+import {confirm} from '../../../components/confirm';
+import {isGoing} from '../../../components/sessions/standing';
+import offerNotifications from '../../../notifications/offerNotifications';
+
+export default function JoinAction({session, ...props}) {
+  const {t} = useTranslation();
+  const queryClient = useQueryClient();
+  const leaving = isGoing(session);
+  const action = useAction(
+    method => call(method, `/sessions/${session.id}/join`),
+    {
+      onSuccess: (_, method) => method === 'post' && offerNotifications(),
+      // A refusal means that the screen was behind: the last place went, say.
+      onError(error) {
+        if (refusalIn(error)) {
+          queryClient.invalidateQueries();
+        }
+      },
+    },
+  );
+
+  async function leave() {
+    const easilyUndone =
+      session.myState === 'joined' && !session.full && !session.closed;
+    const question = {
+      title: t('session.leaveTitle'),
+      text: t('session.leaveText'),
+      yes: t('session.leave'),
+      danger: true,
+    };
+    if (easilyUndone || (await confirm(question))) {
+      action.mutate('delete');
+    }
+  }
+
+  return (
+    <Action
+      label={t(leaving ? 'session.leave' : 'session.join')}
+      busy={action.isPending}
+      onPress={leaving ? leave : () => action.mutate('post')}
+      {...props}
+    />
+  );
+}

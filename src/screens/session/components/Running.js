@@ -1,0 +1,54 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import LinkRow from '../../../components/LinkRow';
+import Panel from '../../../components/Panel';
+import Section from '../../../components/Section';
+import Accepting from './Accepting';
+import Code from './Code';
+import Deletion from './Deletion';
+import Deputies from './Deputies';
+import StepDown from './StepDown';
+
+// What hosts and deputies can do here.
+export default function Running({session}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const open = screen => () =>
+    navigation.navigate(screen, {sessionId: session.id});
+  const isOver = session.status === 'finished';
+  return (
+    <Section title={t('session.running')}>
+      {!isOver && <Code code={session.checkInCode} />}
+      <Panel>
+        <LinkRow
+          icon="account-multiple-check"
+          title={t('session.participants')}
+          onPress={open('Participants')}
+        />
+        {session.myRole === 'host' ? (
+          <>
+            <LinkRow
+              icon="pencil"
+              title={t('session.edit')}
+              onPress={open('SessionForm')}
+            />
+            <LinkRow
+              icon="chart-bar"
+              title={t('session.attendance')}
+              onPress={() =>
+                navigation.navigate('Attendance', {
+                  clubId: session.clubId ?? undefined,
+                })
+              }
+            />
+            <Deputies session={session} />
+            {!isOver && <Accepting session={session} />}
+            <Deletion session={session} />
+          </>
+        ) : (
+          <StepDown sessionId={session.id} />
+        )}
+      </Panel>
+    </Section>
+  );
+}

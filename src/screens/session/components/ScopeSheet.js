@@ -1,0 +1,31 @@
+import {useTranslation} from 'react-i18next';
+import Row from '../../../components/Row';
+import Sheet from '../../../components/Sheet';
+import {dateText} from '../../../i18n/dates';
+
+const ICONS = {night: 'calendar-today', later: 'calendar-arrow-right'};
+
+// Asks whether a change to a weekly session is for this night or all later ones too.
+export default function ScopeSheet({title, session, onChoose, onClose}) {
+  const {t} = useTranslation();
+  const date = dateText(session.local.date);
+
+  function choose(scope) {
+    onClose();
+    onChoose(scope);
+  }
+
+  return (
+    <Sheet title={title} onClose={onClose}>
+      {Object.entries(ICONS).map(([scope, icon]) => (
+        <Row
+          key={scope}
+          icon={icon}
+          title={t(`session.scopes.${scope}`)}
+          detail={t(`session.scopeDates.${scope}`, {date})}
+          onPress={() => choose(scope)}
+        />
+      ))}
+    </Sheet>
+  );
+}

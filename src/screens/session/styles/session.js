@@ -1,0 +1,16 @@
+import {CORNER, themedStyles} from '../../../theme';
+
+export const useSessionStyles = themedStyles(colors => ({
+  pair: {flexDirection: 'row', gap: 8},
+  code: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: 12,
+    paddingVertical: 8,
+    borderRadius: CORNER,
+    backgroundColor: colors.woodRaised,
+  },
+  codeLabel: {flex: 1, color: colors.onWood},
+  digits: {letterSpacing: 6},
+}));

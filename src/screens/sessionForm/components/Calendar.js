@@ -1,0 +1,81 @@
+import {useState} from 'react';
+import {View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import {weekdayOf} from '../../../../rules/sessions/calendar.js';
+import {WEEKDAYS} from '../../../../rules/vocabulary.js';
+import IconAction from '../../../components/IconAction';
+import Note from '../../../components/Note';
+import Panel from '../../../components/Panel';
+import PixelText from '../../../components/PixelText';
+import {layout} from '../../../components/styles/layout';
+import {deviceToday} from '../../../i18n/dates';
+import {monthAfter, monthBefore, monthOf, weeksOf} from '../month';
+import {useWhenStyles} from '../styles/when';
+import CalendarDay from './CalendarDay';
+
+// With `weekly` it also marks the nights that follow from the chosen one.
+export default function Calendar({value, weekly, onChange}) {
+  const {t} = useTranslation();
+  const styles = useWhenStyles();
+  const [month, setMonth] = useState(monthOf(value));
+  const today = deviceToday();
+  const [year, number] = month.split('-').map(Number);
+  return (
+    <Panel style={styles.calendar}>
+      <View style={layout.row}>
+        <IconAction
+          icon="chevron-left"
+          label={t('sessionForm.earlierMonth')}
+          disabled={month <= monthOf(today)}
+          onPress={() => setMonth(monthBefore(month))}
+        />
+        <PixelText
+          role="heading"
+          aria-live="polite"
+          style={[layout.grow, layout.centredText]}>
+          {t(`sessionForm.months.${number}`)} {year}
+        </PixelText>
+        <IconAction
+          icon="chevron-right"
+          label={t('sessionForm.laterMonth')}
+          onPress={() => setMonth(monthAfter(month))}
+        />
+      </View>
+      <View aria-hidden style={styles.week}>
+        {WEEKDAYS.map(day => (
+          <Note
+            key={day}
+            variant="labelMedium"
+            maxFontSizeMultiplier={1.3}
+            style={[layout.grow, layout.centredText]}>
+            {t(`common.weekdaysShort.${day}`)}
+          </Note>
+        ))}
+      </View>
+      <View role="radiogroup" aria-label={t('sessionForm.date')}>
+        {weeksOf(month).map(week => (
+          <View key={week[0]} style={styles.week}>
+            {week.map(date =>
+              monthOf(date) === month ? (
+                <CalendarDay
+                  key={date}
+                  date={date}
+                  today={today}
+                  chosen={date === value}
+                  repeated={
+                    weekly &&
+                    date > value &&
+                    weekdayOf(date) === weekdayOf(value)
+                  }
+                  onPress={() => onChange(date)}
+                />
+              ) : (
+                <View key={date} style={styles.day} />
+              ),
+            )}
+          </View>
+        ))}
+      </View>
+    </Panel>
+  );
+}

@@ -1,0 +1,49 @@
+import {useTranslation} from 'react-i18next';
+import {FORMATS, MAX_COURTS} from '../../../../rules/vocabulary.js';
+import Choices from '../../../components/Choices';
+import Note from '../../../components/Note';
+import NumberStepper from '../../../components/NumberStepper';
+import Panel from '../../../components/Panel';
+import TextField from '../../../components/TextField';
+import {optionsOf} from '../../../i18n/options';
+import {placesOf} from '../draft';
+import {problemIn} from '../problems';
+import useDraft from '../useDraft';
+import LevelRange from './LevelRange';
+import Step from './Step';
+
+export default function CourtsStep() {
+  const {t} = useTranslation();
+  const {draft, change, bind} = useDraft();
+  return (
+    <Step showsProblem>
+      <Panel>
+        <NumberStepper
+          label={t('sessionForm.courts')}
+          min={1}
+          max={MAX_COURTS}
+          {...bind('courtCount')}
+        />
+        <TextField
+          label={t('sessionForm.capacity')}
+          hint={t('sessionForm.capacityHint')}
+          error={problemIn('Courts', draft)}
+          value={placesOf(draft)}
+          inputMode="numeric"
+          returnKeyType="done"
+          selectTextOnFocus
+          onChangeText={places => change({places})}
+        />
+      </Panel>
+      <Panel>
+        <Choices
+          label={t('sessionForm.format')}
+          options={optionsOf('common.formats', FORMATS)}
+          {...bind('format')}
+        />
+        <Note>{t(`sessionForm.formatHints.${draft.format}`)}</Note>
+      </Panel>
+      <LevelRange />
+    </Step>
+  );
+}

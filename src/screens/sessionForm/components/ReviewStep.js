@@ -1,0 +1,68 @@
+import {useState} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import Action from '../../../components/Action';
+import Choices from '../../../components/Choices';
+import LinkRow from '../../../components/LinkRow';
+import Note from '../../../components/Note';
+import Panel from '../../../components/Panel';
+import Row from '../../../components/Row';
+import Screen from '../../../components/Screen';
+import {layout} from '../../../components/styles/layout';
+import {optionsOf} from '../../../i18n/options';
+import {problemIn} from '../problems';
+import {STEPS} from '../steps';
+import {summaryOf} from '../summary';
+import useDraft from '../useDraft';
+import Progress from './Progress';
+
+// The last step of a new session, and the first of an edit.
+export default function ReviewStep() {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {draft, session, save} = useDraft();
+  const [scope, setScope] = useState('night');
+  const problem = STEPS.map(step => problemIn(step, draft)).find(Boolean);
+  return (
+    <Screen
+      title={t(session ? 'session.edit' : 'sessionForm.titles.Review')}
+      top={!session && <Progress step="Review" />}
+      footer={
+        <>
+          {problem && (
+            <Note error style={layout.centredText}>
+              {problem}
+            </Note>
+          )}
+          <Action
+            label={t(session ? 'common.save' : 'sessionForm.create')}
+            disabled={Boolean(problem)}
+            busy={save.isPending}
+            onPress={() => save.mutate(scope)}
+          />
+        </>
+      }>
+      <Panel>
+        {Object.entries(summaryOf(draft)).map(([step, row]) =>
+          session && step === 'Club' ? (
+            <Row key={step} {...row} />
+          ) : (
+            <LinkRow
+              key={step}
+              {...row}
+              onPress={() => navigation.push(step, {fromReview: true})}
+            />
+          ),
+        )}
+      </Panel>
+      {session?.seriesId && (
+        <Choices
+          label={t('sessionForm.applyTo')}
+          options={optionsOf('session.scopes', ['night', 'later'])}
+          value={scope}
+          onChange={setScope}
+        />
+      )}
+    </Screen>
+  );
+}

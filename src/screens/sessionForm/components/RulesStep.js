@@ -1,0 +1,45 @@
+import {View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import {Text} from 'react-native-paper';
+import {PICK_MODES, SCORE_MODES} from '../../../../rules/vocabulary.js';
+import Choices from '../../../components/Choices';
+import {layout} from '../../../components/styles/layout';
+import SwitchRow from '../../../components/SwitchRow';
+import {optionsOf} from '../../../i18n/options';
+import useDraft from '../useDraft';
+import Option from './Option';
+import Step from './Step';
+
+export default function RulesStep() {
+  const {t} = useTranslation();
+  const {draft, change, bind} = useDraft();
+  return (
+    <Step>
+      <View
+        role="radiogroup"
+        aria-label={t('sessionForm.picking')}
+        style={layout.stack}>
+        <Text variant="titleSmall">{t('sessionForm.picking')}</Text>
+        {PICK_MODES.map(pickMode => (
+          <Option
+            key={pickMode}
+            title={t(`common.pickModes.${pickMode}`)}
+            detail={t(`common.pickModeHints.${pickMode}`)}
+            chosen={pickMode === draft.pickMode}
+            onPress={() => change({pickMode})}
+          />
+        ))}
+      </View>
+      <Choices
+        label={t('sessionForm.scoring')}
+        options={optionsOf('common.scoreModes', SCORE_MODES)}
+        {...bind('scoreMode')}
+      />
+      <SwitchRow
+        title={t('session.winnersFirst')}
+        detail={t('sessionForm.winnersFirstHint')}
+        {...bind('winnersFirst')}
+      />
+    </Step>
+  );
+}

@@ -1,0 +1,16 @@
+import SportTiles from '../../../components/SportTiles';
+import useDraft from '../useDraft';
+import Step from './Step';
+
+export default function SportStep() {
+  const {draft, advance} = useDraft();
+  return (
+    <Step>
+      <SportTiles
+        large
+        value={draft.sport}
+        onChange={sport => advance({sport})}
+      />
+    </Step>
+  );
+}

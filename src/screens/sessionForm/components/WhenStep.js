@@ -1,0 +1,57 @@
+import {View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import {weekdayOf} from '../../../../rules/sessions/calendar.js';
+import Note from '../../../components/Note';
+import {zoneText} from '../../../components/sessions/sessionText';
+import {layout} from '../../../components/styles/layout';
+import SwitchRow from '../../../components/SwitchRow';
+import {endingAt, startingAt} from '../clock';
+import {problemIn} from '../problems';
+import useDraft from '../useDraft';
+import Calendar from './Calendar';
+import Step from './Step';
+import TimeField from './TimeField';
+
+export default function WhenStep() {
+  const {t} = useTranslation();
+  const {draft, change, bind, session} = useDraft();
+  const problem = problemIn('When', draft);
+  const zone = draft.venue && zoneText(draft.venue);
+  return (
+    <Step showsProblem>
+      <View style={layout.stack}>
+        <View style={layout.row}>
+          <TimeField
+            label={t('sessionForm.start')}
+            value={draft.start}
+            onChange={start => change(startingAt(draft, start))}
+          />
+          <TimeField
+            label={t('sessionForm.end')}
+            value={draft.end}
+            onChange={end => change(endingAt(draft, end))}
+          />
+        </View>
+        {problem && <Note error>{problem}</Note>}
+        {draft.end <= draft.start && (
+          <SwitchRow
+            icon="weather-night"
+            title={t('session.endsNextDay')}
+            {...bind('endsNextDay')}
+          />
+        )}
+        {zone && <Note>{zone}</Note>}
+      </View>
+      <Calendar weekly={Boolean(draft.repeat) && !session} {...bind('date')} />
+      {!session && (
+        <SwitchRow
+          icon="repeat"
+          title={t('sessionForm.repeat')}
+          detail={draft.repeat && t(`session.every.${weekdayOf(draft.date)}`)}
+          value={Boolean(draft.repeat)}
+          onChange={weekly => change({repeat: weekly ? 'weekly' : null})}
+        />
+      )}
+    </Step>
+  );
+}

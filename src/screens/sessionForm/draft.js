@@ -1,0 +1,90 @@
+import {MINUTE_STEP} from '../../../rules/sessions/limits.js';
+import {LEVELS} from '../../../rules/vocabulary.js';
+import {clockText, startingAt} from './clock';
+
+// A draft is the body of POST /sessions, with a whole `venue` and `club` in
+// place of their ids. `places` is the typed capacity, or null to follow the courts.
+
+const TIME = ['date', 'start', 'end', 'endsNextDay'];
+const PLAY = [
+  'courtCount',
+  'format',
+  'levelMin',
+  'levelMax',
+  'pickMode',
+  'scoreMode',
+  'winnersFirst',
+];
+
+const pick = (from, names) =>
+  Object.fromEntries(names.map(name => [name, from[name]]));
+
+export const FIRST_HABITS = {
+  start: '19:00',
+  end: '21:30',
+  endsNextDay: false,
+  courtCount: 4,
+  format: 'doubles',
+  levelMin: LEVELS[0],
+  levelMax: LEVELS.at(-1),
+  pickMode: 'pegboard',
+  scoreMode: 'full',
+  winnersFirst: false,
+  places: null,
+};
+
+// What the next new session starts from.
+export const habitsOf = draft => pick(draft, Object.keys(FIRST_HABITS));
+
+// Today at the usual time, or from now when that has passed.
+export function newDraft({habits, club = null, today, minuteNow}) {
+  const now = clockText(minuteNow - (minuteNow % MINUTE_STEP));
+  return {
+    ...habits,
+    ...(habits.start < now && startingAt(habits, now)),
+    date: today,
+    repeat: null,
+    club,
+    sport: club?.sports.length === 1 ? club.sports[0] : null,
+    venue: club?.venue ?? null,
+  };
+}
+
+export const draftOf = session => ({
+  ...pick(session, ['sport', 'venue', 'repeat', ...PLAY]),
+  ...pick(session.local, TIME),
+  club: session.clubId && {id: session.clubId, name: session.clubName},
+  places: String(session.capacity),
+});
+
+// Half as many again as the courts hold, so that there is a queue to pick from.
+export const placesOf = ({places, courtCount, format}) =>
+  places ?? String(courtCount * (format === 'singles' ? 3 : 6));
+
+export const capacityOf = draft =>
+  placesOf(draft).trim() ? Number(placesOf(draft)) : undefined;
+
+export const timeOf = draft => pick(draft, TIME);
+
+export const bodyOf = draft => ({
+  ...pick(draft, ['sport', 'repeat', ...TIME, ...PLAY]),
+  clubId: draft.club?.id,
+  venueId: draft.venue?.id,
+  capacity: capacityOf(draft),
+});
+
+// Only what changed, so that later nights keep their own differences. A time goes whole.
+export function changesBetween(before, after) {
+  const [old, body] = [before, after].map(bodyOf);
+  const changed = Object.keys(body).filter(name => body[name] !== old[name]);
+  const timeChanged = changed.some(name => TIME.includes(name));
+  return pick(body, timeChanged ? [...changed, ...TIME] : changed);
+}
+
+// Moving one end of the range past the other takes the other along.
+export function withLevel(draft, end, level) {
+  const range = {...pick(draft, ['levelMin', 'levelMax']), [end]: level};
+  const backwards =
+    LEVELS.indexOf(range.levelMin) > LEVELS.indexOf(range.levelMax);
+  return backwards ? {levelMin: level, levelMax: level} : range;
+}

@@ -1,0 +1,30 @@
+import i18next from 'i18next';
+import {parseInput} from '../../../rules/input/parse.js';
+import {newSession, sessionTime} from '../../../rules/input/sessions.js';
+import {errorText} from '../../api/errorText';
+import {capacityOf, timeOf} from './draft';
+
+function refusalBy(schema, value, field) {
+  try {
+    parseInput(schema, value);
+    return null;
+  } catch ({code, params}) {
+    return errorText({code, params: {...params, field}});
+  }
+}
+
+const CHECKS = {
+  Sport: draft => !draft.sport && i18next.t('sessionForm.needsSport'),
+  Venue: draft => !draft.venue && i18next.t('sessionForm.needsVenue'),
+  When: draft =>
+    refusalBy(sessionTime, timeOf(draft), i18next.t('sessionForm.date')),
+  Courts: draft =>
+    refusalBy(
+      newSession.shape.capacity,
+      capacityOf(draft),
+      i18next.t('sessionForm.capacity'),
+    ),
+};
+
+// What is wrong with one step of a draft, in words, or null.
+export const problemIn = (step, draft) => CHECKS[step]?.(draft) || null;

@@ -1,0 +1,50 @@
+import i18next from 'i18next';
+import {weekdayOf} from '../../../rules/sessions/calendar.js';
+import {
+  hoursText,
+  joined,
+  levelText,
+  rulesText,
+} from '../../components/sessions/sessionText';
+import {dateText} from '../../i18n/dates';
+import {placesOf} from './draft';
+
+// A row for each step, by its name.
+export function summaryOf(draft) {
+  const {t} = i18next;
+  return {
+    Sport: {
+      icon: 'tennis',
+      title: draft.sport ? t(`common.sports.${draft.sport}`) : '',
+    },
+    Club: {
+      icon: 'account-group',
+      title: draft.club?.name ?? t('sessionForm.noClub'),
+    },
+    Venue: {
+      icon: 'map-marker',
+      title: draft.venue?.name,
+      detail: draft.venue?.postcode,
+    },
+    When: {
+      icon: 'clock-outline',
+      title: `${dateText(draft.date)} ${hoursText(draft)}`,
+      detail: joined(
+        draft.repeat && t(`session.every.${weekdayOf(draft.date)}`),
+        draft.endsNextDay && t('session.endsNextDay'),
+      ),
+    },
+    Courts: {
+      icon: 'view-grid',
+      title: joined(
+        t('session.courts', {count: draft.courtCount}),
+        t(`common.formats.${draft.format}`),
+      ),
+      detail: joined(
+        t('sessionForm.places', {places: placesOf(draft)}),
+        levelText(draft),
+      ),
+    },
+    Rules: {icon: 'swap-vertical', title: rulesText(draft)},
+  };
+}

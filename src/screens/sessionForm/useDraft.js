@@ -1,0 +1,30 @@
+import {createContext, useContext} from 'react';
+import {useNavigation, useRoute} from '@react-navigation/native';
+import {stepAfter} from './steps';
+
+// {draft, initial, change(fields), session, save}. `session` is the one being edited.
+export const DraftContext = createContext(null);
+
+export default function useDraft() {
+  const navigation = useNavigation();
+  const {name: step, params} = useRoute();
+  const form = useContext(DraftContext);
+  const revisiting = Boolean(params?.fromReview);
+
+  function advance(fields) {
+    form.change(fields);
+    if (revisiting) {
+      navigation.goBack();
+    } else {
+      navigation.navigate(
+        stepAfter(step, {...form.draft, ...fields}, form.initial),
+      );
+    }
+  }
+
+  const bind = name => ({
+    value: form.draft[name],
+    onChange: value => form.change({[name]: value}),
+  });
+  return {...form, step, revisiting, advance, bind};
+}
