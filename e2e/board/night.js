@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
+import {setTimeout} from 'node:timers/promises';
 import {suggestGame} from '../../rules/index.js';
-import {PHONE, TABLET} from '../support/browser.js';
+import {PATIENCE_MS, PHONE, TABLET} from '../support/browser.js';
 
 const HOUR_MS = 60 * 60 * 1000;
 
@@ -43,15 +44,17 @@ async function createSession(host, now, settings) {
 // checked in, in order. Those in `phones` have accounts; the rest are guests.
 export async function openNight(
   stage,
-  {players = 0, phones = [], ...settings} = {},
+  {players = 0, phones = [], host: givenHost, ...settings} = {},
 ) {
-  const host = await stage.api.signUp('Hana Host');
+  const host = givenHost ?? (await stage.api.signUp('Hana Host'));
   const {id, checkInCode} = await createSession(
     host,
     stage.api.context.clock.now(),
     settings,
   );
   const ids = new Map();
+  const namesOf = side =>
+    side.map(one => [...ids].find(([, known]) => known === one)?.[0]);
   const open = (user, options) => stage.open(user, `/board/${id}`, options);
 
   const night = {
@@ -61,6 +64,8 @@ export async function openNight(
     users: {},
     idOf: name => ids.get(name),
     board: () => stage.api.context.boards.view(id, {userId: host.id}),
+    queue: async () => namesOf((await night.board()).queue),
+    sidesOf: game => [namesOf(game.sideA), namesOf(game.sideB)],
     send: (type, payload, user = host) =>
       stage.api.context.boards.submit(id, {type, payload}, {userId: user.id}),
     async startGame() {
@@ -69,7 +74,25 @@ export async function openNight(
       await night.send('closeCard', {gameId: game.gameId});
       return game;
     },
+    // Resolves to the server's board once it passes `test`.
+    async until(test) {
+      const giveUpAt = Date.now() + PATIENCE_MS;
+      for (;;) {
+        const board = await night.board();
+        if (test(board)) {
+          return board;
+        }
+        assert.ok(Date.now() < giveUpAt, `The board never came to ${test}`);
+        await setTimeout(20);
+      }
+    },
     tablet: options => open(host, {size: TABLET, ...options}),
+    async boardTablet(options) {
+      const tablet = await night.tablet(options);
+      await becomeBoard(night, tablet);
+      await night.until(board => board.boardStatus === 'reachable');
+      return tablet;
+    },
     phone: (user, options) => open(user, {size: PHONE, ...options}),
   };
 

@@ -5,7 +5,7 @@ export const PHONE = {width: 360, height: 740};
 export const TABLET = {width: 1280, height: 800};
 
 // Generous, since it only bounds a failure and the machine may be busy.
-const PATIENCE_MS = 30000;
+export const PATIENCE_MS = 30000;
 
 export const launchBrowser = () =>
   chromium.launch({executablePath: findBrowser(), args: ['--disable-quic']});

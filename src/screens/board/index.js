@@ -1,5 +1,15 @@
-import Screen from '../../components/Screen';
+import useSessionId from '../../boardMode/useSessionId';
+import {LiveBoardProvider} from '../../sync';
+import BoardFrame from './components/BoardFrame';
+import Sheets from './sheets';
 
 export default function Board() {
-  return <Screen title="Board" />;
+  const sessionId = useSessionId();
+  return (
+    <LiveBoardProvider key={sessionId} sessionId={sessionId}>
+      <Sheets>
+        <BoardFrame />
+      </Sheets>
+    </LiveBoardProvider>
+  );
 }

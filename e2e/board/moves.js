@@ -1,0 +1,86 @@
+import assert from 'node:assert/strict';
+import {button, tap} from '../support/actions.js';
+import {PATIENCE_MS} from '../support/browser.js';
+
+const startingWith = name => new RegExp(`^${name}(,|$)`);
+
+export const rail = page => page.getByTestId('rail');
+export const banner = page => page.getByTestId('banner');
+export const myPlace = page => page.getByTestId('my-place');
+export const sheet = page => page.getByRole('dialog');
+
+export const court = (page, number) =>
+  page.getByRole('button', {name: new RegExp(`^Court ${number},`)});
+
+// A peg is a checkbox while a tap would pick it, and otherwise a button.
+export const peg = (page, name) => rail(page).getByLabel(startingWith(name));
+export const pickable = (page, name) =>
+  rail(page).getByRole('checkbox', {name: startingWith(name)});
+
+export const card = page => page.getByRole('button', {name: /^Match ready/});
+
+export const seeCourt = (page, number, a, b) =>
+  button(
+    page,
+    `Court ${number}, playing. Side A: ${a}. Side B: ${b}`,
+  ).waitFor();
+
+export const seePicker = (page, name) =>
+  peg(page, `${name}, Next to pick`).waitFor();
+
+export async function seeQueue(page, names) {
+  const shown = () =>
+    rail(page)
+      .locator('[role=listitem] > :last-child')
+      .evaluateAll(plates => plates.map(each => each.ariaLabel.split(',')[0]));
+  const giveUpAt = Date.now() + PATIENCE_MS;
+  while (String(await shown()) !== String(names) && Date.now() < giveUpAt) {
+    await page.waitForTimeout(20);
+  }
+  assert.deepEqual(await shown(), names);
+}
+
+export async function pick(page, ...names) {
+  for (const name of names) {
+    await pickable(page, name).click();
+  }
+  await tap(banner(page), 'Start');
+}
+
+export const tapWinner = (page, side) =>
+  page.getByRole('button', {name: new RegExp(`^Side ${side} won`)}).click();
+
+export async function score(page, number, side, losersScore) {
+  await court(page, number).click();
+  await tapWinner(page, side);
+  await tap(sheet(page), String(losersScore));
+  await sheet(page).getByRole('button', {name: /^Save/}).click();
+  await sheet(page).waitFor({state: 'detached'});
+}
+
+// While a tap would pick a peg, its knob opens the sheet.
+export async function openPeg(page, name) {
+  await peg(page, name).waitFor();
+  const knob = rail(page).getByLabel(new RegExp(`^Menu of ${name},`));
+  await knob.or(peg(page, name)).first().click();
+}
+
+export async function pegAction(page, name, action) {
+  await openPeg(page, name);
+  await tap(sheet(page), action);
+}
+
+// The taps that reach the page while `act` runs.
+export async function countTaps(page, act) {
+  await page.evaluate(() => {
+    window.taps = 0;
+    window.onpointerdown = () => window.taps++;
+  });
+  await act();
+  return page.evaluate(() => window.taps);
+}
+
+export const spoken = page => page.evaluate(() => window.spoken);
+
+export const hear = (page, sentence) =>
+  page.waitForFunction(text => window.spoken.includes(text), sentence);

@@ -1,0 +1,30 @@
+export const GAP = 8;
+export const PEG_GAP = 4;
+
+const TABLET_FROM = 600;
+const PEG_HEIGHT = 48;
+// How far pegs and courts grow with the system's text size.
+const MOST_GROWTH = 1.5;
+
+// Where the rail hangs in a space of this size: at the side of a wide one and
+// the foot of a tall one, with room for the pick window at the least.
+export function arrange({width, height, fontScale}) {
+  const growth = Math.min(Math.max(fontScale, 1), MOST_GROWTH);
+  const tablet = Math.min(width, height) >= TABLET_FROM;
+  const atSide = width > height;
+  const railWidth = atSide ? Math.max(232, Math.round(width * 0.26)) : width;
+  const footColumns = tablet ? 3 : 2;
+  const columns = atSide ? 1 : footColumns;
+  const pegHeight = Math.round((tablet && !atSide ? 60 : PEG_HEIGHT) * growth);
+  return {
+    tablet,
+    growth,
+    atSide,
+    railWidth,
+    footHeight: Math.min(4 * (pegHeight + PEG_GAP), height * 0.3),
+    pegWidth: Math.floor(
+      (railWidth - 2 * GAP - (columns - 1) * PEG_GAP) / columns,
+    ),
+    pegHeight,
+  };
+}

@@ -1,0 +1,22 @@
+import {View} from 'react-native';
+import {SafeAreaView} from 'react-native-safe-area-context';
+import {useBoard} from '../../../sync';
+import BoardModeEffects from '../boardMode';
+import {useBoardStyles} from '../styles/board';
+import BoardHeader from './BoardHeader';
+import Hall from './Hall';
+import NoBoard from './NoBoard';
+
+export default function BoardFrame() {
+  const styles = useBoardStyles();
+  const loaded = useBoard(Boolean);
+  return (
+    <View style={styles.frame}>
+      <BoardHeader />
+      <SafeAreaView edges={['left', 'right', 'bottom']} style={styles.fill}>
+        <BoardModeEffects />
+        {loaded ? <Hall /> : <NoBoard />}
+      </SafeAreaView>
+    </View>
+  );
+}

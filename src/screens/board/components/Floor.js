@@ -1,0 +1,50 @@
+import {useEffect, useRef, useState} from 'react';
+import {ScrollView, View} from 'react-native';
+import {useBoard, useViewer} from '../../../sync';
+import {GAP} from '../arrange';
+import Courts from '../courts';
+import {useBoardStyles} from '../styles/board';
+import TurnBanner from '../turn';
+import {bannerHeight} from '../turn/bannerSize';
+import CallStrip from './CallStrip';
+
+// The banner and the courts, which are sized to fit and scroll where they cannot.
+export default function Floor({arrangement}) {
+  const styles = useBoardStyles();
+  const scroller = useRef(null);
+  const [space, setSpace] = useState(null);
+  const {userId} = useViewer();
+  const myPick = useBoard(board => board.turn?.pickerId === userId);
+
+  useEffect(() => {
+    if (myPick) {
+      scroller.current?.scrollTo({y: 0});
+    }
+  }, [myPick]);
+
+  // A screen that is covered by another measures nothing.
+  function measure({nativeEvent: {layout}}) {
+    if (layout.width > 0) {
+      setSpace({
+        width: layout.width - 2 * GAP,
+        height: layout.height - 2 * GAP,
+      });
+    }
+  }
+
+  return (
+    <View style={styles.fill} onLayout={measure}>
+      {space && (
+        <ScrollView ref={scroller} contentContainerStyle={styles.floor}>
+          <TurnBanner width={space.width} />
+          <Courts
+            width={space.width}
+            height={space.height - bannerHeight(space.width) - GAP}
+            growth={arrangement.growth}
+          />
+        </ScrollView>
+      )}
+      <CallStrip large={arrangement.tablet} />
+    </View>
+  );
+}

@@ -1,0 +1,24 @@
+import {View} from 'react-native';
+import useAnnouncer from '../announce/useAnnouncer';
+import MyPlace from '../myPlace';
+import Rail from '../rail';
+import {useBoardStyles} from '../styles/board';
+import SyncBanner from '../syncStatus';
+import useArrangement from '../useArrangement';
+import Floor from './Floor';
+
+export default function Hall() {
+  const styles = useBoardStyles();
+  const arrangement = useArrangement();
+  useAnnouncer();
+  return (
+    <View style={[styles.fill, arrangement.atSide && styles.sideBySide]}>
+      <View style={styles.pane}>
+        <SyncBanner />
+        <MyPlace />
+        <Floor arrangement={arrangement} />
+      </View>
+      <Rail arrangement={arrangement} />
+    </View>
+  );
+}

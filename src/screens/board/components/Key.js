@@ -1,0 +1,41 @@
+import {Text, View} from 'react-native';
+import {Icon} from 'react-native-paper';
+import Tap from '../../../components/Tap';
+import {useKeyStyles} from '../styles/key';
+
+// A button for wood, felt and brass, tighter than Action so that four fit across
+// a phone. `tone` is 'wood', 'brass' or 'felt'.
+export default function Key({
+  tone = 'wood',
+  icon,
+  label,
+  detail,
+  style,
+  ...props
+}) {
+  const styles = useKeyStyles();
+  const ink = tone === 'brass' ? styles.darkInk : styles.lightInk;
+  return (
+    <Tap
+      label={detail ? `${label}: ${detail}` : label}
+      style={[styles.key, styles[tone], props.disabled && styles.off, style]}
+      {...props}>
+      {icon ? <Icon source={icon} size={20} color={ink.color} /> : null}
+      <View style={styles.words}>
+        <Text
+          maxFontSizeMultiplier={1.3}
+          style={[styles.label, !detail && styles.centred, ink]}>
+          {label}
+        </Text>
+        {detail ? (
+          <Text
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+            style={[styles.detail, ink]}>
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+    </Tap>
+  );
+}

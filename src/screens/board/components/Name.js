@@ -1,0 +1,25 @@
+import {Text, useWindowDimensions} from 'react-native';
+import {LINE_HEIGHT, fitName} from '../fitName';
+
+// A name as large as its box allows, up to `size` times the system's text size.
+export default function Name({label, width, height, size, color, align}) {
+  const {fontScale} = useWindowDimensions();
+  const {text, lines, fontSize} = fitName(label, {
+    width,
+    height,
+    size: size * fontScale,
+  });
+  const face = {
+    color,
+    fontSize,
+    fontWeight: '700',
+    lineHeight: fontSize * LINE_HEIGHT,
+    maxWidth: width,
+    textAlign: align,
+  };
+  return (
+    <Text allowFontScaling={false} numberOfLines={lines} style={face}>
+      {text}
+    </Text>
+  );
+}

@@ -1,0 +1,49 @@
+import {useTranslation} from 'react-i18next';
+import {labelOf, mayAct, undoable} from '../../../../rules/index.js';
+import {confirm} from '../../../components/confirm';
+import {shallowEqual, useBoard} from '../../../sync';
+import useActing from '../useActing';
+import {gameText} from '../wording';
+import Key from './Key';
+
+function lastStep(board) {
+  const {opId, type, game, attendanceId} = undoable(board) ?? {};
+  return {
+    opId,
+    type,
+    court: game?.courtNumber,
+    game: game && gameText(board, game),
+    name: attendanceId && labelOf(board, attendanceId),
+  };
+}
+
+export default function UndoKey({style}) {
+  const {t} = useTranslation();
+  const {actor, act, readOnly} = useActing();
+  const {opId, type, ...about} = useBoard(lastStep, shallowEqual);
+  if (!opId || readOnly || !mayAct(actor.role, 'undo')) {
+    return null;
+  }
+
+  // There is no redo, and a second tap would take back the step before.
+  async function undo() {
+    const agreed = await confirm({
+      title: t(`board.undo.${type}.question`, about),
+      text: t(`board.undo.${type}.effect`, about),
+      yes: t('board.undo.label'),
+    });
+    if (agreed) {
+      act('undo', {opId});
+    }
+  }
+
+  return (
+    <Key
+      icon="undo"
+      label={t('board.undo.label')}
+      detail={t(`board.undo.${type}.what`, about)}
+      style={style}
+      onPress={undo}
+    />
+  );
+}

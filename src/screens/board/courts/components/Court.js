@@ -1,0 +1,51 @@
+import {memo} from 'react';
+import {View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import IconAction from '../../../../components/IconAction';
+import Tap from '../../../../components/Tap';
+import {useBoard} from '../../../../sync';
+import {useColors} from '../../../../theme';
+import {courtFace, courtLabel, sameFace} from '../courtFace';
+import {EDGE, useCourtStyles} from '../styles/court';
+import CourtHead from './CourtHead';
+import Field from './Field';
+
+// With a `playerId`, only that player's own game can be tapped.
+function Court({number, width, height, lying, playerId, onPress, onMenu}) {
+  const {t} = useTranslation();
+  const styles = useCourtStyles();
+  const colors = useColors();
+  const face = useBoard(board => courtFace(board, number, playerId), sameFace);
+  const head = Math.round(
+    lying ? Math.max(56, width * 0.16) : Math.max(30, height * 0.2),
+  );
+  return (
+    <View testID={`court-${number}`} style={{width, height}}>
+      <Tap
+        label={courtLabel(number, face)}
+        disabled={!onPress || Boolean(playerId && !face.mine)}
+        style={[styles.court, lying && styles.lying, styles[face.state]]}
+        onPress={() => onPress(number)}
+        onLongPress={onMenu && (() => onMenu(number))}>
+        <CourtHead number={number} face={face} size={head} lying={lying} />
+        <Field
+          face={face}
+          lying={lying}
+          width={width - 2 * EDGE - (lying ? head : 0)}
+          height={height - 2 * EDGE - (lying ? 0 : head)}
+        />
+      </Tap>
+      {lying && onMenu && (
+        <IconAction
+          icon="dots-horizontal"
+          label={t('board.court.menuOf', {number})}
+          color={colors.onFeltMuted}
+          style={[styles.menu, {width: head}]}
+          onPress={() => onMenu(number)}
+        />
+      )}
+    </View>
+  );
+}
+
+export default memo(Court);

@@ -1,0 +1,41 @@
+import {View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import PixelText from '../../../../components/PixelText';
+import {useColors} from '../../../../theme';
+import {useCourtStyles} from '../styles/court';
+import GameClock from './GameClock';
+
+// The number and the clock: a column beside a lying court, a row above an upright one.
+export default function CourtHead({number, face, size, lying}) {
+  const {t} = useTranslation();
+  const styles = useCourtStyles();
+  const colors = useColors();
+  const numberInks = {next: colors.brass, off: colors.onWoodMuted};
+  const small = {
+    size: Math.max(22, Math.round(size * (lying ? 0.4 : 0.7))),
+    color: numberInks[face.state] ?? colors.onFeltMuted,
+    allowFontScaling: false,
+  };
+  return (
+    <View
+      style={
+        lying
+          ? [styles.headColumn, {width: size}]
+          : [styles.headRow, {height: size}]
+      }>
+      <PixelText
+        size={Math.round(size * (lying ? 0.95 : 1.2))}
+        color={numberInks[face.state] ?? colors.onFelt}
+        allowFontScaling={false}
+        style={{lineHeight: Math.round(size * (lying ? 0.8 : 0.95))}}>
+        {number}
+      </PixelText>
+      {face.state === 'playing' && (
+        <GameClock startedAt={face.startedAt} {...small} />
+      )}
+      {face.state === 'next' && (
+        <PixelText {...small}>{t('board.court.next')}</PixelText>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,37 @@
+import i18next from 'i18next';
+import {gameOnCourt} from '../../../../rules/index.js';
+import {namesIn, sideText} from '../wording';
+
+// What one court shows: {state, startedAt?, open?, mine?, names?}. `state` is
+// the court's own, or 'next' while the turn is filling it.
+export function courtFace(board, number, playerId) {
+  const game = gameOnCourt(board, number);
+  if (game) {
+    return {
+      state: 'playing',
+      startedAt: game.startedAt,
+      open: game.open,
+      mine: [...game.sideA, ...game.sideB].includes(playerId),
+      names: namesIn(board, game),
+    };
+  }
+  if (board.turn?.courtNumber === number) {
+    return {state: 'next', names: namesIn(board, board.turn)};
+  }
+  const court = board.courts.find(each => each.number === number);
+  return {state: court?.state ?? 'off'};
+}
+
+export const sameFace = (a, b) => JSON.stringify(a) === JSON.stringify(b);
+
+// "Court 2, playing. Side A: Ana & Ben. Side B: Cara & Dev", for a screen reader.
+export function courtLabel(number, {state, names}) {
+  const sides = Object.entries(names ?? {})
+    .filter(([, side]) => side.some(Boolean))
+    .map(([side, list]) =>
+      i18next.t('board.court.side', {side, names: sideText(list)}),
+    );
+  return [i18next.t(`board.court.spoken.${state}`, {number}), ...sides].join(
+    '. ',
+  );
+}

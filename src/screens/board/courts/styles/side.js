@@ -1,0 +1,42 @@
+import {CORNER, themedStyles} from '../../../../theme';
+
+export const PLATE_PADDING = 6;
+
+export const useSideStyles = themedStyles(colors => ({
+  places: {
+    flex: 1,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'space-evenly',
+  },
+  lyingEnd: {paddingVertical: 6},
+  uprightEnd: {
+    flex: 1,
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: 7,
+    paddingVertical: 3,
+  },
+  plate: {
+    paddingHorizontal: PLATE_PADDING,
+    paddingVertical: 2,
+    borderRadius: CORNER,
+  },
+  A: {backgroundColor: colors.sideA},
+  B: {backgroundColor: colors.sideB},
+  peg: {backgroundColor: colors.peg},
+  empty: {
+    borderRadius: CORNER,
+    borderWidth: 2,
+    borderStyle: 'dashed',
+    borderColor: colors.brass,
+    backgroundColor: colors.feltDeep,
+  },
+  tag: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderColor: colors.onSide,
+  },
+}));

@@ -1,0 +1,62 @@
+export const LINE_HEIGHT = 1.15;
+
+const SMALLEST = 12;
+
+// Bold system faces, in ems, erring on the wide side.
+const LETTER_WIDTHS = [
+  [/[ijl.,'’ ]/, 0.31],
+  [/[ftrI()-]/, 0.42],
+  [/[mwMW]/, 0.95],
+  [/[A-ZÀ-Þ]/, 0.75],
+  [/[!-ԯ]/, 0.62],
+];
+
+const emsOf = text =>
+  [...text.trim()].reduce(
+    (sum, letter) =>
+      sum + (LETTER_WIDTHS.find(([kind]) => kind.test(letter))?.[1] ?? 1.1),
+    0,
+  );
+
+function emsOnTwoLines(text) {
+  const words = text.match(/[^\s-]*[\s-]*/g);
+  return Math.min(
+    ...words.map((_, cut) =>
+      Math.max(
+        emsOf(words.slice(0, cut).join('')),
+        emsOf(words.slice(cut).join('')),
+      ),
+    ),
+  );
+}
+
+function largest(text, {width, height, size}) {
+  const on = (lines, ems) => ({
+    text,
+    lines,
+    fontSize: Math.floor(
+      Math.min(size, width / ems, height / lines / LINE_HEIGHT),
+    ),
+  });
+  const [one, two] = [on(1, emsOf(text)), on(2, emsOnTwoLines(text))];
+  return two.fontSize > one.fontSize ? two : one;
+}
+
+// The end of a label is what tells namesakes apart, so a short ending is kept.
+function shortened(label) {
+  const [first, ...rest] = label.split(' ');
+  const last = [...(rest.pop() ?? '')];
+  const ending = last.length > 3 ? `${last[0]}.` : last.join('');
+  return `${first} ${ending}`.trim();
+}
+
+// The largest way to set a name in a box, up to `size`: {text, lines, fontSize}.
+// Where the whole name would be too small to read, the surname becomes an initial.
+export function fitName(label, box) {
+  const whole = largest(label, box);
+  if (whole.fontSize >= Math.max(SMALLEST, box.size * 0.55)) {
+    return whole;
+  }
+  const short = largest(shortened(label), box);
+  return {...short, fontSize: Math.max(short.fontSize, SMALLEST - 1)};
+}

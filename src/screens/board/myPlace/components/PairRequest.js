@@ -1,0 +1,31 @@
+import {Text, View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import {labelOf, pairRequestsFor} from '../../../../../rules/index.js';
+import {useBoard, useSend} from '../../../../sync';
+import Key from '../../components/Key';
+import {useMyStyles} from '../styles/myPlace';
+
+export default function PairRequest({id}) {
+  const {t} = useTranslation();
+  const styles = useMyStyles();
+  const send = useSend();
+  const partnerId = useBoard(board => pairRequestsFor(board, id)[0]);
+  const name = useBoard(board => partnerId && labelOf(board, partnerId));
+  if (!partnerId) {
+    return null;
+  }
+  return (
+    <View role="alert" style={[styles.card, styles.request]}>
+      <Text style={styles.requestText}>{t('board.pair.asksYou', {name})}</Text>
+      <Key
+        label={t('board.pair.decline')}
+        onPress={() => send('unpair', {attendanceId: id})}
+      />
+      <Key
+        tone="brass"
+        label={t('board.pair.agree')}
+        onPress={() => send('pairUp', {attendanceId: id, partnerId})}
+      />
+    </View>
+  );
+}

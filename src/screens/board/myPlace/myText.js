@@ -1,0 +1,58 @@
+import i18next from 'i18next';
+import {
+  currentGameOf,
+  labelOf,
+  partnerOf,
+  playerOf,
+  statusOf,
+} from '../../../../rules/index.js';
+import {waitText} from '../wording';
+
+const say = (key, params) => i18next.t(`board.me.${key}`, params);
+
+function whileWaiting(board, id, wait) {
+  const {turn} = board;
+  const court = turn?.courtNumber;
+  if (turn?.pickerId === id) {
+    return {title: say('yourPick'), line: say('pickFor', {court}), alert: true};
+  }
+  if (turn && [...turn.sideA, ...turn.sideB].includes(id)) {
+    return {title: say('upNext', {court}), line: say('getReady'), alert: true};
+  }
+  const partnerId = partnerOf(board, id);
+  const {asks} = playerOf(board, id);
+  const line = [
+    say('place', wait),
+    partnerId && say('pairedWith', {name: labelOf(board, partnerId)}),
+    asks && say('asked', {name: labelOf(board, asks)}),
+  ];
+  return {
+    title: waitText(wait.minutes),
+    line: line.filter(Boolean).join(' · '),
+    key: 'away',
+  };
+}
+
+// The answer to "when am I on?": {title, line, alert?, key?}, where `key` names
+// the one thing that this player is most likely to do next.
+export function myText(board, id, wait) {
+  const status = statusOf(board, id);
+  if (status === 'playing') {
+    const {after} = playerOf(board, id);
+    return {
+      title: say('onCourt', {court: currentGameOf(board, id).courtNumber}),
+      line: say(after ? `after.${after}` : 'scoreAfter'),
+      alert: true,
+      key: 'score',
+    };
+  }
+  if (status === 'away') {
+    return {title: say('away'), line: say('placeKept'), key: 'back'};
+  }
+  if (wait) {
+    return whileWaiting(board, id, wait);
+  }
+  return status === 'waiting'
+    ? {title: say('checkedIn'), line: say('held')}
+    : {title: say('notQueued'), line: say('checkInFirst'), key: 'checkIn'};
+}

@@ -1,0 +1,54 @@
+import {memo} from 'react';
+import {Text, View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import Tap from '../../../../components/Tap';
+import {useColors} from '../../../../theme';
+import Name from '../../components/Name';
+import {marksOf} from '../marksOf';
+import {usePegStyles} from '../styles/peg';
+import PegMarks from './PegMarks';
+
+const INKS = {A: 'onSide', B: 'onSide', away: 'onWoodMuted'};
+const ROOMY_FROM = 180;
+
+function PegPlate({width, height, onPick, onMenu, ...peg}) {
+  const {t} = useTranslation();
+  const styles = usePegStyles();
+  const {id, label, look, picks, tier} = peg;
+  const ink = useColors()[INKS[look] ?? 'onPeg'];
+  const marks = marksOf(peg);
+  const roomy = width >= ROOMY_FROM;
+  const spoken = [
+    label,
+    look === 'picker' && t('board.turn.nextToPick'),
+    ...marks.map(mark => mark.text),
+    tier && t('board.peg.tier', {tier}),
+  ];
+  return (
+    <Tap
+      label={spoken.filter(Boolean).join(', ')}
+      {...(picks && {role: 'checkbox', 'aria-checked': look !== 'waiting'})}
+      style={[styles.plate, styles[look], !roomy && styles.tightPlate]}
+      onPress={() => (picks ? onPick(id) : onMenu(id))}
+      onLongPress={() => onMenu(id)}>
+      <View style={styles.words}>
+        <Name
+          label={label}
+          width={width - (roomy ? 44 : 12) - (tier ? 20 : 0)}
+          height={height - (marks.length ? 18 : 6)}
+          size={roomy ? 28 : 18}
+          color={ink}
+        />
+        {marks.length > 0 && <PegMarks marks={marks} color={ink} />}
+      </View>
+      {tier && (
+        <Text allowFontScaling={false} style={styles.tier}>
+          {tier}
+        </Text>
+      )}
+      {roomy && <View style={styles.slot} />}
+    </Tap>
+  );
+}
+
+export default memo(PegPlate);

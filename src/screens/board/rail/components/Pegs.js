@@ -1,0 +1,42 @@
+import {memo, useCallback} from 'react';
+import {Text, View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import useHostRights from '../../../../boardMode/useHostRights';
+import {useBoard} from '../../../../sync';
+import useActing from '../../useActing';
+import useOpenSheet from '../../useOpenSheet';
+import usePicking from '../../usePicking';
+import {pegsOf} from '../pegsOf';
+import {useRailStyles} from '../styles/rail';
+import Peg from './Peg';
+
+function Pegs({arrangement}) {
+  const {t} = useTranslation();
+  const styles = useRailStyles();
+  const openSheet = useOpenSheet();
+  const acting = useActing({asHost: true});
+  const {canManage} = useHostRights();
+  const toggle = usePicking();
+  const pegs = pegsOf(useBoard(), acting, canManage);
+  const openMenu = useCallback(id => openSheet('peg', {id}), [openSheet]);
+
+  if (pegs.length === 0) {
+    return <Text style={styles.empty}>{t('board.nobodyWaiting')}</Text>;
+  }
+  return (
+    <View role="list" style={styles.pegs}>
+      {pegs.map(peg => (
+        <Peg
+          key={peg.id}
+          {...peg}
+          width={arrangement.pegWidth}
+          height={arrangement.pegHeight}
+          onPick={toggle}
+          onMenu={openMenu}
+        />
+      ))}
+    </View>
+  );
+}
+
+export default memo(Pegs);

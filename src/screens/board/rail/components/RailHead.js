@@ -1,0 +1,60 @@
+import {View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import {Icon} from 'react-native-paper';
+import {statusOf} from '../../../../../rules/index.js';
+import PixelText from '../../../../components/PixelText';
+import Tap from '../../../../components/Tap';
+import {useBoard, useViewer} from '../../../../sync';
+import {useColors} from '../../../../theme';
+import Key from '../../components/Key';
+import UndoKey from '../../components/UndoKey';
+import useOpenSheet from '../../useOpenSheet';
+import {useRailStyles} from '../styles/rail';
+
+const waitingCount = board =>
+  board.queue.filter(id => statusOf(board, id) === 'waiting').length;
+
+export default function RailHead({withUndo, raised, onRaise}) {
+  const {t} = useTranslation();
+  const styles = useRailStyles();
+  const colors = useColors();
+  const openSheet = useOpenSheet();
+  const {isOrganiser, readOnly} = useViewer();
+  const count = useBoard(waitingCount);
+  const ended = useBoard(board => board.state === 'ended');
+  const Title = onRaise ? Tap : View;
+  return (
+    <View style={styles.head}>
+      <Title
+        style={styles.title}
+        {...(onRaise && {
+          label: t('board.wholeQueue', {count}),
+          'aria-expanded': raised,
+          onPress: onRaise,
+        })}>
+        <PixelText size={28} color={colors.onWood} maxFontSizeMultiplier={1}>
+          {t('board.queue')}
+        </PixelText>
+        <PixelText size={28} color={colors.brass} maxFontSizeMultiplier={1}>
+          {count}
+        </PixelText>
+        {onRaise && (
+          <Icon
+            source={raised ? 'chevron-down' : 'chevron-up'}
+            size={20}
+            color={colors.onWoodMuted}
+          />
+        )}
+      </Title>
+      {withUndo && <UndoKey style={styles.undo} />}
+      {isOrganiser && !readOnly && !ended && (
+        <Key
+          tone="felt"
+          icon={withUndo ? undefined : 'account-plus'}
+          label={t('board.checkIn')}
+          onPress={() => openSheet('checkIn')}
+        />
+      )}
+    </View>
+  );
+}

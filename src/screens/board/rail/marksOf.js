@@ -1,0 +1,18 @@
+import i18next from 'i18next';
+
+const FLAG_ICONS = {partner: 'account-multiple', opponent: 'sword-cross'};
+
+// What is noted under a peg's name, the most pressing first: [{icon, text}].
+export function marksOf({look, flag, partner, moved, mine}) {
+  const mark = (icon, key, params) => ({
+    icon,
+    text: i18next.t(`board.peg.${key}`, params),
+  });
+  return [
+    look === 'away' && mark('coffee', 'away'),
+    flag && mark(FLAG_ICONS[flag], flag),
+    partner && mark('link-variant', 'paired', {name: partner}),
+    moved && mark('swap-vertical', 'moved'),
+    mine && mark('star', 'you'),
+  ].filter(Boolean);
+}

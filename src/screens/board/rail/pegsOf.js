@@ -1,0 +1,51 @@
+import {
+  labelOf,
+  partnerOf,
+  pickOptions,
+  pickWindow,
+  playerOf,
+} from '../../../../rules/index.js';
+import {mayPick} from '../usePicking';
+
+function sideIn(turn, id) {
+  return ['A', 'B'].find(side => turn?.[`side${side}`].includes(id));
+}
+
+function lookOf(board, player, side) {
+  if (player.state === 'away') {
+    return 'away';
+  }
+  return side && board.turn.pickerId === player.id
+    ? 'picker'
+    : (side ?? 'waiting');
+}
+
+// The rail's pegs, each as plain values so that an unchanged one is not drawn
+// again. `picks` means that a tap places or removes the peg.
+export function pegsOf(board, {actor, may}, showTiers) {
+  const inWindow = new Set(pickWindow(board));
+  const options = mayPick(board, may) ? pickOptions(board, actor) : [];
+  const optionOf = new Map(options.map(option => [option.id, option]));
+  let waiting = 0;
+  return board.queue.map(id => {
+    const player = playerOf(board, id);
+    const partnerId = partnerOf(board, id);
+    const side = sideIn(board.turn, id);
+    const look = lookOf(board, player, side);
+    const option = optionOf.get(id);
+    return {
+      id,
+      label: labelOf(board, id),
+      place: player.state === 'away' ? undefined : ++waiting,
+      look,
+      side,
+      inWindow: inWindow.has(id),
+      picks: Boolean(option?.enabled) && look !== 'picker',
+      flag: option?.flag ?? undefined,
+      partner: partnerId ? labelOf(board, partnerId) : undefined,
+      moved: Boolean(player.movedByHost),
+      mine: actor.role === 'player' && id === actor.userId,
+      tier: showTiers ? (player.tier ?? undefined) : undefined,
+    };
+  });
+}

@@ -1,0 +1,62 @@
+import {CORNER, PIXEL_FONT, TOUCH, themedStyles} from '../../../../theme';
+
+export const KNOB = TOUCH;
+
+export const usePegStyles = themedStyles(colors => ({
+  peg: {flexDirection: 'row'},
+  knob: {
+    width: KNOB,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderLeftWidth: 4,
+    borderColor: colors.wood,
+  },
+  litKnob: {borderColor: colors.brass, backgroundColor: colors.woodRaised},
+  place: {
+    fontFamily: PIXEL_FONT,
+    fontSize: 34,
+    lineHeight: 30,
+    color: colors.onWoodMuted,
+  },
+  litPlace: {color: colors.brass},
+  dots: {fontSize: 12, lineHeight: 10, color: colors.onWoodMuted},
+  plate: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: 10,
+    borderTopRightRadius: 2 * CORNER,
+    borderBottomRightRadius: 2 * CORNER,
+    borderBottomWidth: 3,
+    borderColor: 'rgba(43, 26, 14, 0.3)',
+  },
+  tightPlate: {paddingLeft: 6, paddingRight: 4},
+  waiting: {backgroundColor: colors.peg},
+  picker: {backgroundColor: colors.brass},
+  A: {backgroundColor: colors.sideA},
+  B: {backgroundColor: colors.sideB},
+  away: {backgroundColor: colors.woodRaised},
+  words: {flex: 1, minWidth: 0},
+  marks: {flexDirection: 'row', alignItems: 'center', gap: 2},
+  mark: {flexShrink: 1, fontSize: 11, lineHeight: 13, fontWeight: '600'},
+  tier: {
+    width: 18,
+    borderRadius: 2,
+    overflow: 'hidden',
+    textAlign: 'center',
+    fontFamily: PIXEL_FONT,
+    fontSize: 22,
+    lineHeight: 22,
+    color: colors.onWood,
+    backgroundColor: colors.wood,
+  },
+  // The split end of a dolly peg.
+  slot: {
+    width: 26,
+    height: 8,
+    marginLeft: 6,
+    borderTopLeftRadius: CORNER,
+    borderBottomLeftRadius: CORNER,
+    backgroundColor: colors.wood,
+  },
+}));

@@ -1,0 +1,34 @@
+import {useTranslation} from 'react-i18next';
+import {labelOf} from '../../../../../rules/index.js';
+import Note from '../../../../components/Note';
+import Row from '../../../../components/Row';
+import Sheet from '../../../../components/Sheet';
+import {useBoard} from '../../../../sync';
+import useActing from '../../useActing';
+import PlayerList from './PlayerList';
+
+export default function MoveSheet({id, onClose}) {
+  const {t} = useTranslation();
+  const {act} = useActing({asHost: true});
+  const board = useBoard();
+  const moveBefore = beforeId =>
+    act('movePeg', {attendanceId: id, beforeId}) && onClose();
+  return (
+    <Sheet
+      title={t('board.move.title', {name: labelOf(board, id)})}
+      onClose={onClose}>
+      <Note>{t('board.move.shown')}</Note>
+      <PlayerList
+        board={board}
+        icon="arrow-collapse-up"
+        ids={board.queue.filter(other => other !== id)}
+        onChoose={moveBefore}
+      />
+      <Row
+        icon="arrow-collapse-down"
+        title={t('board.move.toTail')}
+        onPress={() => moveBefore(null)}
+      />
+    </Sheet>
+  );
+}

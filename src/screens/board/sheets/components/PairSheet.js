@@ -1,0 +1,31 @@
+import {useTranslation} from 'react-i18next';
+import {labelOf} from '../../../../../rules/index.js';
+import Note from '../../../../components/Note';
+import Sheet from '../../../../components/Sheet';
+import {useBoard} from '../../../../sync';
+import useActing from '../../useActing';
+import PlayerList from './PlayerList';
+
+export default function PairSheet({id, onClose}) {
+  const {t} = useTranslation();
+  const {act, may, actor} = useActing({asHost: true});
+  const board = useBoard();
+  const pairWith = partnerId => ({attendanceId: id, partnerId});
+  return (
+    <Sheet
+      title={t('board.pair.title', {name: labelOf(board, id)})}
+      onClose={onClose}>
+      <Note>
+        {t('board.pair.how')}
+        {actor.role === 'player' && ` ${t('board.pair.mustAgree')}`}
+      </Note>
+      <PlayerList
+        board={board}
+        icon="link-variant"
+        ids={board.queue.filter(other => may(board, 'pairUp', pairWith(other)))}
+        empty={t('board.pair.nobody')}
+        onChoose={other => act('pairUp', pairWith(other)) && onClose()}
+      />
+    </Sheet>
+  );
+}

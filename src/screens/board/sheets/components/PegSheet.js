@@ -1,0 +1,76 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {labelOf, playerOf} from '../../../../../rules/index.js';
+import {useLockedSession} from '../../../../boardMode/lock';
+import useHostRights from '../../../../boardMode/useHostRights';
+import TierChoices from '../../../../components/people/TierChoices';
+import Row from '../../../../components/Row';
+import Sheet from '../../../../components/Sheet';
+import {useBoard} from '../../../../sync';
+import useActing from '../../useActing';
+import useOpenSheet from '../../useOpenSheet';
+import {pegActions} from '../pegActions';
+import useCloseUnless from '../useCloseUnless';
+import AskToPair from './AskToPair';
+import WaitNote from './WaitNote';
+
+export default function PegSheet({id, onClose}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const openSheet = useOpenSheet();
+  const acting = useActing({asHost: true});
+  const {canManage, canUnlock, unlock} = useHostRights();
+  const locked = useLockedSession();
+  const board = useBoard();
+  const player = playerOf(board, id);
+  useCloseUnless(player, onClose);
+  if (!player) {
+    return null;
+  }
+
+  const choose = ({type, sheet}) =>
+    sheet
+      ? openSheet(sheet, {id})
+      : acting.act(type, {attendanceId: id}) && onClose();
+
+  function showProfile() {
+    onClose();
+    navigation.navigate('Profile', {userId: id});
+  }
+
+  return (
+    <Sheet title={labelOf(board, id)} onClose={onClose}>
+      <WaitNote id={id} />
+      {canManage && (
+        <TierChoices
+          value={player.tier}
+          onChange={tier => acting.act('setTier', {attendanceId: id, tier})}
+        />
+      )}
+      <AskToPair board={board} id={id} onClose={onClose} />
+      {pegActions(board, id, acting).map(action => (
+        <Row
+          key={action.name}
+          icon={action.icon}
+          title={t(`board.peg.actions.${action.name}`)}
+          danger={action.name === 'leave'}
+          onPress={() => choose(action)}
+        />
+      ))}
+      {canUnlock && (
+        <Row
+          icon="lock-outline"
+          title={t('board.peg.unlock')}
+          onPress={unlock}
+        />
+      )}
+      {!locked && !player.guest && !player.former && (
+        <Row
+          icon="account-outline"
+          title={t('board.peg.profile')}
+          onPress={showProfile}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,18 @@
+import {labelOf} from '../../../../../rules/index.js';
+import Note from '../../../../components/Note';
+import Row from '../../../../components/Row';
+
+// Players to choose one from; `empty` is what to say when there are none.
+export default function PlayerList({board, ids, icon, empty, onChoose}) {
+  if (ids.length === 0) {
+    return <Note>{empty}</Note>;
+  }
+  return ids.map(id => (
+    <Row
+      key={id}
+      icon={icon}
+      title={labelOf(board, id)}
+      onPress={() => onChoose(id)}
+    />
+  ));
+}

@@ -1,0 +1,32 @@
+import {useTranslation} from 'react-i18next';
+import {labelOf, playerOf} from '../../../../../rules/index.js';
+import {payloadSchemas} from '../../../../../rules/input/ops.js';
+import useSchemaForm from '../../../../api/useSchemaForm';
+import Action from '../../../../components/Action';
+import NameFields from '../../../../components/people/NameFields';
+import Sheet from '../../../../components/Sheet';
+import {useBoard, useSend} from '../../../../sync';
+
+export default function RenameSheet({id, onClose}) {
+  const {t} = useTranslation();
+  const send = useSend();
+  const board = useBoard();
+  const {guest, name, nickname, sayAs} = playerOf(board, id);
+  const form = useSchemaForm(payloadSchemas.editPlayer, {
+    attendanceId: id,
+    ...(guest && {name}),
+    nickname,
+    sayAs,
+  });
+  return (
+    <Sheet title={labelOf(board, id)} onClose={onClose}>
+      <NameFields form={form} withName={guest} />
+      <Action
+        label={t('common.save')}
+        onPress={form.handleSubmit(
+          names => send('editPlayer', names) && onClose(),
+        )}
+      />
+    </Sheet>
+  );
+}

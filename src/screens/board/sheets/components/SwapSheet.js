@@ -1,0 +1,42 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {labelOf} from '../../../../../rules/index.js';
+import Sheet from '../../../../components/Sheet';
+import {useBoard} from '../../../../sync';
+import useActing from '../../useActing';
+import usePlayingGame from '../usePlayingGame';
+import PlayerList from './PlayerList';
+
+export default function SwapSheet({gameId, onClose}) {
+  const {t} = useTranslation();
+  const {act, may} = useActing({asHost: true});
+  const board = useBoard();
+  const game = usePlayingGame(gameId, onClose);
+  const [outId, setOutId] = useState(null);
+  if (!game) {
+    return null;
+  }
+  const swapFor = inId => ({gameId, outId, inId});
+  const step = outId
+    ? {
+        icon: 'arrow-right-bold-outline',
+        ids: board.queue.filter(id => may(board, 'swapPlayer', swapFor(id))),
+        onChoose: id => act('swapPlayer', swapFor(id)) && onClose(),
+      }
+    : {
+        icon: 'arrow-left-bold-outline',
+        ids: [...game.sideA, ...game.sideB],
+        onChoose: setOutId,
+      };
+  return (
+    <Sheet
+      title={
+        outId
+          ? t('board.swap.in', {name: labelOf(board, outId)})
+          : t('board.swap.out')
+      }
+      onClose={onClose}>
+      <PlayerList board={board} empty={t('board.swap.nobody')} {...step} />
+    </Sheet>
+  );
+}

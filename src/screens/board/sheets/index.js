@@ -1,0 +1,42 @@
+import {useCallback, useState} from 'react';
+import {Portal} from 'react-native-paper';
+import CheckInSheet from '../checkIn';
+import HostTools from '../tools';
+import {OpenSheet} from '../useOpenSheet';
+import CourtSheet from './components/CourtSheet';
+import FreeCourtSheet from './components/FreeCourtSheet';
+import MoveSheet from './components/MoveSheet';
+import PairSheet from './components/PairSheet';
+import PegSheet from './components/PegSheet';
+import RenameSheet from './components/RenameSheet';
+import ScoreSheet from './components/ScoreSheet';
+import SwapSheet from './components/SwapSheet';
+
+const SHEETS = {
+  checkIn: CheckInSheet,
+  tools: HostTools,
+  score: ScoreSheet,
+  court: CourtSheet,
+  freeCourt: FreeCourtSheet,
+  swap: SwapSheet,
+  peg: PegSheet,
+  pair: PairSheet,
+  move: MoveSheet,
+  rename: RenameSheet,
+};
+
+// One sheet at a time over `children`, which are not drawn again when it opens.
+export default function Sheets({children}) {
+  const [shown, setShown] = useState(null);
+  const open = useCallback((name, props) => setShown({name, props}), []);
+  const close = useCallback(() => setShown(null), []);
+  const Shown = SHEETS[shown?.name];
+  return (
+    <OpenSheet value={open}>
+      <Portal.Host>
+        {children}
+        {Shown && <Shown {...shown.props} onClose={close} />}
+      </Portal.Host>
+    </OpenSheet>
+  );
+}

@@ -1,0 +1,24 @@
+import {CORNER, TOUCH, themedStyles} from '../../../theme';
+
+export const useKeyStyles = themedStyles(colors => ({
+  key: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    minHeight: TOUCH,
+    minWidth: TOUCH,
+    paddingHorizontal: 10,
+    borderRadius: CORNER,
+  },
+  wood: {backgroundColor: colors.woodRaised},
+  brass: {backgroundColor: colors.brass},
+  felt: {backgroundColor: colors.felt},
+  off: {opacity: 0.35},
+  words: {flexShrink: 1},
+  label: {fontSize: 15, fontWeight: '700'},
+  centred: {textAlign: 'center'},
+  detail: {fontSize: 12},
+  lightInk: {color: colors.onWood},
+  darkInk: {color: colors.onBrass},
+}));

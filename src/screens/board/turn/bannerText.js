@@ -1,0 +1,66 @@
+import i18next from 'i18next';
+import {
+  historyOf,
+  labelOf,
+  playersShort,
+  statusOf,
+} from '../../../../rules/index.js';
+import {gameText} from '../wording';
+
+const say = (key, params) => i18next.t(`board.turn.${key}`, params);
+
+function missingText({women, others}) {
+  return [
+    women > 0 && say('needsWomen', {count: women}),
+    others > 0 && say('needsOthers', {count: others}),
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+// The banner's {kicker, name?, line?} while a court is being filled.
+export function turnText(board) {
+  const {kind, courtNumber, pickerId, reason, missing} = board.turn;
+  const kicker = say(`kicker.${kind}`, {court: courtNumber});
+  switch (kind) {
+    case 'pick':
+      return {kicker, name: labelOf(board, pickerId)};
+    case 'proposal':
+      return {kicker, line: say(`reason.${reason.code}`)};
+    case 'open':
+      return {kicker, line: missingText(missing)};
+    default:
+      return {kicker, line: say('hostFills')};
+  }
+}
+
+function holdUpText(board) {
+  const hasFreeCourt = board.courts.some(court => court.state === 'free');
+  const short = playersShort(board);
+  if (hasFreeCourt && short > 0) {
+    return say('short', {count: short});
+  }
+  const anyOn = board.courts.some(court => court.enabled);
+  return say(anyOn ? 'whenFree' : 'allOff');
+}
+
+// The same while none is: {kicker, name?, line, last?}.
+export function restingText(board) {
+  const results = historyOf(board).filter(game => game.state === 'finished');
+  const last = results[0] && gameText(board, results[0]);
+  const stop = board.state === 'ended' ? 'ended' : board.flow;
+  if (stop !== 'running') {
+    const line = say(`${stop}Line`, {count: results.length});
+    return {kicker: say(stop), line, last};
+  }
+  const head = board.queue.find(id => statusOf(board, id) === 'waiting');
+  if (!head) {
+    return {kicker: say('pegOn'), line: holdUpText(board), last};
+  }
+  return {
+    kicker: say(board.pickMode === 'pegboard' ? 'nextToPick' : 'nextInLine'),
+    name: labelOf(board, head),
+    line: holdUpText(board),
+    last,
+  };
+}

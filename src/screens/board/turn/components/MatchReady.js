@@ -1,0 +1,64 @@
+import {Text, View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import Animated from 'react-native-reanimated';
+import {labelOf} from '../../../../../rules/index.js';
+import PixelText from '../../../../components/PixelText';
+import Tap from '../../../../components/Tap';
+import {useColors} from '../../../../theme';
+import {gameText, namesIn} from '../../wording';
+import {isWide} from '../bannerSize';
+import {useCardStyles} from '../styles/card';
+import useCardMotion from '../useCardMotion';
+import ReadySide from './ReadySide';
+
+export default function MatchReady({board, game, until, width, onClose}) {
+  const {t} = useTranslation();
+  const styles = useCardStyles();
+  const colors = useColors();
+  const {drop, drain} = useCardMotion(until);
+  const wide = isWide(width);
+  const names = namesIn(board, game);
+  const pickerId = board.turn?.pickerId;
+  const court = t('board.court.title', {number: game.courtNumber});
+  const titleWidth = wide ? Math.round(width * 0.32) : 0;
+  return (
+    <Animated.View style={[styles.card, drop]}>
+      <Tap
+        label={`${t('board.matchReady')}. ${court}: ${gameText(board, game)}`}
+        aria-live="assertive"
+        style={[styles.face, wide && styles.wideFace]}
+        onPress={onClose}>
+        <View style={wide ? {width: titleWidth} : styles.narrowTitle}>
+          <PixelText size={wide ? 32 : 24} color={colors.brass}>
+            {t('board.matchReady')}
+          </PixelText>
+          <PixelText
+            size={wide ? Math.round(titleWidth / 3.8) : 32}
+            color={colors.onWood}
+            allowFontScaling={false}>
+            {court}
+          </PixelText>
+        </View>
+        <View style={wide ? styles.wideGame : styles.game}>
+          <View style={styles.sides}>
+            {['A', 'B'].map(side => (
+              <ReadySide
+                key={side}
+                side={side}
+                names={names[side]}
+                wide={wide}
+                width={(width - titleWidth - 40) / 2}
+              />
+            ))}
+          </View>
+          {pickerId && (
+            <Text style={[styles.next, wide && styles.wideNext]}>
+              {t('board.turn.nextToPick')}: {labelOf(board, pickerId)}
+            </Text>
+          )}
+        </View>
+      </Tap>
+      <Animated.View style={[styles.drain, drain]} />
+    </Animated.View>
+  );
+}

@@ -1,0 +1,60 @@
+import {Fragment} from 'react';
+import {View} from 'react-native';
+import {labelOf, pickOptions} from '../../../../../rules/index.js';
+import PixelText from '../../../../components/PixelText';
+import {useColors} from '../../../../theme';
+import useActing from '../../useActing';
+import usePicking, {useAim} from '../../usePicking';
+import {LINE_GAP, usePlaceStyles} from '../styles/place';
+import Place from './Place';
+
+// The whole game on one line: A, its places, B, its places.
+export default function PickLine({board, picking, wide, width}) {
+  const styles = usePlaceStyles();
+  const colors = useColors();
+  const toggle = usePicking();
+  const {actor} = useActing({asHost: true});
+  const {turn} = board;
+  const fixed = pickOptions(board, actor).filter(({enabled}) => !enabled);
+  const aimed = useAim(aim => aim.turnId === turn.id && aim.side);
+  const nextSide = aimed || (turn.sideA.includes(null) ? 'A' : 'B');
+  const letter = wide ? 32 : 14;
+  const count = 2 * turn.sideA.length;
+  const placeWidth = (width - 2 * letter - (count + 1) * LINE_GAP) / count;
+  const press = (side, id) =>
+    id ? toggle(id) : useAim.setState({turnId: turn.id, side});
+
+  return (
+    <View style={styles.line}>
+      {['A', 'B'].map(side => (
+        <Fragment key={side}>
+          <PixelText
+            aria-hidden
+            size={wide ? 48 : 26}
+            color={colors.onBrass}
+            allowFontScaling={false}
+            style={[styles.letter, {width: letter}]}>
+            {side}
+          </PixelText>
+          {turn[`side${side}`].map((id, index, ids) => (
+            <Place
+              key={index}
+              side={side}
+              label={id && labelOf(board, id)}
+              isNext={
+                picking && side === nextSide && index === ids.indexOf(null)
+              }
+              wide={wide}
+              width={placeWidth}
+              onPress={
+                picking && !fixed.some(option => option.id === id)
+                  ? () => press(side, id)
+                  : undefined
+              }
+            />
+          ))}
+        </Fragment>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,34 @@
+import {memo} from 'react';
+import {View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import Key from '../../components/Key';
+import useActing from '../../useActing';
+import {useBannerStyles} from '../styles/banner';
+
+// For a picker who is not there, or not ready. Nobody needs to call themselves.
+function PickerKeys({turnId, pickerId, wide}) {
+  const {t} = useTranslation();
+  const styles = useBannerStyles();
+  const {act, actor} = useActing();
+  const picker = {attendanceId: pickerId};
+  const ops = {
+    skipTurn: {turnId},
+    leave: picker,
+    away: picker,
+    ...(actor.role !== 'player' && {call: picker}),
+  };
+  return (
+    <View style={styles.keys}>
+      {Object.entries(ops).map(([type, payload]) => (
+        <Key
+          key={type}
+          label={t(`board.turn.keys.${type}`)}
+          style={!wide && styles.narrowKey}
+          onPress={() => act(type, payload)}
+        />
+      ))}
+    </View>
+  );
+}
+
+export default memo(PickerKeys);

@@ -1,0 +1,36 @@
+import {Text, View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import SportArt from '../../../../components/SportArt';
+import {useColors} from '../../../../theme';
+import {isWide} from '../bannerSize';
+import {restingText} from '../bannerText';
+import {useBannerStyles} from '../styles/banner';
+import Headline from './Headline';
+
+export default function Resting({board, width}) {
+  const {t} = useTranslation();
+  const styles = useBannerStyles();
+  const colors = useColors();
+  const wide = isWide(width);
+  const {last, ...words} = restingText(board);
+  return (
+    <View style={[styles.banner, styles.resting]}>
+      <View style={styles.restingWords}>
+        <View style={styles.row}>
+          <Headline
+            {...words}
+            wide={wide}
+            room={wide ? width / 2 : width - 24}
+            inks={{kicker: colors.brass, text: colors.onWood}}
+          />
+        </View>
+        {last ? (
+          <Text style={[styles.last, wide && styles.wideLast]}>
+            {t('board.turn.lastResult', {result: last})}
+          </Text>
+        ) : null}
+      </View>
+      {wide && <SportArt sport={board.sport} size={112} />}
+    </View>
+  );
+}

@@ -1,0 +1,34 @@
+import {CORNER, themedStyles} from '../../../../theme';
+
+export const useCardStyles = themedStyles(colors => ({
+  card: {
+    flexGrow: 1,
+    borderRadius: CORNER,
+    overflow: 'hidden',
+    backgroundColor: colors.wood,
+  },
+  face: {flexGrow: 1, paddingHorizontal: 12, paddingVertical: 6, gap: 4},
+  wideFace: {flexDirection: 'row', alignItems: 'center'},
+  narrowTitle: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  game: {gap: 4},
+  wideGame: {flex: 1, alignSelf: 'stretch', gap: 4},
+  sides: {flexGrow: 1, flexDirection: 'row', gap: 8},
+  side: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: 8,
+    paddingVertical: 3,
+    borderRadius: CORNER,
+  },
+  A: {backgroundColor: colors.sideA},
+  B: {backgroundColor: colors.sideB},
+  next: {fontSize: 14, fontWeight: '700', color: colors.brass},
+  wideNext: {fontSize: 20},
+  drain: {height: 6, transformOrigin: 'left', backgroundColor: colors.brass},
+}));

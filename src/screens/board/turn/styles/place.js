@@ -1,0 +1,28 @@
+import {CORNER, TOUCH, themedStyles} from '../../../../theme';
+
+export const LINE_GAP = 3;
+
+export const usePlaceStyles = themedStyles(colors => ({
+  line: {flex: 1, flexDirection: 'row', alignItems: 'center', gap: LINE_GAP},
+  letter: {textAlign: 'center'},
+  place: {
+    flex: 1,
+    minHeight: TOUCH,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: CORNER,
+  },
+  widePlace: {minHeight: 52},
+  A: {backgroundColor: colors.sideA},
+  B: {backgroundColor: colors.sideB},
+  empty: {borderWidth: 2, borderStyle: 'dashed'},
+  emptyA: {borderColor: colors.sideA},
+  emptyB: {borderColor: colors.sideB},
+  next: {borderStyle: 'solid', backgroundColor: colors.onWood},
+  hint: {
+    fontSize: 14,
+    fontWeight: '600',
+    textAlign: 'center',
+    color: colors.onBrass,
+  },
+}));

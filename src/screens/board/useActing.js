@@ -1,0 +1,29 @@
+import {useMemo} from 'react';
+import {refusalFor} from '../../../rules/index.js';
+import {keepToolsOpen} from '../../boardMode/tools';
+import useHostRights from '../../boardMode/useHostRights';
+import {boardNow, useSend, useViewer} from '../../sync';
+
+// Who is acting just now. The board device acts as the board, except where the
+// op is `asHost` and the PIN allows it.
+export default function useActing({asHost = false} = {}) {
+  const {userId, role, accountRole, readOnly} = useViewer();
+  const {canManage, sendOptions} = useHostRights();
+  const send = useSend();
+  const raised = asHost && canManage;
+  return useMemo(() => {
+    const actor = {role: raised ? accountRole : role, userId};
+    return {
+      actor,
+      readOnly,
+      act(type, payload) {
+        if (raised) {
+          keepToolsOpen();
+        }
+        return send(type, payload, raised ? sendOptions : undefined);
+      },
+      may: (board, type, payload) =>
+        !readOnly && !refusalFor(board, {type, payload, at: boardNow()}, actor),
+    };
+  }, [accountRole, raised, readOnly, role, send, sendOptions, userId]);
+}
