@@ -6,8 +6,9 @@ import {PUBLIC, requireSignIn} from './auth/requireSignIn.js';
 import {billingRoutes} from './billing/index.js';
 import {boardRoutes} from './board/index.js';
 import {MINUTE_MS} from './clock.js';
+import {clubRoutes} from './clubs/routes.js';
 import {createContext} from './context.js';
-import {finderRoutes} from './discovery/index.js';
+import {discoveryRoutes} from './discovery/routes.js';
 import {MAX_BODY_BYTES, readJsonBodies} from './http/bodies.js';
 import {addSecurityHeaders} from './http/headers.js';
 import {loggerOptions} from './http/logging.js';
@@ -17,8 +18,11 @@ import {serveWebApp} from './http/webApp.js';
 import {moderationRoutes} from './moderation/index.js';
 import {notificationRoutes} from './notifications/index.js';
 import {photoRoutes} from './photos/index.js';
+import {keepSeriesAhead} from './series/upkeep.js';
+import {sessionRoutes} from './sessions/routes.js';
 import {statsRoutes} from './stats/index.js';
 import {userRoutes} from './users/index.js';
+import {venueRoutes} from './venues/routes.js';
 
 // Each is `(app, context) => …` and adds one feature's routes and hooks.
 const FEATURES = [
@@ -34,7 +38,11 @@ const FEATURES = [
   attendanceRoutes,
   billingRoutes,
   notificationRoutes,
-  finderRoutes,
+  venueRoutes,
+  clubRoutes,
+  sessionRoutes,
+  discoveryRoutes,
+  keepSeriesAhead,
   boardRoutes,
   serveWebApp,
 ];

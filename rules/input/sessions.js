@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import {HOUR_MS, minutesOnClock} from '../sessions/calendar.js';
 import {
   MAX_CAPACITY,
   MAX_SESSION_HOURS,
@@ -13,8 +14,6 @@ import {
   SPORTS,
 } from '../vocabulary.js';
 import {id} from './fields.js';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 const isPlausible = text => text >= '2000' && text < '2100';
 const instant = z.iso.datetime({offset: true}).refine(isPlausible);
@@ -53,8 +52,6 @@ export const hasTime = input =>
 const refuse = (context, field, message) =>
   context.addIssue({code: 'custom', path: [field], message});
 
-const onClock = text => Date.parse(`2000-01-01T${text}Z`);
-
 function checkTime(input, context) {
   const isExact = Boolean(input.startsAt || input.endsAt);
   if (isExact && (input.date || input.start || input.end)) {
@@ -65,15 +62,14 @@ function checkTime(input, context) {
   if (missing) {
     return refuse(context, missing, 'input_missing');
   }
-  const length = isExact
-    ? Date.parse(input.endsAt) - Date.parse(input.startsAt)
-    : onClock(input.end) -
-      onClock(input.start) +
-      (input.endsNextDay ? DAY_MS : 0);
-  if (length <= 0) {
-    refuse(context, fields.at(-1), 'end_before_start');
-  } else if (length > MAX_SESSION_HOURS * 60 * 60 * 1000) {
-    refuse(context, fields.at(-1), 'session_too_long');
+  const endField = isExact ? 'endsAt' : 'end';
+  const hours = isExact
+    ? (Date.parse(input.endsAt) - Date.parse(input.startsAt)) / HOUR_MS
+    : minutesOnClock(input) / 60;
+  if (hours <= 0) {
+    refuse(context, endField, 'end_before_start');
+  } else if (hours > MAX_SESSION_HOURS) {
+    refuse(context, endField, 'session_too_long');
   }
 }
 

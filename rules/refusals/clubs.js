@@ -19,11 +19,6 @@ export default {
     en: 'Only this club’s owner can do that.',
     pt: 'Só o dono deste clube pode fazer isso.',
   },
-  club_closed: {
-    status: 409,
-    en: 'This club is closed to new players. Follow it to hear when it reopens.',
-    pt: 'Este clube está fechado a novos jogadores. Siga-o para saber quando reabrir.',
-  },
   club_needs_owner: {
     status: 409,
     en: 'Hand the club over to another member first.',

@@ -1,25 +1,21 @@
-// 'host' (the session's host, or a host of its club), 'deputy' or 'player'.
+import {sql} from 'kysely';
+
+// For a query on `sessions`: 'host' (the session's host, or a host of its club), 'deputy' or 'player'.
+export const roleOf = userId => sql`case
+  when sessions."hostId" = ${userId} or exists (
+    select 1 from "clubMembers"
+    where "clubId" = sessions."clubId" and "userId" = ${userId} and role = 'host'
+  ) then 'host'
+  when exists (
+    select 1 from deputies where "sessionId" = sessions.id and "userId" = ${userId}
+  ) then 'deputy'
+  else 'player' end`;
+
 export async function roleIn(db, session, userId) {
-  if (session.hostId === userId) {
-    return 'host';
-  }
-  const clubHost =
-    session.clubId &&
-    (await db
-      .selectFrom('clubMembers')
-      .select('userId')
-      .where('clubId', '=', session.clubId)
-      .where('userId', '=', userId)
-      .where('role', '=', 'host')
-      .executeTakeFirst());
-  if (clubHost) {
-    return 'host';
-  }
-  const deputy = await db
-    .selectFrom('deputies')
-    .select('userId')
-    .where('sessionId', '=', session.id)
-    .where('userId', '=', userId)
+  const found = await db
+    .selectFrom('sessions')
+    .select(roleOf(userId).as('role'))
+    .where('id', '=', session.id)
     .executeTakeFirst();
-  return deputy ? 'deputy' : 'player';
+  return found?.role ?? 'player';
 }

@@ -42,17 +42,35 @@ export async function up(db) {
     .execute();
   await addIndex(db, 'clubMembers', ['userId']);
 
+  // `template` is JSON: see server/series/nights.js. `nextDate` is the first night not yet made.
+  await db.schema
+    .createTable('series')
+    .addColumn('id', 'text', key)
+    .addColumn('clubId', 'text', column => column.references('clubs.id'))
+    .addColumn('hostId', 'text', pointsTo('users.id'))
+    .addColumn('venueId', 'text', pointsTo('venues.id'))
+    .addColumn('template', 'text', required)
+    .addColumn('nextDate', 'text', required)
+    .execute();
+  await addIndex(db, 'series', ['nextDate']);
+  await addIndex(db, 'series', ['clubId']);
+  await addIndex(db, 'series', ['hostId']);
+
   await db.schema
     .createTable('sessions')
     .addColumn('id', 'text', key)
     .addColumn('clubId', 'text', column => column.references('clubs.id'))
     .addColumn('seriesId', 'text')
+    // The date that the series gave this night, which stays when the night is moved.
+    .addColumn('seriesDate', 'text')
     .addColumn('hostId', 'text', pointsTo('users.id'))
     .addColumn('sport', 'text', required)
     .addColumn('venueId', 'text', pointsTo('venues.id'))
     .addColumn('startsAt', 'text', required)
     .addColumn('endsAt', 'text', required)
     .addColumn('localDate', 'text', required)
+    .addColumn('localStart', 'text')
+    .addColumn('localEnd', 'text')
     .addColumn('courtCount', 'integer', required)
     .addColumn('format', 'text', required)
     .addColumn('levelMin', 'text', required)
@@ -69,6 +87,7 @@ export async function up(db) {
     .execute();
   await addIndex(db, 'sessions', ['clubId', 'startsAt']);
   await addIndex(db, 'sessions', ['hostId', 'startsAt']);
+  await addIndex(db, 'sessions', ['seriesId', 'startsAt']);
 
   await db.schema
     .createTable('deputies')
@@ -76,6 +95,7 @@ export async function up(db) {
     .addColumn('userId', 'text', belongsTo('users.id'))
     .addPrimaryKeyConstraint('deputies_key', ['sessionId', 'userId'])
     .execute();
+  await addIndex(db, 'deputies', ['userId']);
 
   await db.schema
     .createTable('follows')
@@ -88,4 +108,5 @@ export async function up(db) {
       'userId',
     ])
     .execute();
+  await addIndex(db, 'follows', ['userId']);
 }

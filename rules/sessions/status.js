@@ -1,0 +1,14 @@
+import {HOUR_MS} from './calendar.js';
+
+export const OVERRUN_MS = 3 * HOUR_MS;
+
+// 'upcoming', 'live' or 'finished'. A board that is running may overrun its
+// end; a session that nobody opened is over on time.
+export function sessionStatus({state, startsAt, endsAt}, now) {
+  const isRunning = state === 'live';
+  const overAt = Date.parse(endsAt) + (isRunning ? OVERRUN_MS : 0);
+  if (state === 'ended' || now >= overAt) {
+    return 'finished';
+  }
+  return isRunning || now >= Date.parse(startsAt) ? 'live' : 'upcoming';
+}

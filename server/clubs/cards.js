@@ -1,0 +1,94 @@
+import {sql} from 'kysely';
+import {toIso, weekdayOf} from '../../rules/sessions/calendar.js';
+import {WEEKDAYS} from '../../rules/vocabulary.js';
+import {shownDistance} from '../discovery/area.js';
+import {listedSpan} from '../discovery/matching.js';
+import {inOrderOf} from '../discovery/viewer.js';
+import {TIME_COLUMNS, timeOf} from '../sessions/cards.js';
+import {JOINED_VENUE, venueIn} from '../venues/venues.js';
+import {clubRoleOf} from './find.js';
+
+const COLUMNS = 'id name sports ownerId venueId accepting createdAt'
+  .split(' ')
+  .map(name => `clubs.${name}`);
+
+const memberCount = sql`(select count(*) from "clubMembers" where "clubId" = clubs.id)`;
+
+const following = userId => sql`exists (
+  select 1 from follows
+  where "targetType" = 'club' and "targetId" = clubs.id and "userId" = ${userId}
+)`;
+
+const comingNights = now => sql`sessions as night
+  where night."clubId" = clubs.id and night."startsAt" >= ${toIso(listedSpan(now).from)}
+  and night."endsAt" > ${toIso(now)} and night.state <> 'ended'`;
+
+const nextId = now =>
+  sql`(select night.id from ${comingNights(now)} order by night."startsAt" limit 1)`;
+
+const dates = now => sql`(
+  select json_group_array(distinct night."localDate") from ${comingNights(now)}
+  and night."startsAt" < ${toIso(listedSpan(now).to)}
+)`;
+
+function cardOf(row, {origin, now}) {
+  const played = JSON.parse(row.dates).map(weekdayOf);
+  return {
+    id: row.id,
+    name: row.name,
+    sports: JSON.parse(row.sports),
+    ownerId: row.ownerId,
+    venueId: row.venueId,
+    venue: venueIn(row),
+    accepting: Boolean(row.accepting),
+    createdAt: row.createdAt,
+    memberCount: row.memberCount,
+    weekdays: WEEKDAYS.filter(weekday => played.includes(weekday)),
+    nextSession: row.nextId && {
+      id: row.nextId,
+      sport: row.sport,
+      ...timeOf(row, row.nextZone, now),
+    },
+    following: Boolean(row.following),
+    myRole: row.myRole,
+    distanceKm: shownDistance(origin, row),
+  };
+}
+
+// The cards of these clubs, in the same order. docs/api-sessions.md gives the shape.
+export async function clubCards(db, ids, viewer) {
+  const {userId, now} = viewer;
+  const rows = await db
+    .selectFrom('clubs')
+    .innerJoin('venues', 'venues.id', 'clubs.venueId')
+    .leftJoin('sessions', join => join.on('sessions.id', '=', nextId(now)))
+    .leftJoin('venues as nextVenue', 'nextVenue.id', 'sessions.venueId')
+    .select([...COLUMNS, ...JOINED_VENUE, ...TIME_COLUMNS])
+    .select([
+      'sessions.id as nextId',
+      'sessions.sport',
+      'nextVenue.timeZone as nextZone',
+      dates(now).as('dates'),
+      memberCount.as('memberCount'),
+      following(userId).as('following'),
+      clubRoleOf(userId).as('myRole'),
+    ])
+    .where('clubs.id', 'in', ids)
+    .execute();
+  return inOrderOf(ids, rows).map(row => cardOf(row, viewer));
+}
+
+export async function myClubCards(db, viewer) {
+  const clubs = await db
+    .selectFrom('clubMembers')
+    .innerJoin('clubs', 'clubs.id', 'clubMembers.clubId')
+    .select('clubs.id')
+    .where('userId', '=', viewer.userId)
+    .orderBy('clubs.name')
+    .execute();
+  return clubCards(
+    db,
+    clubs.map(club => club.id),
+    viewer,
+  );
+}

@@ -1,0 +1,36 @@
+import {sql} from 'kysely';
+import {Refusal} from '../../rules/refusals/index.js';
+
+// For a query on `clubs`: 'owner', 'host', 'member' or null. An owner is stored as a host.
+export const clubRoleOf = userId => sql`case
+  when clubs."ownerId" = ${userId} then 'owner'
+  else (select role from "clubMembers" where "clubId" = clubs.id and "userId" = ${userId})
+  end`;
+
+export const runsClub = role => role === 'owner' || role === 'host';
+
+// The club's row, with this user's `role` in it.
+export function clubById(db, id, userId) {
+  return db
+    .selectFrom('clubs')
+    .selectAll()
+    .select(clubRoleOf(userId).as('role'))
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => new Refusal('club_not_found'));
+}
+
+export async function hostedClub(db, id, userId) {
+  const club = await clubById(db, id, userId);
+  if (!runsClub(club.role)) {
+    throw new Refusal('club_hosts_only');
+  }
+  return club;
+}
+
+export async function ownedClub(db, id, userId) {
+  const club = await clubById(db, id, userId);
+  if (club.role !== 'owner') {
+    throw new Refusal('club_owner_only');
+  }
+  return club;
+}

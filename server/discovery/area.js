@@ -1,0 +1,50 @@
+import {sql} from 'kysely';
+import {EARTH_RADIUS_KM, distanceKm, toRadians} from '../../rules/geo.js';
+
+// An index on (band, lon) reads a box on the globe as one range for each band.
+const BANDS_PER_DEGREE = 20;
+const RADIAN = toRadians(1);
+
+export const bandOf = lat => Math.floor(lat * BANDS_PER_DEGREE);
+
+// The box around a circle. One that holds a pole or crosses the date line takes every longitude.
+function boxAround({lat, lon}, km) {
+  const angle = (km * 1.001) / EARTH_RADIUS_KM;
+  const height = angle / RADIAN;
+  const width = Math.asin(Math.sin(angle) / Math.cos(toRadians(lat))) / RADIAN;
+  const wraps = Math.abs(lat) + height >= 90 || Math.abs(lon) + width > 180;
+  const first = bandOf(lat - height);
+  return {
+    bands: Array.from(
+      {length: bandOf(lat + height) - first + 1},
+      (_, index) => first + index,
+    ),
+    west: wraps ? -180 : lon - width,
+    east: wraps ? 180 : lon + width,
+  };
+}
+
+// "Reach" is the haversine of the angle between two spots. It orders like
+// distance and is cheaper, so queries and cursors use it.
+export const reachOf = km => Math.sin(km / EARTH_RADIUS_KM / 2) ** 2;
+
+export const kmOf = reach => 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(reach));
+
+export function reachFrom(origin, table) {
+  const [lat, lon] = [sql.ref(`${table}.lat`), sql.ref(`${table}.lon`)];
+  return sql`(power(sin((${lat} - ${origin.lat}) * ${RADIAN / 2}), 2)
+    + ${Math.cos(toRadians(origin.lat))} * cos(${lat} * ${RADIAN})
+    * power(sin((${lon} - ${origin.lon}) * ${RADIAN / 2}), 2))`;
+}
+
+// Conditions for the rows of `table` that lie within `km` of `origin`.
+export function withinKm(origin, km, table) {
+  const {bands, west, east} = boxAround(origin, km);
+  return sql`${sql.ref(`${table}.band`)} in (${sql.join(bands)})
+    and ${sql.ref(`${table}.lon`)} between ${west} and ${east}
+    and ${reachFrom(origin, table)} <= ${reachOf(km)}`;
+}
+
+// To the nearest 10 m, or null without a position.
+export const shownDistance = (origin, spot) =>
+  origin ? Math.round(distanceKm(origin, spot) * 100) / 100 : null;

@@ -1,0 +1,25 @@
+import {WEEKDAYS} from '../../rules/vocabulary.js';
+import {matchingNights} from './matching.js';
+
+// A chip has no room for more, and counting a whole city would hold up the boards.
+const CAP = 100;
+
+export const listingKey = eb =>
+  eb.fn.coalesce('sessions.seriesId', 'sessions.id');
+
+// How many results each weekday would give by itself.
+export async function dayCounts(db, search) {
+  const days = {};
+  for (const weekday of WEEKDAYS) {
+    const listings = matchingNights(db, {...search, day: [weekday]})
+      .select(eb => listingKey(eb).as('listing'))
+      .distinct()
+      .limit(CAP);
+    const {count} = await db
+      .selectFrom(listings.as('listings'))
+      .select(eb => eb.fn.countAll().as('count'))
+      .executeTakeFirst();
+    days[weekday] = count;
+  }
+  return {days, cap: CAP};
+}

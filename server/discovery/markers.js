@@ -1,0 +1,51 @@
+import {sql} from 'kysely';
+import {VENUE_COLUMNS} from '../venues/venues.js';
+import {reachFrom, shownDistance} from './area.js';
+import {listingKey} from './dayCounts.js';
+import {matchingNights} from './matching.js';
+import {walkOutwards} from './walk.js';
+
+const MAX_MARKERS = 200;
+
+// Times are all one length, so the least of these texts ends in the soonest night's id.
+const soonestId = sql`substr(min("startsAt" || id), length(min("startsAt")) + 1)`;
+
+function readRing(db, search, ring) {
+  const reach = reachFrom(search.origin, 'sessions');
+  const found = matchingNights(db, search, {km: ring.km})
+    .select(eb => [
+      'venueId',
+      eb.fn.min(reach).as('reach'),
+      eb.fn.count(listingKey(eb)).distinct().as('sessionCount'),
+      soonestId.as('sessionId'),
+    ])
+    .where(reach, '>', ring.beyond)
+    .groupBy('venueId')
+    .orderBy('reach')
+    .limit(ring.wanted);
+  return db
+    .selectFrom(found.as('found'))
+    .innerJoin('venues', 'venues.id', 'found.venueId')
+    .innerJoin('sessions as soonest', 'soonest.id', 'found.sessionId')
+    .select([...VENUE_COLUMNS, 'sessionCount', 'sessionId', 'soonest.clubId'])
+    .orderBy('reach')
+    .execute();
+}
+
+// The nearest venues that have a matching session.
+export async function findMarkers(db, search) {
+  const rows = await walkOutwards(
+    {km: search.km, wanted: MAX_MARKERS + 1},
+    ring => readRing(db, search, ring),
+  );
+  const markers = rows
+    .slice(0, MAX_MARKERS)
+    .map(({sessionCount, sessionId, clubId, ...venue}) => ({
+      venue,
+      distanceKm: shownDistance(search.origin, venue),
+      sessionCount,
+      sessionId,
+      clubId,
+    }));
+  return {markers, more: rows.length > MAX_MARKERS};
+}

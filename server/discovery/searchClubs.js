@@ -1,0 +1,30 @@
+import {sql} from 'kysely';
+import {reachFrom, withinKm} from './area.js';
+import {CURSORS, pageOf, readCursor} from './cursor.js';
+import {walkOutwards} from './walk.js';
+
+// One page of clubs, nearest first: {ids, next?}.
+export async function searchClubs(db, {origin, km, sport, limit, cursor}) {
+  const after = readCursor(CURSORS.clubs, cursor);
+  const reach = reachFrom(origin, 'venues');
+  const walk = {km, wanted: limit + 1, fromReach: after?.reach};
+  const rows = await walkOutwards(walk, ring =>
+    db
+      .selectFrom('venues')
+      .innerJoin('clubs', 'clubs.venueId', 'venues.id')
+      .select(['clubs.id', reach.as('reach')])
+      .where(withinKm(origin, ring.km, 'venues'))
+      .where(reach, '>', ring.beyond)
+      .$if(Boolean(sport), query =>
+        query.where('clubs.sports', 'like', `%"${sport}"%`),
+      )
+      .$if(Boolean(after), query =>
+        query.where(sql`(${reach}, clubs.id) > (${after.reach}, ${after.id})`),
+      )
+      .orderBy('reach')
+      .orderBy('clubs.id')
+      .limit(ring.wanted)
+      .execute(),
+  );
+  return pageOf(CURSORS.clubs, rows, limit);
+}

@@ -1,0 +1,43 @@
+import {HOUR_MS} from '../../rules/sessions/calendar.js';
+import {kmOf, reachOf} from './area.js';
+
+// Both walks read one slice after another and stop once they have enough rows,
+// so a page costs about the same in a crowded city as in a quiet one.
+
+const FIRST_RING_KM = 1;
+
+// `readRing({beyond, km, wanted})` gives the nearest rows with a reach above
+// `beyond`, out to `km`. `fromReach` is where an earlier page stopped.
+export async function walkOutwards({km, wanted, fromReach = 0}, readRing) {
+  const innerKm = kmOf(fromReach);
+  const rows = [];
+  let beyond = -1;
+  let width = FIRST_RING_KM;
+  while (rows.length < wanted && beyond < reachOf(km)) {
+    const outerKm = Math.min(km, innerKm + width);
+    rows.push(
+      ...(await readRing({beyond, km: outerKm, wanted: wanted - rows.length})),
+    );
+    beyond = reachOf(outerKm);
+    // Aim a little past where the density so far would fill the page.
+    const growth = 1.2 * Math.sqrt(wanted / rows.length);
+    width *= Math.min(4, Math.max(1.5, growth));
+  }
+  return rows.slice(0, wanted);
+}
+
+// `readSpan({from, to, wanted})` gives the earliest rows that start in that span, in ms.
+export async function walkForwards({from, now, until, wanted}, readSpan) {
+  const rows = [];
+  let start = from;
+  let length = 6 * HOUR_MS;
+  while (rows.length < wanted && start < until) {
+    const to = Math.min(until, Math.max(start, now) + length);
+    rows.push(
+      ...(await readSpan({from: start, to, wanted: wanted - rows.length})),
+    );
+    start = to;
+    length *= 3;
+  }
+  return rows;
+}

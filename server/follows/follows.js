@@ -1,0 +1,32 @@
+// A target is {targetType, targetId}. Following a weekly session follows its series.
+export const clubTarget = club => ({targetType: 'club', targetId: club.id});
+
+export const sessionTarget = session => ({
+  targetType: 'session',
+  targetId: session.seriesId ?? session.id,
+});
+
+export const follow = (db, userId, target) =>
+  db
+    .insertInto('follows')
+    .values({userId, ...target})
+    .onConflict(conflict => conflict.doNothing())
+    .execute();
+
+export const unfollow = (db, userId, target) =>
+  db
+    .deleteFrom('follows')
+    .where(eb => eb.and({userId, ...target}))
+    .execute();
+
+export const dropFollowers = (db, target) =>
+  db
+    .deleteFrom('follows')
+    .where(eb => eb.and(target))
+    .execute();
+
+export const followersOf = (db, target) =>
+  db
+    .selectFrom('follows')
+    .select('follows.userId')
+    .where(eb => eb.and(target));

@@ -1,0 +1,64 @@
+import {toIso} from '../../rules/sessions/calendar.js';
+import {notify} from '../notifications/notify.js';
+import {sessionCards} from '../sessions/cards.js';
+import {clubTarget, followersOf, sessionTarget} from './follows.js';
+
+async function tell(context, followers, notice) {
+  const userIds = (await followers.execute()).map(row => row.userId);
+  await notify(context, userIds, {type: 'reopened', ...notice});
+}
+
+// Of these nights, tells followers about the first that takes players now.
+// Only those who could join it hear: not those on its list, nor those whom a closed club keeps out.
+export async function announceSession(context, sessionIds) {
+  const {db, clock} = context;
+  const cards = await sessionCards(db, sessionIds, {
+    userId: null,
+    now: clock.now(),
+  });
+  const card = cards.find(
+    ({accepting, full, status}) => accepting && !full && status !== 'finished',
+  );
+  if (!card) {
+    return;
+  }
+  const listed = db
+    .selectFrom('attendance')
+    .select('id')
+    .where('sessionId', '=', card.id)
+    .where('state', '<>', 'left');
+  const members = db
+    .selectFrom('clubMembers')
+    .select('userId')
+    .where('clubId', '=', card.clubId);
+  const followers = followersOf(db, sessionTarget(card))
+    .where('follows.userId', 'not in', listed)
+    .$if(card.closed, query => query.where('follows.userId', 'in', members));
+  await tell(context, followers, {
+    targetType: 'session',
+    targetId: card.id,
+    name: card.clubName ?? card.venue.name,
+  });
+}
+
+// A closed club's sessions offer Follow too, so their followers hear as well.
+export function announceClub(context, club) {
+  const {db, clock} = context;
+  const nights = db
+    .selectFrom('sessions')
+    .select(eb => eb.fn.coalesce('seriesId', 'id').as('targetId'))
+    .where('clubId', '=', club.id)
+    .where('endsAt', '>', toIso(clock.now()));
+  const members = db
+    .selectFrom('clubMembers')
+    .select('userId')
+    .where('clubId', '=', club.id);
+  const keptOut = followersOf(db, {targetType: 'session'})
+    .where('targetId', 'in', nights)
+    .where('follows.userId', 'not in', members);
+  const target = clubTarget(club);
+  return tell(context, followersOf(db, target).union(keptOut), {
+    ...target,
+    name: club.name,
+  });
+}

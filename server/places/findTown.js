@@ -1,0 +1,71 @@
+import {distanceKm} from '../../rules/geo.js';
+import {GEONAMES, startsWith} from './rows.js';
+import {labelOf, liesIn, townKey} from './townNames.js';
+
+const MAX_ROWS = 200;
+const SAME_TOWN_KM = 15;
+
+// 'Portland, OR', and 'Portland OR' once no town is called that.
+function readings(text) {
+  const [name, ...qualifiers] = text.split(',').filter(part => part.trim());
+  const words = (name ?? '').trim().split(' ');
+  const cuts = [0, 1, 2].filter(count => count < words.length);
+  return cuts.map(count => ({
+    key: townKey(words.slice(0, words.length - count).join(' ')),
+    qualifiers: count
+      ? [words.slice(-count).join(' '), ...qualifiers]
+      : qualifiers,
+  }));
+}
+
+function likelihood(town, key, country) {
+  const isExact = town.townKey === key;
+  const atHome = isExact ? 200 : 40;
+  return (
+    (town.weight ?? 0) +
+    (isExact ? 25 : 0) +
+    (town.country === country ? atHome : 0)
+  );
+}
+
+async function townsCalled(db, tables, key) {
+  const packaged = await tables
+    .selectFrom('towns')
+    .selectAll()
+    .where(startsWith('townKey', key))
+    .orderBy('townKey')
+    .limit(MAX_ROWS)
+    .execute();
+  // An imported postal export names villages too small for the packaged table.
+  const villages = await db
+    .selectFrom('postcodes')
+    .selectAll()
+    .where('townKey', '=', key)
+    .limit(MAX_ROWS)
+    .execute();
+  return [...packaged, ...villages];
+}
+
+// Every town that this name may mean, the likeliest first.
+export async function findTown(db, packaged, text, country) {
+  const tables = await packaged.open();
+  for (const {key, qualifiers} of readings(text)) {
+    const towns = (await townsCalled(db, tables, key))
+      .filter(town => qualifiers.every(qualifier => liesIn(town, qualifier)))
+      .sort((a, b) => likelihood(b, key, country) - likelihood(a, key, country))
+      .filter(
+        (town, _, all) =>
+          town === all.find(other => distanceKm(town, other) < SAME_TOWN_KM),
+      );
+    if (towns.length > 0) {
+      return towns.map(town => ({
+        lat: town.lat,
+        lon: town.lon,
+        label: labelOf(town),
+        source: 'towns',
+        credit: GEONAMES,
+      }));
+    }
+  }
+  return [];
+}

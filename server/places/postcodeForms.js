@@ -1,0 +1,59 @@
+import {parse as parseUk} from 'postcode';
+import {foldText} from '../../rules/text.js';
+
+// Full postcodes that fall into an area and a unit: Canadian, ZIP+4, Portuguese, Dutch.
+const TWO_PARTS = [
+  /^([A-Z]\d[A-Z])(\d[A-Z]\d)$/,
+  /^(\d{5})(\d{4})$/,
+  /^(\d{4})(\d{3})$/,
+  /^(\d{4})([A-Z]{2})$/,
+];
+const UK_SECTOR = /^([A-Z]{1,2}\d[A-Z\d]?) ?(\d[A-Z]?)$/;
+
+const wordsOf = text =>
+  foldText(text)
+    .toUpperCase()
+    .split(/[^\p{L}\d]+/u)
+    .filter(Boolean);
+
+function partsOf(text) {
+  const compact = wordsOf(text).join('');
+  const uk = parseUk(compact);
+  if (uk.valid) {
+    return [uk.outcode, uk.incode];
+  }
+  const form = TWO_PARTS.find(pattern => pattern.test(compact));
+  return form ? form.exec(compact).slice(1) : [compact];
+}
+
+// Each part ends in a space, so 'EH1 ' begins the keys of that district and not EH14's.
+export const postcodeKey = text => `${partsOf(text).join(' ')} `;
+
+export const tidyPostcode = text =>
+  parseUk(wordsOf(text).join('')).postcode ?? text.toUpperCase();
+
+// What a typed postcode may mean, as beginnings of keys, the most exact first:
+// 'eh141bz' gives 'EH14 1BZ ', 'EH14 1' and 'EH14 '.
+export function keyPrefixes(text) {
+  const [area, unit] = partsOf(text);
+  if (unit) {
+    return [`${area} ${unit} `, `${area} ${unit[0]}`, `${area} `];
+  }
+  const words = wordsOf(text);
+  const [, district, sector] = UK_SECTOR.exec(words.join(' ')) ?? [];
+  if (!sector) {
+    return [`${area} `];
+  }
+  const inSector = [`${district} ${sector}`, `${district} `];
+  // 'DG3 5' is a sector. 'G62' is a district, and never sector 2 of G6; 'EH141' can only be a sector.
+  const isDistrict = words.length === 1 && /^[A-Z]{1,2}\d[A-Z\d]?$/.test(area);
+  return isDistrict ? [`${area} `] : inSector;
+}
+
+// Whether only the US or Canada writes a postcode so: '10001-2345' or 'M5V 3L9'.
+export const isNorthAmerican = text =>
+  TWO_PARTS.slice(0, 2).some(form => form.test(wordsOf(text).join('')));
+
+export const isBritish = text =>
+  parseUk(wordsOf(text).join('')).valid ||
+  (!isNorthAmerican(text) && keyPrefixes(text).length === 2);

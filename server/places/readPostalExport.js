@@ -1,0 +1,94 @@
+import {createReadStream} from 'node:fs';
+import {pipeline} from 'node:stream';
+import {CsvError, parse} from 'csv-parse';
+import * as z from 'zod';
+import {latitude, line, longitude} from '../../rules/input/fields.js';
+import {parseInput} from '../../rules/input/parse.js';
+import {Refusal} from '../../rules/refusals/index.js';
+import {tidyLine} from '../../rules/text.js';
+import {postcodeKey} from './postcodeForms.js';
+import {townKey} from './townNames.js';
+
+// Small, because a running server waits while a batch is written.
+const BATCH = 1000;
+
+// GeoNames writes tabs and never quotes; a spreadsheet that saves the file again quotes some cells.
+const FORMAT = {
+  delimiter: '\t',
+  record_delimiter: ['\r\n', '\n', '\r'],
+  bom: true,
+  relax_quotes: true,
+  relax_column_count: true,
+  skip_records_with_empty_values: true,
+  max_record_size: 10000,
+  info: true,
+};
+
+const degrees = range =>
+  z
+    .string()
+    .transform(text => Number(text.replace(',', '.').replace('−', '-') || NaN))
+    .pipe(range);
+
+// A byte that was not UTF-8 has become U+FFFD, and would spoil the name for good.
+const placeRow = z.object({
+  country: z
+    .string()
+    .toUpperCase()
+    .regex(/^[A-Z]{2}$/),
+  postcode: line(20),
+  place: z.string().regex(/^[^\ufffd]*$/),
+  region: z.string().regex(/^[^\ufffd]*$/),
+  latitude: degrees(latitude),
+  longitude: degrees(longitude),
+});
+
+function rowOf(record, lineNumber) {
+  const cells = record.map(tidyLine);
+  const [country, postcode, place, region] = cells;
+  const position = {latitude: cells[9], longitude: cells[10]};
+  try {
+    const row = parseInput(placeRow, {
+      country,
+      postcode,
+      place,
+      region,
+      ...position,
+    });
+    return {
+      postcodeKey: postcodeKey(row.postcode),
+      country: row.country,
+      townKey: townKey(row.place),
+      town: row.place,
+      region: row.region,
+      lat: row.latitude,
+      lon: row.longitude,
+    };
+  } catch ({message}) {
+    throw unreadable(lineNumber, message);
+  }
+}
+
+const unreadable = (lineNumber, cause) =>
+  new Refusal('postcode_file_unreadable', {line: lineNumber, cause});
+
+export async function forEachBatch(file, take) {
+  // The loop below meets any error of the pipeline.
+  const parser = pipeline(createReadStream(file), parse(FORMAT), () => {});
+  let batch = [];
+  try {
+    for await (const {record, info} of parser) {
+      if (batch.push(rowOf(record, info.lines)) === BATCH) {
+        await take(batch);
+        batch = [];
+      }
+    }
+  } catch (error) {
+    throw error instanceof CsvError
+      ? unreadable(error.lines, error.message)
+      : error;
+  }
+  if (batch.length > 0) {
+    await take(batch);
+  }
+}

@@ -1,0 +1,41 @@
+import {foldText} from '../../rules/text.js';
+
+// The town table names these in English only.
+const LOCAL_NAMES = new Map(
+  `lisboa lisbon, oporto porto, londres london, roma rome, milano milan, napoli naples,
+  torino turin, firenze florence, venezia venice, genova genoa, munchen munich,
+  nurnberg nuremberg, wien vienna, geneve geneva, praha prague, warszawa warsaw,
+  kobenhavn copenhagen, goteborg gothenburg, bruxelles brussels, athina athens`
+    .split(/,\s+/)
+    .map(pair => pair.split(' ')),
+);
+
+// Each word ends in a space, so 'frankfurt ' begins 'frankfurt am main '.
+export function townKey(name) {
+  const words = foldText(name)
+    .replace(/['‘`]/g, '')
+    .split(/[^\p{L}\d]+/u)
+    .filter(Boolean)
+    .map(word => (word === 'saint' ? 'st' : word))
+    .join(' ');
+  return `${LOCAL_NAMES.get(words) ?? words} `;
+}
+
+const countryNames = ['en', 'pt-PT'].map(
+  language => new Intl.DisplayNames(language, {type: 'region'}),
+);
+const NICKNAMES = {GB: 'uk', US: 'usa'};
+
+// Whether the 'OR' of 'Portland, OR' or the 'France' of 'Paris, France' fits a town.
+export function liesIn({region, regionCode, country}, qualifier) {
+  return [
+    region,
+    regionCode,
+    country,
+    NICKNAMES[country],
+    ...countryNames.map(names => names.of(country)),
+  ].some(name => name && townKey(name) === townKey(qualifier));
+}
+
+export const labelOf = ({town, region, country}) =>
+  [...new Set([town, region, country])].filter(Boolean).join(', ');

@@ -1,0 +1,26 @@
+import {sessionStatus} from '../../rules/sessions/status.js';
+
+export const reachesSeries = (session, scope) =>
+  scope === 'later' && session.seriesId !== null;
+
+// The night itself and, for 'later', those after it that are not yet over.
+export async function nightsInScope(db, session, scope, now) {
+  const nights = await db
+    .selectFrom('sessions')
+    .selectAll()
+    .where(eb =>
+      reachesSeries(session, scope)
+        ? eb('seriesId', '=', session.seriesId).and(
+            'seriesDate',
+            '>=',
+            session.seriesDate,
+          )
+        : eb('id', '=', session.id),
+    )
+    .orderBy('seriesDate')
+    .execute();
+  return nights.filter(
+    night =>
+      night.id === session.id || sessionStatus(night, now) !== 'finished',
+  );
+}

@@ -1,0 +1,70 @@
+import {Refusal} from '../../rules/refusals/index.js';
+import {toIso} from '../../rules/sessions/calendar.js';
+import {dropFollowers, sessionTarget} from '../follows/follows.js';
+import {nightsInScope, reachesSeries} from '../series/scope.js';
+import {mayHoldResults} from './played.js';
+
+// Within a transaction. The caller drops the nights' boards once it has committed.
+async function deleteNight(transaction, night) {
+  await transaction.deleteFrom('sessions').where('id', '=', night.id).execute();
+  await transaction
+    .deleteFrom('notifications')
+    .where('targetType', '=', 'session')
+    .where('targetId', '=', night.id)
+    .execute();
+  const sibling = await transaction
+    .selectFrom('sessions')
+    .select('id')
+    .where('seriesId', '=', night.seriesId)
+    .limit(1)
+    .executeTakeFirst();
+  if (!sibling) {
+    await dropFollowers(transaction, sessionTarget(night));
+  }
+}
+
+// `choose(transaction)` answers with the nights to delete.
+export async function deleteNights({db, boards}, choose) {
+  const nights = await db.transaction().execute(async transaction => {
+    const chosen = await choose(transaction);
+    for (const night of chosen) {
+      await deleteNight(transaction, night);
+    }
+    return chosen;
+  });
+  for (const night of nights) {
+    await boards.dropSession(night.id);
+  }
+  return nights.length;
+}
+
+export function cancelSession(context, session, {scope, withResults}) {
+  return deleteNights(context, async transaction => {
+    const now = context.clock.now();
+    const nights = await nightsInScope(transaction, session, scope, now);
+    for (const night of withResults ? [] : nights) {
+      if (await mayHoldResults(transaction, night)) {
+        throw new Refusal('session_has_results', {date: night.localDate});
+      }
+    }
+    if (reachesSeries(session, scope)) {
+      await transaction
+        .deleteFrom('series')
+        .where('id', '=', session.seriesId)
+        .execute();
+    }
+    return nights;
+  });
+}
+
+// Stops the series that `belongs` picks out, and answers with its nights that have not begun.
+export async function stopComingNights(transaction, belongs, now) {
+  await transaction.deleteFrom('series').where(belongs).execute();
+  return transaction
+    .selectFrom('sessions')
+    .selectAll()
+    .where(belongs)
+    .where('state', '=', 'scheduled')
+    .where('startsAt', '>', toIso(now))
+    .execute();
+}

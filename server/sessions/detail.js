@@ -1,0 +1,41 @@
+import {checkInOpensAt} from '../../rules/index.js';
+import {toIso} from '../../rules/sessions/calendar.js';
+import {sessionCards} from './cards.js';
+import {sessionById} from './find.js';
+import {peopleFor, personColumns, personIn} from './people.js';
+
+function attendeesOf(db, sessionId, viewerId) {
+  return db
+    .selectFrom('attendance')
+    .leftJoin('users', 'users.id', 'attendance.userId')
+    .select(['attendance.id', 'name', 'state', ...personColumns(viewerId)])
+    .where('sessionId', '=', sessionId)
+    .where('state', '<>', 'left')
+    .orderBy('name')
+    .execute();
+}
+
+export async function sessionDetail(db, id, viewer) {
+  const [card] = await sessionCards(db, [id], viewer);
+  const session = await sessionById(db, id, viewer.userId);
+  const people = peopleFor(db, viewer.userId);
+  const host = await people.where('id', '=', session.hostId).executeTakeFirst();
+  const deputies = await people
+    .innerJoin('deputies', 'deputies.userId', 'users.id')
+    .where('sessionId', '=', id)
+    .execute();
+  const opensAt = checkInOpensAt(session);
+  return {
+    ...card,
+    pickMode: session.pickMode,
+    scoreMode: session.scoreMode,
+    winnersFirst: Boolean(session.winnersFirst),
+    state: session.state,
+    repeat: session.seriesId ? 'weekly' : null,
+    host: personIn(host),
+    deputies: deputies.map(personIn),
+    attendees: (await attendeesOf(db, id, viewer.userId)).map(personIn),
+    checkInOpensAt: opensAt && toIso(opensAt),
+    ...(session.role !== 'player' && {checkInCode: session.checkInCode}),
+  };
+}

@@ -1,0 +1,26 @@
+import {sql} from 'kysely';
+
+// For a query that joins `users`: select these, then read the row with `personIn`.
+export const personColumns = viewerId => [
+  'users.id as userId',
+  'users.photoUrl',
+  sql`(users."deletedAt" is not null or exists (
+    select 1 from blocks
+    where (blocks."userId" = ${viewerId} and "blockedId" = users.id)
+    or (blocks."userId" = users.id and "blockedId" = ${viewerId})
+  ))`.as('hidden'),
+];
+
+// A hidden person keeps their name on the list, with no photo and no link to their profile.
+export const personIn = ({hidden, userId, photoUrl, name, ...rest}) => ({
+  ...rest,
+  userId: hidden ? null : userId,
+  name: name ?? '',
+  photoUrl: hidden ? null : photoUrl,
+});
+
+export const peopleFor = (db, viewerId) =>
+  db
+    .selectFrom('users')
+    .select([...personColumns(viewerId), 'displayName as name'])
+    .orderBy('displayName');

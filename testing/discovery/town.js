@@ -1,0 +1,116 @@
+import assert from 'node:assert/strict';
+import {DAY_MS, HOUR_MS} from '../../rules/sessions/calendar.js';
+import {createTestApi} from '../api.js';
+import {createFakeClock} from '../sync/fakeClock.js';
+
+export const LONDON = {lat: 51.5074, lon: -0.1278};
+
+// A Monday morning, four weeks before British clocks go forward.
+const NOW = '2027-03-01T09:00:00Z';
+
+export const SETTINGS = {
+  sport: 'badminton',
+  courtCount: 3,
+  format: 'doubles',
+  levelMin: 'beginner',
+  levelMax: 'advanced',
+  pickMode: 'pegboard',
+  scoreMode: 'full',
+  capacity: 20,
+};
+
+export const kmNorth = (km, {lat, lon} = LONDON) => ({
+  lat: lat + km / 111.195,
+  lon,
+});
+
+export const queryOf = (...parts) =>
+  `?${new URLSearchParams(Object.assign({}, ...parts))}`;
+
+// The body of an answer that must succeed.
+export async function ok(answer) {
+  const {status, body} = await answer;
+  assert.ok(status < 300, `${status} ${JSON.stringify(body)}`);
+  return body;
+}
+
+export async function refused(answer, status, code) {
+  const {status: actual, body} = await answer;
+  assert.deepEqual([actual, body.code], [status, code]);
+  return body;
+}
+
+// A server with a host, a player and a hall in London. It closes with the test `t`.
+export async function openTown(t, {now = NOW, ...options} = {}) {
+  const timers = createFakeClock(Date.parse(now));
+  let skipped = 0;
+  const clock = {...timers, now: () => timers.now() + skipped};
+  const api = await createTestApi({...options, clock});
+  t?.after(() => api.close());
+  const host = await api.signUp('Hana');
+  const player = await api.signUp('Pedro');
+  const addVenue = fields =>
+    ok(host.post('/venues', {name: 'Hall', ...fields}));
+  const hall = await addVenue(LONDON);
+  const tuesday = {date: '2027-03-02', start: '19:30', end: '22:00'};
+  const draft = (fields = {}) => ({
+    ...SETTINGS,
+    venueId: hall.id,
+    ...(!fields.startsAt && tuesday),
+    ...fields,
+  });
+  return {
+    api,
+    clock,
+    host,
+    player,
+    hall,
+    addVenue,
+    draft,
+    // Timers run for the last hour only, which is enough for every upkeep.
+    passDays(days) {
+      skipped += days * DAY_MS - HOUR_MS;
+      return clock.advance(HOUR_MS);
+    },
+    addSession: fields => ok(host.post('/sessions', draft(fields))),
+    addClub: fields =>
+      ok(
+        host.post('/clubs', {
+          name: 'Smashers',
+          sports: ['badminton'],
+          venueId: hall.id,
+          ...fields,
+        }),
+      ),
+    search: (...parts) => ok(player.get(`/sessions${queryOf(...parts)}`)),
+    noticesOf: async user =>
+      (await ok(user.get('/notifications'))).notifications,
+  };
+}
+
+// Checks in four guests and starts a game on court 1; `finish` scores it.
+export async function startGame({api}, session) {
+  const send = (type, payload) =>
+    api.context.boards.submit(
+      session.id,
+      {type, payload},
+      {userId: session.hostId},
+    );
+  const names = ['Ana', 'Ben', 'Cy', 'Di'];
+  const ids = names.map(name => `guest-id-${name}`);
+  for (const [index, name] of names.entries()) {
+    await send('addGuest', {attendanceId: ids[index], name});
+  }
+  const game = {
+    gameId: 'first-game',
+    courtNumber: 1,
+    sideA: ids.slice(0, 2),
+    sideB: ids.slice(2),
+  };
+  await send('startGame', game);
+  return {
+    send,
+    finish: () =>
+      send('finishGame', {...game, winner: 'A', scoreA: 21, scoreB: 17}),
+  };
+}
