@@ -4,9 +4,8 @@ import {useTranslation} from 'react-i18next';
 import {labelOf, namesakesOf} from '../../../rules/index.js';
 import {errorText} from '../../api/errorText';
 import useHostRights from '../../boardMode/useHostRights';
-import useHostSend from '../../boardMode/useHostSend';
 import {newId} from '../../device/ids';
-import {useGetBoard} from '../../sync';
+import {useGetBoard, useSend} from '../../sync';
 import Action from '../Action';
 import Note from '../Note';
 import {showToast} from '../toast';
@@ -21,7 +20,7 @@ export default function GuestForm({onDone}) {
   const {gender, tier} = useWatch({control: form.control});
   const {canManage} = useHostRights();
   const getBoard = useGetBoard();
-  const send = useHostSend();
+  const send = useSend();
   const [problem, setProblem] = useState(null);
 
   function add(guest) {

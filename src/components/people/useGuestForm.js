@@ -1,6 +1,6 @@
 import {useEffect} from 'react';
-import {guestFields} from '../../../rules/input/ops.js';
 import useSchemaForm from '../../api/useSchemaForm';
+import {guestSchema} from './guestSchema';
 
 const BLANK = {
   name: '',
@@ -14,7 +14,7 @@ const BLANK = {
 let draft = BLANK;
 
 export default function useGuestForm() {
-  const form = useSchemaForm(guestFields, draft);
+  const form = useSchemaForm(guestSchema, draft);
   useEffect(
     () =>
       form.subscribe({

@@ -1,5 +1,12 @@
-import Screen from '../../components/Screen';
+import {useTranslation} from 'react-i18next';
+import LiveScreen from '../../components/live/LiveScreen';
+import Games from './components/Games';
 
 export default function History() {
-  return <Screen title="History" />;
+  const {t} = useTranslation();
+  return (
+    <LiveScreen title={t('history.title')}>
+      <Games />
+    </LiveScreen>
+  );
 }

@@ -1,6 +1,7 @@
 import ConnectionStrip from '../../../components/live/ConnectionStrip';
 import {useSyncStatus, useViewer} from '../../../sync';
 import AttentionStrip from './components/AttentionStrip';
+import DisputesStrip from './components/DisputesStrip';
 import ReplacedStrip from './components/ReplacedStrip';
 import UnreachableStrip from './components/UnreachableStrip';
 
@@ -15,6 +16,7 @@ export default function SyncBanner() {
       {readOnly && <ReplacedStrip />}
       {boardIsSilent && !isBoard && !readOnly && <UnreachableStrip />}
       <AttentionStrip />
+      <DisputesStrip />
     </>
   );
 }

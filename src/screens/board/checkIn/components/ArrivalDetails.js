@@ -1,11 +1,11 @@
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Text} from 'react-native-paper';
-import {guestFields} from '../../../../../rules/input/ops.js';
 import useSchemaForm from '../../../../api/useSchemaForm';
 import Action from '../../../../components/Action';
 import FormText from '../../../../components/FormText';
 import GenderChoices from '../../../../components/people/GenderChoices';
+import {guestSchema} from '../../../../components/people/guestSchema';
 import {NAME_INPUT} from '../../../../components/people/NameFields';
 
 // What a name alone leaves open: which namesake this is, or a guest's gender on
@@ -13,7 +13,7 @@ import {NAME_INPUT} from '../../../../components/people/NameFields';
 export default function ArrivalDetails({asked, onDone, onBack}) {
   const {t} = useTranslation();
   const {name} = asked.person;
-  const form = useSchemaForm(guestFields, {name, gender: 'unspecified'});
+  const form = useSchemaForm(guestSchema, {name, gender: 'unspecified'});
   const gender = useWatch({control: form.control, name: 'gender'});
   const submit = form.handleSubmit(onDone);
   return (

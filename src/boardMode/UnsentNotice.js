@@ -1,0 +1,22 @@
+import {useTranslation} from 'react-i18next';
+import Strip from '../components/live/Strip';
+import {pendingCount} from '../sync';
+import {useBoardLock} from './lock';
+
+// For Sign-in, where a board lands when its sign-in lapses during a night.
+export default function UnsentNotice() {
+  const {t} = useTranslation();
+  const userId = useBoardLock(lock => lock.userId);
+  if (!userId) {
+    return null;
+  }
+  const pending = pendingCount(userId);
+  const state = t('desk.sync.boardSignedOut');
+  return (
+    <Strip
+      icon="account-alert"
+      title={pending ? t('desk.sync.withPending', {state, pending}) : state}
+      detail={t('desk.sync.signInAgain')}
+    />
+  );
+}

@@ -1,0 +1,26 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import useHostRights from '../../../../boardMode/useHostRights';
+import Action from '../../../../components/Action';
+import Strip from '../../../../components/live/Strip';
+import {useBoard} from '../../../../sync';
+
+export default function DisputesStrip() {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {canManage} = useHostRights();
+  const sessionId = useBoard(board => board.sessionId);
+  const count = useBoard(board => board.disputes?.length ?? 0);
+  return (
+    canManage &&
+    count > 0 && (
+      <Strip icon="scale-balance" title={t('desk.sync.disputes', {count})}>
+        <Action
+          kind="wood"
+          label={t('desk.sync.settle')}
+          onPress={() => navigation.navigate('History', {sessionId})}
+        />
+      </Strip>
+    )
+  );
+}

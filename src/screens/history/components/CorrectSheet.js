@@ -1,0 +1,64 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {scoreRefusal} from '../../../../rules/index.js';
+import useHostSend from '../../../boardMode/useHostSend';
+import Action from '../../../components/Action';
+import Note from '../../../components/Note';
+import ScoreEntry from '../../../components/score/ScoreEntry';
+import {namesIn} from '../../../components/score/sides';
+import Sheet from '../../../components/Sheet';
+import Tabs from '../../../components/Tabs';
+import {showToast} from '../../../components/toast';
+import {optionsOf} from '../../../i18n/options';
+import Positions from './Positions';
+import VoidAction from './VoidAction';
+
+const TABS = ['result', 'positions'];
+
+export default function CorrectSheet({board, game, onClose}) {
+  const {t} = useTranslation();
+  const send = useHostSend();
+  const [tab, setTab] = useState(TABS[0]);
+  const [changes, setChanges] = useState({});
+  const {sideA, sideB, winner, scoreA, scoreB} = game;
+  const draft = {sideA, sideB, winner, scoreA, scoreB, ...changes};
+  const change = fields => setChanges({...changes, ...fields});
+  const isVoid = game.state === 'void';
+
+  function save() {
+    if (send('editResult', {gameId: game.id, ...draft})) {
+      showToast(t('history.saved'));
+      onClose();
+    }
+  }
+
+  return (
+    <Sheet title={t('history.correct')} onClose={onClose}>
+      <Tabs
+        options={optionsOf('history.tabs', TABS)}
+        value={tab}
+        onChange={setTab}
+      />
+      {isVoid && <Note>{t('history.restoreHint')}</Note>}
+      {tab === 'result' ? (
+        <ScoreEntry
+          sport={board.sport}
+          scored={
+            winner ? Number.isInteger(scoreA) : board.scoreMode === 'full'
+          }
+          names={namesIn(board, draft)}
+          value={draft}
+          onChange={change}
+        />
+      ) : (
+        <Positions board={board} sides={draft} onChange={change} />
+      )}
+      <Action
+        label={t('common.save')}
+        disabled={!draft.winner || Boolean(scoreRefusal(draft))}
+        onPress={save}
+      />
+      {!isVoid && <VoidAction gameId={game.id} onDone={onClose} />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,49 @@
+import {View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import {Icon} from 'react-native-paper';
+import Badge from '../../../components/Badge';
+import Note from '../../../components/Note';
+import Panel from '../../../components/Panel';
+import {gameText} from '../../../components/score/sides';
+import {layout} from '../../../components/styles/layout';
+import {useHistoryStyles} from '../styles/history';
+import Result from './Result';
+
+const MINUTE_MS = 60000;
+
+const marksOf = game =>
+  [
+    game.pick === 'host' && 'host',
+    game.open && 'open',
+    game.state === 'void' ? 'void' : game.edited && 'edited',
+  ].filter(Boolean);
+
+export default function PastGame({board, game, onPress}) {
+  const {t} = useTranslation();
+  const styles = useHistoryStyles();
+  const length = Date.parse(game.endedAt) - Date.parse(game.startedAt);
+  const minutes = Math.round(length / MINUTE_MS);
+  const heading = [
+    t('board.court.title', {number: game.courtNumber}),
+    ...(minutes > 0 ? [t('history.minutes', {minutes})] : []),
+  ].join(' · ');
+  const marks = marksOf(game);
+  const markText = mark => t(`history.marks.${mark}`);
+  const label = [heading, gameText(board, game), ...marks.map(markText)];
+  return (
+    <Panel {...(onPress && {onPress, label: label.join(', ')})}>
+      <View style={[layout.wrap, styles.heading]}>
+        <Note style={styles.when}>{heading}</Note>
+        {marks.map(mark => (
+          <Badge
+            key={mark}
+            tone={mark === 'void' ? 'bad' : 'plain'}
+            label={markText(mark)}
+          />
+        ))}
+        {onPress && <Icon source="pencil" size={18} />}
+      </View>
+      <Result board={board} result={game} />
+    </Panel>
+  );
+}

@@ -1,0 +1,52 @@
+import {useState} from 'react';
+import {FlatList} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import {playerOf} from '../../../../rules/index.js';
+import useHostRights from '../../../boardMode/useHostRights';
+import EmptyState from '../../../components/EmptyState';
+import {liveStyles} from '../../../components/live/styles/liveScreen';
+import {useBoard} from '../../../sync';
+import {peopleIn} from '../people';
+import Adding from './Adding';
+import Person from './Person';
+import PersonSheet from './PersonSheet';
+import Summary from './Summary';
+
+export default function People() {
+  const {t} = useTranslation();
+  const board = useBoard();
+  const {canManage} = useHostRights();
+  const [chosenId, setChosenId] = useState(null);
+  const {tonight} = peopleIn(board);
+  const chosen = tonight.find(person => person.id === chosenId);
+  const isOver = board.state === 'ended';
+  return (
+    <>
+      <FlatList
+        data={tonight}
+        initialNumToRender={30}
+        contentContainerStyle={liveStyles.list}
+        ListHeaderComponent={tonight.length > 0 && <Summary people={tonight} />}
+        ListEmptyComponent={
+          <EmptyState icon="account-group" text={t('participants.empty')} />
+        }
+        renderItem={({item}) => (
+          <Person
+            person={item}
+            player={playerOf(board, item.id)}
+            onPress={canManage ? () => setChosenId(item.id) : undefined}
+          />
+        )}
+      />
+      {canManage && !isOver && <Adding />}
+      {canManage && chosen && (
+        <PersonSheet
+          person={chosen}
+          player={playerOf(board, chosen.id)}
+          isOver={isOver}
+          onClose={() => setChosenId(null)}
+        />
+      )}
+    </>
+  );
+}

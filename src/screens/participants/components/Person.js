@@ -1,0 +1,42 @@
+import {View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import Badge from '../../../components/Badge';
+import Panel from '../../../components/Panel';
+import Photo from '../../../components/Photo';
+import Row from '../../../components/Row';
+import {participantStyles} from '../styles/participants';
+
+const TONES = {waiting: 'good', playing: 'live'};
+
+// With `onPress` it is a host's row, and shows the tier.
+export default function Person({person, player, onPress}) {
+  const {t} = useTranslation();
+  const status = t(`desk.status.${person.status}`);
+  const {guest, name, tier} = player;
+  const detail = [
+    !person.label.startsWith(name) && name,
+    guest && t('participants.guest'),
+    onPress && t(tier ? 'board.peg.tier' : 'participants.noTier', {tier}),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+  return (
+    <Panel
+      style={participantStyles.person}
+      {...(onPress && {
+        onPress,
+        label: `${person.label}, ${status}, ${detail}`,
+      })}>
+      <Row
+        start={<Photo name={person.label} />}
+        title={person.label}
+        detail={detail}
+        end={
+          <View>
+            <Badge tone={TONES[person.status]} label={status} />
+          </View>
+        }
+      />
+    </Panel>
+  );
+}

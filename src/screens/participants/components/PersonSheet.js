@@ -1,0 +1,38 @@
+import {useTranslation} from 'react-i18next';
+import useHostSend from '../../../boardMode/useHostSend';
+import Action from '../../../components/Action';
+import Note from '../../../components/Note';
+import {isHere} from '../../../components/people/statuses';
+import TierChoices from '../../../components/people/TierChoices';
+import Sheet from '../../../components/Sheet';
+
+export default function PersonSheet({person, player, isOver, onClose}) {
+  const {t} = useTranslation();
+  const send = useHostSend();
+  const attendanceId = person.id;
+  const isStaying = isHere(person.status) && player.after !== 'left';
+  return (
+    <Sheet title={person.label} onClose={onClose}>
+      <Note>
+        {player.after
+          ? t(`board.me.after.${player.after}`)
+          : t(`desk.status.${person.status}`)}
+      </Note>
+      <TierChoices
+        value={player.tier}
+        onChange={tier => send('setTier', {attendanceId, tier})}
+      />
+      {!isOver && (
+        <Action
+          kind={isStaying ? 'plain' : 'main'}
+          label={t(
+            isStaying ? 'participants.checkOut' : 'participants.checkIn',
+          )}
+          onPress={() =>
+            send(isStaying ? 'leave' : 'checkIn', {attendanceId}) && onClose()
+          }
+        />
+      )}
+    </Sheet>
+  );
+}
