@@ -15,7 +15,8 @@ export function useStage(apiOptions = {}) {
   let dataDir;
 
   async function startServer(port) {
-    stage.api = await createTestApi({dataDir, ...apiOptions});
+    const env = {WEB_DIR: process.env.WEB_DIR, ...apiOptions.env};
+    stage.api = await createTestApi({dataDir, ...apiOptions, env});
     stage.url = await stage.api.listen(port);
   }
 

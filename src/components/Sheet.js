@@ -49,6 +49,7 @@ export default function Sheet({title, onBack, onClose, children}) {
           accessibilityLabel={null}
           animationConfigs={SLIDE}
           enablePanDownToClose
+          overDragResistanceFactor={0}
           enableContentPanningGesture={false}
           keyboardBlurBehavior="restore"
           topInset={insets.top}

@@ -11,7 +11,8 @@ import {useScoreStyles} from './styles/score';
 const OTHER = {A: 'B', B: 'A'};
 
 // `value` is {winner?, scoreA?, scoreB?} and `names` is {A: […], B: […]}.
-// Unless `scored`, it is the two sides' buttons alone.
+// Unless `scored`, it is the two sides' buttons alone. Every control is there
+// from the start, so that none arrives under a finger.
 export default function ScoreEntry({sport, scored, names, value, onChange}) {
   const {t} = useTranslation();
   const styles = useScoreStyles();
@@ -41,15 +42,20 @@ export default function ScoreEntry({sport, scored, names, value, onChange}) {
             side={side}
             names={names[side]}
             won={winner === side}
+            scored={scored}
             score={hasScores ? scoreOf(side) : undefined}
             onWin={() => choose(side)}
             onScore={score => setScore(side, score)}
           />
         ))}
       </View>
-      {hasScores && (
+      {scored && (
         <ScoreKeys
-          label={t('board.score.ofLoser', {side: OTHER[winner]})}
+          label={t(
+            hasScores ? 'board.score.ofLoser' : 'board.score.winnerFirst',
+            {side: OTHER[winner]},
+          )}
+          disabled={!hasScores}
           count={targetScore(sport)}
           value={scoreOf(OTHER[winner])}
           onChange={score => setScore(OTHER[winner], score)}

@@ -6,6 +6,7 @@ import IconAction from '../IconAction';
 import PixelText from '../PixelText';
 import {useScoreStyles} from './styles/score';
 
+// With no `value` yet, it is a dash between two dead keys.
 export default function ScoreStepper({label, value, onChange}) {
   const {t} = useTranslation();
   const styles = useScoreStyles();
@@ -16,7 +17,7 @@ export default function ScoreStepper({label, value, onChange}) {
         icon="minus"
         label={t('common.less', {label})}
         color={onSide}
-        disabled={value <= 0}
+        disabled={!(value > 0)}
         onPress={() => onChange(value - 1)}
       />
       <PixelText
@@ -24,13 +25,13 @@ export default function ScoreStepper({label, value, onChange}) {
         size={60}
         color={onSide}
         allowFontScaling={false}>
-        {value}
+        {value ?? '–'}
       </PixelText>
       <IconAction
         icon="plus"
         label={t('common.more', {label})}
         color={onSide}
-        disabled={value >= MAX_SCORE}
+        disabled={!(value < MAX_SCORE)}
         onPress={() => onChange(value + 1)}
       />
     </View>

@@ -8,7 +8,15 @@ import Tap from '../Tap';
 import ScoreStepper from './ScoreStepper';
 import {useScoreStyles} from './styles/score';
 
-export default function SideScore({side, names, won, score, onWin, onScore}) {
+export default function SideScore({
+  side,
+  names,
+  won,
+  scored,
+  score,
+  onWin,
+  onScore,
+}) {
   const {t} = useTranslation();
   const styles = useScoreStyles();
   const colors = useColors();
@@ -31,7 +39,7 @@ export default function SideScore({side, names, won, score, onWin, onScore}) {
           </Text>
         ))}
       </Tap>
-      {score !== undefined && (
+      {scored && (
         <ScoreStepper
           label={t('board.score.ofSide', {side})}
           value={score}

@@ -31,15 +31,15 @@ function emsOnTwoLines(text) {
 }
 
 function largest(text, {width, height, size}) {
-  const on = (lines, ems) => ({
-    text,
-    lines,
-    fontSize: Math.floor(
-      Math.min(size, width / ems, height / lines / LINE_HEIGHT),
-    ),
-  });
+  function on(lines, ems) {
+    const most = Math.min(size, width / ems, height / lines / LINE_HEIGHT);
+    const fontSize = Math.floor(most);
+    return {text, lines, fontSize, ems};
+  }
   const [one, two] = [on(1, emsOf(text)), on(2, emsOnTwoLines(text))];
-  return two.fontSize > one.fontSize ? two : one;
+  const isWorthBreaking =
+    two.fontSize > one.fontSize * (one.fontSize < SMALLEST ? 1 : 1.2);
+  return isWorthBreaking ? two : one;
 }
 
 // The end of a label is what tells namesakes apart, so a short ending is kept.
@@ -50,7 +50,7 @@ function shortened(label) {
   return `${first} ${ending}`.trim();
 }
 
-// The largest way to set a name in a box, up to `size`: {text, lines, fontSize}.
+// The largest way to set a name in a box, up to `size`: {text, lines, fontSize, ems}.
 // Where the whole name would be too small to read, the surname becomes an initial.
 export function fitName(label, box) {
   const whole = largest(label, box);

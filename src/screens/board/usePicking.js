@@ -1,7 +1,6 @@
 import {useCallback} from 'react';
 import {create} from 'zustand';
-import {togglePick} from '../../../rules/index.js';
-import {isBeingPicked} from '../../../rules/picking/pickList.js';
+import {isBeingPicked, togglePick} from '../../../rules/index.js';
 import {useGetBoard} from '../../sync';
 import useActing from './useActing';
 

@@ -1,5 +1,4 @@
 import i18next from 'i18next';
-import {labelOf} from '../../../rules/index.js';
 
 const twoDigits = number => String(number).padStart(2, '0');
 
@@ -7,28 +6,6 @@ const twoDigits = number => String(number).padStart(2, '0');
 export function clockText(ms) {
   const seconds = Math.max(0, Math.round(ms / 1000));
   return `${Math.floor(seconds / 60)}:${twoDigits(seconds % 60)}`;
-}
-
-// The labels in a game's or a turn's places; an empty place stays null.
-export const namesIn = (board, {sideA, sideB}) => ({
-  A: sideA.map(id => id && labelOf(board, id)),
-  B: sideB.map(id => id && labelOf(board, id)),
-});
-
-export const sideText = names =>
-  names.filter(Boolean).join(i18next.t('board.and'));
-
-// "Ana & Ben v Cara & Dev", or once finished "Cara & Dev beat Ana & Ben 21–17".
-export function gameText(board, game) {
-  const names = namesIn(board, game);
-  const [a, b] = [sideText(names.A), sideText(names.B)];
-  if (game.state !== 'finished') {
-    return i18next.t('board.versus', {a, b});
-  }
-  const [winners, losers] = game.winner === 'A' ? [a, b] : [b, a];
-  const result = i18next.t('board.beat', {winners, losers});
-  const scores = [game.scoreA, game.scoreB].filter(Number.isInteger);
-  return `${result} ${scores.sort((x, y) => y - x).join('–')}`.trim();
 }
 
 export function waitText(minutes) {

@@ -8,7 +8,7 @@ export const useScoreStyles = themedStyles(colors => ({
   A: {backgroundColor: colors.sideA, borderColor: colors.sideA},
   B: {backgroundColor: colors.sideB, borderColor: colors.sideB},
   winner: {borderColor: colors.brass},
-  sideButton: {...centred, flexGrow: 1, minHeight: 124, padding: 8},
+  sideButton: {...centred, flexGrow: 1, minHeight: 116, padding: 8},
   name: {
     maxWidth: '100%',
     fontSize: 20,

@@ -1,11 +1,11 @@
 import {View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
+import NoBoard from '../../../components/live/NoBoard';
 import {useBoard} from '../../../sync';
 import BoardModeEffects from '../boardMode';
 import {useBoardStyles} from '../styles/board';
 import BoardHeader from './BoardHeader';
 import Hall from './Hall';
-import NoBoard from './NoBoard';
 
 export default function BoardFrame() {
   const styles = useBoardStyles();
@@ -15,7 +15,13 @@ export default function BoardFrame() {
       <BoardHeader />
       <SafeAreaView edges={['left', 'right', 'bottom']} style={styles.fill}>
         <BoardModeEffects />
-        {loaded ? <Hall /> : <NoBoard />}
+        {loaded ? (
+          <Hall />
+        ) : (
+          <View style={styles.noBoard}>
+            <NoBoard />
+          </View>
+        )}
       </SafeAreaView>
     </View>
   );

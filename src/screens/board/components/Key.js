@@ -10,11 +10,13 @@ export default function Key({
   icon,
   label,
   detail,
+  large = false,
   style,
   ...props
 }) {
   const styles = useKeyStyles();
-  const ink = tone === 'brass' ? styles.darkInk : styles.lightInk;
+  const isPale = tone === 'brass' || props.disabled;
+  const ink = isPale ? styles.darkInk : styles.lightInk;
   return (
     <Tap
       label={detail ? `${label}: ${detail}` : label}
@@ -24,7 +26,12 @@ export default function Key({
       <View style={styles.words}>
         <Text
           maxFontSizeMultiplier={1.3}
-          style={[styles.label, !detail && styles.centred, ink]}>
+          style={[
+            styles.label,
+            large && styles.large,
+            !detail && styles.centred,
+            ink,
+          ]}>
           {label}
         </Text>
         {detail ? (

@@ -4,7 +4,7 @@ import {LINE_HEIGHT, fitName} from '../fitName';
 // A name as large as its box allows, up to `size` times the system's text size.
 export default function Name({label, width, height, size, color, align}) {
   const {fontScale} = useWindowDimensions();
-  const {text, lines, fontSize} = fitName(label, {
+  const {text, lines, fontSize, ems} = fitName(label, {
     width,
     height,
     size: size * fontScale,
@@ -14,7 +14,8 @@ export default function Name({label, width, height, size, color, align}) {
     fontSize,
     fontWeight: '700',
     lineHeight: fontSize * LINE_HEIGHT,
-    maxWidth: width,
+    // Wrapped text would take the whole box, and its plate with it.
+    maxWidth: lines > 1 ? Math.min(width, (ems + 0.5) * fontSize) : width,
     textAlign: align,
   };
   return (

@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {labelOf, mayAct, undoable} from '../../../../rules/index.js';
 import {confirm} from '../../../components/confirm';
+import {gameText} from '../../../components/score/sides';
 import {shallowEqual, useBoard} from '../../../sync';
 import useActing from '../useActing';
-import {gameText} from '../wording';
 import Key from './Key';
 
 function lastStep(board) {

@@ -1,6 +1,6 @@
 import i18next from 'i18next';
 import {gameOnCourt} from '../../../../rules/index.js';
-import {namesIn, sideText} from '../wording';
+import {namesIn, sideText} from '../../../components/score/sides';
 
 // What one court shows: {state, startedAt?, open?, mine?, names?}. `state` is
 // the court's own, or 'next' while the turn is filling it.

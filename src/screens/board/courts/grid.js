@@ -18,7 +18,8 @@ function withColumns(columns, {count, width, height, growth}) {
   return {width: across, height: down, lying, fits: down <= room};
 }
 
-const area = court => court.width * court.height;
+// A lying court has its true shape, which is worth a little size.
+const worth = ({width, height, lying}) => width * height * (lying ? 1.15 : 1);
 
 // The size of each of `count` courts: the largest that all fit in the space, or
 // else the smallest that can be read, to be scrolled.
@@ -32,6 +33,6 @@ export function courtSize(space) {
   );
   const [best = choices[choices.length - 1]] = choices
     .filter(choice => choice.fits)
-    .sort((a, b) => area(b) - area(a));
+    .sort((a, b) => worth(b) - worth(a));
   return {width: best.width, height: best.height, lying: best.lying};
 }

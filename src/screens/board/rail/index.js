@@ -20,6 +20,7 @@ export default function Rail({arrangement}) {
       style={[styles.rail, {width: railWidth}]}>
       <RailHead
         withUndo={!atSide && !tablet}
+        large={tablet}
         raised={raised}
         onRaise={atSide ? undefined : () => setRaised(!raised)}
       />

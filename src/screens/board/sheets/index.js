@@ -1,5 +1,6 @@
 import {useCallback, useState} from 'react';
 import {Portal} from 'react-native-paper';
+import {useBoard} from '../../../sync';
 import CheckInSheet from '../checkIn';
 import HostTools from '../tools';
 import {OpenSheet} from '../useOpenSheet';
@@ -30,10 +31,12 @@ export default function Sheets({children}) {
   const [shown, setShown] = useState(null);
   const open = useCallback((name, props) => setShown({name, props}), []);
   const close = useCallback(() => setShown(null), []);
-  const Shown = SHEETS[shown?.name];
+  const loaded = useBoard(Boolean);
+  const Shown = loaded && SHEETS[shown?.name];
   return (
     <OpenSheet value={open}>
-      <Portal.Host>
+      {/* A portal's content would outlive a deleted board by one render. */}
+      <Portal.Host key={loaded}>
         {children}
         {Shown && <Shown {...shown.props} onClose={close} />}
       </Portal.Host>

@@ -5,7 +5,7 @@ import {
   playersShort,
   statusOf,
 } from '../../../../rules/index.js';
-import {gameText} from '../wording';
+import {gameText} from '../../../components/score/sides';
 
 const say = (key, params) => i18next.t(`board.turn.${key}`, params);
 

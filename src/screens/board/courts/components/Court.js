@@ -17,7 +17,9 @@ function Court({number, width, height, lying, playerId, onPress, onMenu}) {
   const colors = useColors();
   const face = useBoard(board => courtFace(board, number, playerId), sameFace);
   const head = Math.round(
-    lying ? Math.max(56, width * 0.16) : Math.max(30, height * 0.2),
+    lying
+      ? Math.max(52, Math.min(width * 0.16, (height - 48) / 1.6))
+      : Math.max(30, height * 0.2),
   );
   return (
     <View testID={`court-${number}`} style={{width, height}}>

@@ -11,8 +11,10 @@ export default function CourtHead({number, face, size, lying}) {
   const styles = useCourtStyles();
   const colors = useColors();
   const numberInks = {next: colors.brass, off: colors.onWoodMuted};
+  const isNarrowed = lying && number > 9;
+  const numberSize = Math.round(size * (isNarrowed ? 1 : 1.4));
   const small = {
-    size: Math.max(22, Math.round(size * (lying ? 0.4 : 0.7))),
+    size: Math.max(22, Math.round(size * (lying ? 0.44 : 0.8))),
     color: numberInks[face.state] ?? colors.onFeltMuted,
     allowFontScaling: false,
   };
@@ -24,10 +26,10 @@ export default function CourtHead({number, face, size, lying}) {
           : [styles.headRow, {height: size}]
       }>
       <PixelText
-        size={Math.round(size * (lying ? 0.95 : 1.2))}
+        size={numberSize}
         color={numberInks[face.state] ?? colors.onFelt}
         allowFontScaling={false}
-        style={{lineHeight: Math.round(size * (lying ? 0.8 : 0.95))}}>
+        style={{lineHeight: Math.round(numberSize * 0.7)}}>
         {number}
       </PixelText>
       {face.state === 'playing' && (

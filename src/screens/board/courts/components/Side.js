@@ -9,10 +9,10 @@ import {PLATE_PADDING, useSideStyles} from '../styles/side';
 export default function Side({side, names, started, lying, width, height}) {
   const styles = useSideStyles();
   const colors = useColors();
-  const tag = Math.round(Math.max(20, height * (lying ? 0.17 : 0.3)));
+  const tag = Math.round(Math.max(20, lying ? width * 0.15 : height * 0.3));
   const box = {
-    width: width - 2 * PLATE_PADDING - (lying ? 14 : tag + 16),
-    height: (height - (lying ? tag + 22 : 8)) / names.length - 4,
+    width: width - 2 * PLATE_PADDING - (lying ? 16 : tag + 16),
+    height: (lying ? (height - tag - 14) / 2 : (height - 8) / names.length) - 4,
     size: Math.max(17, Math.min(width / (lying ? 6.4 : 10), height / 3)),
   };
 
@@ -51,10 +51,10 @@ export default function Side({side, names, started, lying, width, height}) {
   );
 
   return lying ? (
-    <View style={[styles.places, styles.lyingEnd]}>
-      {first}
+    <View style={styles.lyingEnd}>
+      <View style={styles.places}>{first}</View>
       {letter}
-      {second}
+      <View style={styles.places}>{second}</View>
     </View>
   ) : (
     <View style={styles.uprightEnd}>

@@ -4,7 +4,12 @@ import {GAP} from '../../arrange';
 export const EDGE = 4;
 
 export const useCourtStyles = themedStyles(colors => ({
-  grid: {flexDirection: 'row', flexWrap: 'wrap', gap: GAP},
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: GAP,
+  },
   court: {
     flex: 1,
     borderRadius: CORNER,

@@ -9,7 +9,12 @@ export const useSideStyles = themedStyles(colors => ({
     alignItems: 'center',
     justifyContent: 'space-evenly',
   },
-  lyingEnd: {paddingVertical: 6},
+  lyingEnd: {
+    flex: 1,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    paddingVertical: 6,
+  },
   uprightEnd: {
     flex: 1,
     alignSelf: 'stretch',

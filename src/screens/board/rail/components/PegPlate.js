@@ -9,7 +9,7 @@ import {usePegStyles} from '../styles/peg';
 import PegMarks from './PegMarks';
 
 const INKS = {A: 'onSide', B: 'onSide', away: 'onWoodMuted'};
-const ROOMY_FROM = 180;
+const ROOMY_FROM = 200;
 
 function PegPlate({width, height, onPick, onMenu, ...peg}) {
   const {t} = useTranslation();
@@ -34,9 +34,9 @@ function PegPlate({width, height, onPick, onMenu, ...peg}) {
       <View style={styles.words}>
         <Name
           label={label}
-          width={width - (roomy ? 44 : 12) - (tier ? 20 : 0)}
+          width={width - (roomy ? 56 : 12) - (tier ? 20 : 0)}
           height={height - (marks.length ? 18 : 6)}
-          size={roomy ? 28 : 18}
+          size={Math.max(18, Math.min(28, width / 7))}
           color={ink}
         />
         {marks.length > 0 && <PegMarks marks={marks} color={ink} />}

@@ -14,7 +14,7 @@ import {useRailStyles} from '../styles/rail';
 const waitingCount = board =>
   board.queue.filter(id => statusOf(board, id) === 'waiting').length;
 
-export default function RailHead({withUndo, raised, onRaise}) {
+export default function RailHead({withUndo, large, raised, onRaise}) {
   const {t} = useTranslation();
   const styles = useRailStyles();
   const colors = useColors();
@@ -52,6 +52,7 @@ export default function RailHead({withUndo, raised, onRaise}) {
           tone="felt"
           icon={withUndo ? undefined : 'account-plus'}
           label={t('board.checkIn')}
+          large={large}
           onPress={() => openSheet('checkIn')}
         />
       )}

@@ -52,8 +52,8 @@ export const usePegStyles = themedStyles(colors => ({
   },
   // The split end of a dolly peg.
   slot: {
-    width: 26,
-    height: 8,
+    width: 38,
+    height: 7,
     marginLeft: 6,
     borderTopLeftRadius: CORNER,
     borderBottomLeftRadius: CORNER,

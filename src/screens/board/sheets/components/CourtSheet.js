@@ -4,10 +4,10 @@ import {gameOnCourt} from '../../../../../rules/index.js';
 import {errorText} from '../../../../api/errorText';
 import Note from '../../../../components/Note';
 import Row from '../../../../components/Row';
+import {gameText} from '../../../../components/score/sides';
 import Sheet from '../../../../components/Sheet';
 import {useBoard, useSend} from '../../../../sync';
 import useOpenSheet from '../../useOpenSheet';
-import {gameText} from '../../wording';
 import useCloseUnless from '../useCloseUnless';
 
 export default function CourtSheet({courtNumber, onClose}) {

@@ -3,11 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {finishPayload, scoreRefusal} from '../../../../../rules/index.js';
 import Action from '../../../../components/Action';
 import ScoreEntry from '../../../../components/score/ScoreEntry';
+import {namesIn} from '../../../../components/score/sides';
 import Sheet from '../../../../components/Sheet';
 import {useBoard} from '../../../../sync';
 import useActing from '../../useActing';
 import useOpenSheet from '../../useOpenSheet';
-import {namesIn} from '../../wording';
 import usePlayingGame from '../usePlayingGame';
 
 export default function ScoreSheet({gameId, onClose}) {
@@ -34,14 +34,18 @@ export default function ScoreSheet({gameId, onClose}) {
         value={result}
         onChange={scored ? setResult : finish}
       />
-      {scored && result.winner && (
+      {scored && (
         <Action
-          label={t('board.score.save', {score: scores.join('–')})}
-          disabled={Boolean(scoreRefusal(result))}
+          label={
+            result.winner
+              ? t('board.score.save', {score: scores.join('–')})
+              : t('common.save')
+          }
+          disabled={!result.winner || Boolean(scoreRefusal(result))}
           onPress={() => finish(result)}
         />
       )}
-      {actor.role !== 'player' && !result.winner && (
+      {actor.role !== 'player' && (
         <Action
           kind="text"
           icon="dots-horizontal"

@@ -20,6 +20,7 @@ export default function StartKey({board, picking, wide}) {
       tone="felt"
       icon={wide ? 'play' : undefined}
       label={t(`board.turn.start.${board.turn.kind}`)}
+      large={wide}
       disabled={!game}
       style={wide ? styles.wideStart : styles.start}
       onPress={() => act('startGame', game)}
