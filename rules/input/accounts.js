@@ -59,7 +59,15 @@ const sports = z
     'sport_repeated',
   );
 
-const date = z.string().overwrite(tidyLine).pipe(z.iso.date('date_invalid'));
+// Year first only: 01/02/2027 could be January or February.
+const tidyDate = text =>
+  tidyLine(text).replace(
+    /^(\d{4})[-/. ]+(\d\d?)[-/. ]+(\d\d?)$/,
+    (_, year, month, day) =>
+      [year, month.padStart(2, '0'), day.padStart(2, '0')].join('-'),
+  );
+
+const date = z.string().overwrite(tidyDate).pipe(z.iso.date('date_invalid'));
 
 export const codeRequestInput = z.object({email});
 export const signInInput = z.object({email, code});

@@ -37,9 +37,8 @@ export async function demo() {
     await fs.rm(file, {recursive: true, force: true});
   }
   const {seedDemo} = await import('../demo/index.js');
-  const app = await start(config);
   console.log('Adding the sample clubs…');
-  const lines = await seedDemo(app);
-  await listen(app);
+  const lines = await seedDemo(config);
+  await listen(await start(config));
   console.log(lines.join('\n'));
 }
