@@ -1,0 +1,127 @@
+import {undoable} from '../../rules/index.js';
+import {SIGNED_IN} from './roles.js';
+import {FINISHED, guest, HALL, lineup, PLAYING} from './scene.js';
+
+const NOBODY = [];
+const ORGANISERS = ['deputy', 'host'];
+const DESK = [...ORGANISERS, 'board'];
+const PLAYER_TOO = [...DESK, 'player'];
+const WIN = {winner: 'A', scoreA: 21, scoreB: 17};
+
+const aboutPlayer =
+  fields =>
+  ({users}) => ({attendanceId: users.player.id, ...fields});
+const aboutGuest = fields => () => ({attendanceId: guest(0), ...fields});
+const aboutMember = ({users}) => ({attendanceId: users.member.id});
+
+// A player may do these to themselves, and to nobody else.
+const personal = (type, fields) => [
+  [type, PLAYER_TOO, aboutPlayer(fields)],
+  [type, DESK, aboutGuest(fields)],
+];
+
+const ownGame = ({users}) =>
+  lineup('game-of-player', 2, [users.player.id, guest(0), guest(1), guest(2)]);
+
+const onTurn = build => async scene => ({
+  turnId: (await scene.board()).turn.id,
+  ...build?.(scene),
+});
+
+// [op type, who may send it, scene => payload]
+export const OP_TABLE = [
+  ['join', SIGNED_IN],
+  ['unjoin', SIGNED_IN],
+  ['checkIn', SIGNED_IN, ({checkInCode}) => ({code: checkInCode})],
+  ['checkIn', SIGNED_IN, () => ({position: {...HALL, accuracy: 20}})],
+  [
+    'checkIn',
+    DESK,
+    scene => ({...aboutMember(scene), code: scene.checkInCode}),
+  ],
+  [
+    'addGuest',
+    DESK,
+    () => ({
+      attendanceId: guest(9),
+      name: 'Sam Lee',
+      nickname: 'Sam',
+      gender: 'male',
+    }),
+  ],
+  ['addPlayer', DESK, aboutMember],
+  ...personal('editPlayer', {nickname: 'Ace', sayAs: 'Ayss'}),
+  ...personal('away'),
+  ...personal('back'),
+  ...personal('leave'),
+  ...personal('unpair'),
+  ['pairUp', [...ORGANISERS, 'player'], aboutPlayer({partnerId: guest(1)})],
+  ['pairUp', ORGANISERS, aboutGuest({partnerId: guest(1)})],
+  ['call', PLAYER_TOO, aboutGuest()],
+  ['setTier', ORGANISERS, aboutPlayer({tier: 1})],
+  ['movePeg', ORGANISERS, aboutPlayer({beforeId: null})],
+
+  [
+    'setPick',
+    PLAYER_TOO,
+    onTurn(({users}) => ({
+      sideA: [users.player.id, guest(0)],
+      sideB: [null, null],
+    })),
+  ],
+  ['skipTurn', PLAYER_TOO, onTurn()],
+  ['startGame', PLAYER_TOO, onTurn(ownGame)],
+  [
+    'startGame',
+    DESK,
+    () => ({
+      ...FINISHED,
+      gameId: 'game-of-guests',
+      courtNumber: 2,
+      hostPick: true,
+    }),
+  ],
+  ['closeCard', SIGNED_IN, () => ({gameId: PLAYING.gameId})],
+  ['finishGame', DESK, () => ({...PLAYING, ...WIN})],
+  [
+    'finishGame',
+    PLAYER_TOO,
+    async scene => {
+      await scene.send('startGame', ownGame(scene));
+      return {...ownGame(scene), ...WIN};
+    },
+  ],
+  ['freeCourt', DESK, () => ({gameId: PLAYING.gameId, reason: 'noResult'})],
+  [
+    'swapPlayer',
+    DESK,
+    ({users}) => ({
+      gameId: PLAYING.gameId,
+      outId: guest(4),
+      inId: users.player.id,
+    }),
+  ],
+  ['undo', DESK, async scene => ({opId: undoable(await scene.board()).opId})],
+  ['setCourt', DESK, () => ({courtNumber: 3, enabled: false})],
+  ['setCourtCount', DESK, () => ({courtCount: 4})],
+
+  ['setFlow', ORGANISERS, () => ({flow: 'paused'})],
+  ['editSettings', ORGANISERS, () => ({pickMode: 'skill', format: 'mixed'})],
+  ['endSession', ORGANISERS],
+  ['editResult', ORGANISERS, () => ({...FINISHED, ...WIN})],
+  ['voidGame', ORGANISERS, () => ({gameId: FINISHED.gameId})],
+  [
+    'settleResult',
+    ORGANISERS,
+    async scene => ({
+      disputeId: (await scene.board()).disputes[0].id,
+      choice: 'use',
+    }),
+  ],
+  ['assignBoard', ORGANISERS, () => ({deviceId: 'device-spare'})],
+
+  ['setContext', NOBODY, () => ({checkInCode: '0000'})],
+  ['setBoardReachable', NOBODY, () => ({reachable: false})],
+  ['goLive', NOBODY],
+  ['forgetPlayer', NOBODY, aboutPlayer()],
+];

@@ -1,0 +1,35 @@
+import {nextEvent, plainSocket} from '../sync/sockets.js';
+import {BOARD_DEVICE} from './scene.js';
+
+export const HOST = ['board', 'host'];
+export const STRANGERS = ['onlooker', 'otherHost'];
+export const SIGNED_IN = [...STRANGERS, 'player', 'deputy', ...HOST];
+export const ANYONE = ['signedOut', ...SIGNED_IN];
+
+// {user, deviceId}. The board is the host's account on the assigned tablet.
+// Outsiders claim that tablet's id too, which must gain them nothing.
+export function standIn({users, api}, role) {
+  const hasOwnPhone = role === 'host' || role === 'deputy';
+  return {
+    user: {...users, board: users.host, signedOut: api.signedOut}[role],
+    deviceId: hasOwnPhone ? `device-${role}` : BOARD_DEVICE,
+  };
+}
+
+// A socket on the scene's board, or the refusal that kept it out.
+export async function joinBoard(scene, url, role) {
+  const {user, deviceId} = standIn(scene, role);
+  const socket = plainSocket(url, {token: user.token, deviceId});
+  const error = await Promise.race([
+    nextEvent(socket, 'connect'),
+    nextEvent(socket, 'connect_error'),
+  ]);
+  if (error) {
+    socket.close();
+    return {refusal: error.data};
+  }
+  const heard = [];
+  socket.onAny((...event) => heard.push(event));
+  await socket.emitWithAck('board:join', {sessionId: scene.sessionId});
+  return {socket, heard};
+}

@@ -1,0 +1,138 @@
+import assert from 'node:assert/strict';
+import {callerFor, createTestApi} from '../api.js';
+import {createFakeClock} from '../sync/fakeClock.js';
+import {EVENING} from '../sync/hall.js';
+
+export const BOARD_DEVICE = 'device-tablet';
+export const HALL = {lat: 55.95, lon: -3.19};
+export const guest = number => `guest-00${number}`;
+
+export const lineup = (gameId, courtNumber, [a1, a2, b1, b2]) => ({
+  gameId,
+  courtNumber,
+  sideA: [a1, a2],
+  sideB: [b1, b2],
+});
+
+export const FINISHED = lineup('game-finished', 1, [0, 1, 2, 3].map(guest));
+export const PLAYING = lineup('game-playing', 1, [4, 5, 6, 7].map(guest));
+
+export const NIGHT = {
+  sport: 'badminton',
+  startsAt: '2027-01-12T19:00:00Z',
+  endsAt: '2027-01-12T22:00:00Z',
+  courtCount: 3,
+  format: 'doubles',
+  levelMin: 'beginner',
+  levelMax: 'advanced',
+  pickMode: 'pegboard',
+  scoreMode: 'full',
+  capacity: 40,
+};
+
+export async function succeed(call) {
+  const {status, body} = await call;
+  assert.ok(status < 300, `${status} ${body.message}`);
+  return body;
+}
+
+async function addPeople(api) {
+  const pro = {plan: 'pro'};
+  return {
+    host: await api.signUp('Hana Host', pro),
+    otherHost: await api.signUp('Otto Other', pro),
+    deputy: await api.signUp('Dev Deputy'),
+    player: await api.signUp('Pia Player', {gender: 'female'}),
+    member: await api.signUp('Max Member'),
+    onlooker: await api.signUp('Ola Onlooker'),
+  };
+}
+
+async function addClubs({host, otherHost, deputy, member}) {
+  const {id: venueId} = await succeed(
+    host.post('/venues', {name: 'Hall', ...HALL}),
+  );
+  const addClub = (owner, name) =>
+    succeed(owner.post('/clubs', {name, sports: ['badminton'], venueId}));
+  const {id: clubId} = await addClub(host, 'Meadow');
+  const {id: otherClubId} = await addClub(otherHost, 'Riverside');
+  const {id: sessionId, checkInCode} = await succeed(
+    host.post('/sessions', {...NIGHT, clubId, venueId}),
+  );
+  for (const user of [deputy, member]) {
+    await succeed(user.post(`/sessions/${sessionId}/join`));
+  }
+  await succeed(member.post(`/clubs/${clubId}/join`));
+  await succeed(host.put(`/sessions/${sessionId}/deputies/${deputy.id}`));
+  return {venueId, clubId, otherClubId, sessionId, checkInCode};
+}
+
+// `send` applies an op as the host; `board` reads the host's view.
+function withBoard(api, facts) {
+  const {boards} = api.context;
+  const {sessionId, users} = facts;
+  return {
+    ...facts,
+    api,
+    board: () => boards.view(sessionId, {userId: users.host.id}),
+    send: (type, payload, user = users.host) =>
+      boards.submit(sessionId, {type, payload}, {userId: user.id}),
+  };
+}
+
+// A club's night in progress, made through the API: one game finished and
+// disputed, one playing, and `player` to pick with four guests behind.
+export async function setScene(api) {
+  const users = await addPeople(api);
+  const scene = withBoard(api, {users, ...(await addClubs(users))});
+  for (let number = 0; number < 8; number++) {
+    await scene.send('addGuest', {
+      attendanceId: guest(number),
+      name: `Guest ${number}`,
+    });
+  }
+  await scene.send('checkIn', {code: scene.checkInCode}, users.player);
+  await scene.send('startGame', FINISHED);
+  await scene.send('finishGame', {
+    ...FINISHED,
+    winner: 'A',
+    scoreA: 21,
+    scoreB: 9,
+  });
+  await scene.send('finishGame', {
+    ...FINISHED,
+    winner: 'B',
+    scoreA: 9,
+    scoreB: 21,
+  });
+  await scene.send('startGame', PLAYING);
+  assert.equal((await scene.board()).turn.pickerId, users.player.id);
+  return scene;
+}
+
+export const sceneOptions = () => ({clock: createFakeClock(EVENING)});
+
+async function record() {
+  const api = await createTestApi(sceneOptions());
+  const scene = await setScene(api);
+  await scene.send('assignBoard', {deviceId: BOARD_DEVICE});
+  const bytes = api.context.sqlite.serialize();
+  await api.close();
+  return {scene, bytes};
+}
+let recorded;
+
+// A fresh server on a copy of that night, with a tablet as its board.
+export async function copyScene(options) {
+  const {scene, bytes} = await (recorded ??= record());
+  const api = await createTestApi({
+    ...sceneOptions(),
+    databaseFile: bytes,
+    ...options,
+  });
+  const users = Object.entries(scene.users).map(([role, user]) => [
+    role,
+    callerFor(api.app, user),
+  ]);
+  return withBoard(api, {...scene, users: Object.fromEntries(users)});
+}
