@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {apiFor, signInByCode, verdictOf} from '../../testing/api.js';
 import {createFakeClock} from '../../testing/sync/fakeClock.js';
-import {DAY_MS, MINUTE_MS} from '../clock.js';
+import {DAY_MS, MINUTE_MS, systemClock} from '../clock.js';
 
 const EMAIL = 'ana@example.test';
 
@@ -146,14 +146,15 @@ test('tokens are stored hashed, and signing out ends only that one', async t => 
 });
 
 test('a token ends after 180 days without use', async t => {
-  const {api, clock} = await setUp(t);
+  let now = Date.now();
+  const api = await apiFor(t, {clock: {...systemClock, now: () => now}});
   const ana = await signInByCode(api, EMAIL);
   for (const [days, status] of [
     [179, 200],
     [179, 200],
     [180, 401],
   ]) {
-    await clock.advance(days * DAY_MS);
+    now += days * DAY_MS;
     assert.equal((await ana.get('/me')).status, status);
   }
 });
