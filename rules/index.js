@@ -26,7 +26,12 @@ export {anonymiseOp, isPersonsAction, storableOp} from './ops/stored.js';
 export {mayAct, worksOffline} from './ops/table.js';
 export {undoable} from './ops/undo.js';
 export {calledAt, matchReady} from './picking/matchReady.js';
-export {pickOptions, startPayload, togglePick} from './picking/pickList.js';
+export {
+  isBeingPicked,
+  pickOptions,
+  startPayload,
+  togglePick,
+} from './picking/pickList.js';
 export {suggestGame} from './picking/suggestGame.js';
 export {pickWindow, playersShort} from './picking/window.js';
 export {pairRequestsFor, partnerOf} from './queue/pairs.js';

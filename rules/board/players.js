@@ -1,4 +1,4 @@
-import {DEFAULT_RATING, openingRating} from '../ratings/strength.js';
+import {openingStanding} from '../ratings/strength.js';
 import {Refusal} from '../refusals/index.js';
 import {own, withChanges} from './plain.js';
 
@@ -46,11 +46,6 @@ export function addPerson(board, id, person) {
   if (others.length >= MAX_PLAYERS) {
     throw new Refusal('too_many_players', {limit: MAX_PLAYERS});
   }
-  const tier = person.tier ?? null;
-  const ratedGames = person.ratedGames ?? 0;
-  const rating = ratedGames
-    ? (person.rating ?? DEFAULT_RATING)
-    : openingRating(tier);
   const player = {
     id,
     number: Math.max(0, ...others.map(other => other.number)) + 1,
@@ -62,11 +57,20 @@ export function addPerson(board, id, person) {
     queuePos: null,
     checkedInAt: null,
     gender: person.gender ?? 'unspecified',
-    tier,
-    rating,
-    ratedGames,
-    startRating: rating,
-    startGames: ratedGames,
+    ...openingStanding(person),
   };
   return {...board, players: {...board.players, [id]: player}};
+}
+
+// People join days ahead and play elsewhere meanwhile, so their standing follows
+// their profile until they arrive. A tier set for tonight stays.
+export function refreshStanding(board, id, profile) {
+  const {checkedInAt, guest, tier} = board.players[id];
+  return profile && !checkedInAt && !guest
+    ? changePlayer(
+        board,
+        id,
+        openingStanding({...profile, tier: tier ?? profile.tier}),
+      )
+    : board;
 }

@@ -4,6 +4,7 @@ import {
   changePlayer,
   placesTaken,
   playerOf,
+  refreshStanding,
 } from '../board/players.js';
 import {isoTime} from '../board/time.js';
 import {checkCode, checkPresence} from '../checkIn/presence.js';
@@ -30,18 +31,14 @@ function checkRoom(board, actor) {
 // Puts a registered player on the list. A device may go by the name in the op
 // until the server, which knows whom an organiser may add, answers.
 function enrol(board, id, {actor, payload}) {
+  const profile = actor.profile ?? own(board.members, id);
   if (playerOf(board, id)) {
-    return board;
+    return refreshStanding(board, id, profile);
   }
-  const isVouchedFor = id === actor.userId || board.view;
-  const profile =
-    actor.profile ??
-    own(board.members, id) ??
-    (isVouchedFor && {name: payload.name});
-  if (!profile) {
+  if (!profile && id !== actor.userId && !board.view) {
     throw new Refusal('player_not_known');
   }
-  return addPerson(board, id, profile);
+  return addPerson(board, id, profile ?? {name: payload.name});
 }
 
 // A late arrival counts as attendance, but there is no queue left for it to join.
@@ -65,7 +62,7 @@ function pegOn(board, id, {actor, at, isLate}) {
   return withChanges(toTail(arrived, [id]), {state: 'live'});
 }
 
-function expect(board, id) {
+function markExpected(board, id) {
   return board.players[id].state === 'left'
     ? changePlayer(board, id, {state: 'joined'})
     : board;
@@ -77,7 +74,7 @@ export function join(board, op) {
   if (isPlayer(op.actor) && (!player || player.state === 'left')) {
     checkRoom(board, op.actor);
   }
-  return expect(enrol(board, id, op), id);
+  return markExpected(enrol(board, id, op), id);
 }
 
 // Someone who never came leaves no trace; someone who did stays in the attendance.
@@ -110,7 +107,7 @@ export function checkIn(board, op) {
 
 export function addPlayer(board, op) {
   const {attendanceId, arrived} = op.payload;
-  return (arrived ? pegOn : expect)(
+  return (arrived ? pegOn : markExpected)(
     enrol(board, attendanceId, op),
     attendanceId,
     op,

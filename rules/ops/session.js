@@ -1,6 +1,6 @@
 import {playingGames} from '../board/games.js';
 import {own, sameJson, withChanges} from '../board/plain.js';
-import {changePlayers, playerOf} from '../board/players.js';
+import {changePlayers, playerOf, refreshStanding} from '../board/players.js';
 import {abandonGame} from '../queue/offCourt.js';
 import {setCourtCount} from './courts.js';
 
@@ -51,7 +51,7 @@ export function editSettings(board, op) {
 }
 
 // A null profile takes someone off the roster. Tonight's tiers and ratings are the
-// board's own, so those already on it take only the name and gender.
+// board's own, so those who have arrived take only the name and gender.
 function mergeMembers(board, profiles) {
   const changes = differences(board.members, profiles);
   const members = {...board.members, ...changes};
@@ -62,7 +62,10 @@ function mergeMembers(board, profiles) {
     const player = playerOf(board, id);
     return profiles[id] && player && !player.guest && !player.former;
   });
-  const next = sameJson(members, board.members) ? board : {...board, members};
+  const next = present.reduce(
+    (refreshed, id) => refreshStanding(refreshed, id, profiles[id]),
+    sameJson(members, board.members) ? board : {...board, members},
+  );
   return changePlayers(next, present, ({id, name, gender}) => ({
     name: profiles[id].name ?? name,
     gender: profiles[id].gender ?? gender,

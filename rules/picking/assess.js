@@ -1,4 +1,6 @@
+import {timesWaited} from '../queue/timeWaited.js';
 import {strengthOf} from '../ratings/strength.js';
+import {passCost} from './cost.js';
 import {groupKey, meetingsAmong} from './meetings.js';
 import {MAX_PASSES, passesInARow} from './passes.js';
 
@@ -15,13 +17,16 @@ const sumOver = (seated, values) =>
 //   group     the same for the same players; lower is nearer the head of the queue
 //   gap       between the sides' summed strength; spread: strongest less weakest
 //   partners, opponents, sameGroup   earlier meetings tonight; known: twos that have met
-//   passed    players passed over; passes: their earlier passes; overdue: those at the limit
+//   passed    players passed over; passCost: what that costs; overdue: those at the limit
 //   clashes   1 for each kept-apart two in the game, 2 if they share a side
 export function assessor(board, pool) {
   const seats = new Map(pool.map((id, seat) => [id, seat]));
   const strengths = pool.map(id => strengthOf(board.players[id]));
   const passes = pool.map(id => passesInARow(board, id));
   const {partnered, opposed, groups} = meetingsAmong(board, seats);
+  const passCosts = timesWaited(board, pool).map((waited, seat) =>
+    passCost(waited, passes[seat]),
+  );
   const keptApart = keptApartAmong(board, seats);
 
   function addMeetings(facts, seated, sideSize) {
@@ -45,7 +50,7 @@ export function assessor(board, pool) {
     for (let seat = Math.max(...seated); seat >= 0; seat--) {
       if (!seated.includes(seat)) {
         facts.passed++;
-        facts.passes += passes[seat];
+        facts.passCost += passCosts[seat];
         facts.overdue += passes[seat] >= MAX_PASSES ? 1 : 0;
       }
     }
@@ -66,7 +71,7 @@ export function assessor(board, pool) {
       opponents: 0,
       known: 0,
       passed: 0,
-      passes: 0,
+      passCost: 0,
       overdue: 0,
       clashes: 0,
     };

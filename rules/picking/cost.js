@@ -1,19 +1,34 @@
+import {MINUTE} from '../board/time.js';
+
 const TIER_STEP = 250;
 
 // What a fresh partnership may cost against the most even split of the same players.
 const MAX_GAP_FOR_VARIETY = 500;
 
-// Tuned with bench/fairness.bench.js.
-export const WEIGHTS = {
-  gap: 3,
-  spread: 1,
-  partners: 5,
-  opponents: 1,
-  known: 0,
+const LONG_WAIT = 15 * MINUTE;
+
+// Tuned on the four halls with targets in bench/fairness.bench.js, on other seeds.
+const WEIGHTS = {
+  gap: 5,
+  spread: 0.5,
+  partners: 12,
+  opponents: 0.5,
+  known: 1.5,
   sameGroup: 6,
-  passed: 1,
-  passes: 1,
+  passed: 1.5,
+  earlierPass: 0.25,
+  longWait: 3,
 };
+
+// Passing someone over costs more the longer they have waited.
+export function passCost(waited, earlierPasses) {
+  const longWaits = Math.min(waited / LONG_WAIT, 2);
+  return (
+    WEIGHTS.passed +
+    WEIGHTS.earlierPass * earlierPasses +
+    WEIGHTS.longWait * longWaits ** 2
+  );
+}
 
 export function costOf(facts) {
   return (
@@ -23,8 +38,7 @@ export function costOf(facts) {
     WEIGHTS.opponents * facts.opponents +
     WEIGHTS.known * facts.known +
     WEIGHTS.sameGroup * facts.sameGroup +
-    WEIGHTS.passed * facts.passed +
-    WEIGHTS.passes * facts.passes
+    facts.passCost
   );
 }
 

@@ -10,3 +10,19 @@ export const openingRating = tier =>
 
 export const strengthOf = player =>
   player.ratedGames >= RATED_AFTER ? player.rating : openingRating(player.tier);
+
+// What a player with this profile begins a night with.
+export function openingStanding(profile) {
+  const tier = profile.tier ?? null;
+  const ratedGames = profile.ratedGames ?? 0;
+  const rating = ratedGames
+    ? (profile.rating ?? DEFAULT_RATING)
+    : openingRating(tier);
+  return {
+    tier,
+    rating,
+    ratedGames,
+    startRating: rating,
+    startGames: ratedGames,
+  };
+}
