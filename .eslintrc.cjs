@@ -22,6 +22,7 @@ module.exports = {
       ],
       env: {node: true},
     },
+    {files: ['e2e/**'], rules: {'react-hooks/rules-of-hooks': 'off'}},
     {files: ['*.web.js', '{web,e2e,bench}/**'], env: {browser: true}},
     {
       files: ['{src,rules}/**'],

@@ -30,10 +30,11 @@ function installVoice() {
   };
 }
 
-// One device with storage of its own. Other options go to Playwright's context.
+// One device with storage of its own. `prepare(context)` runs before its first
+// page; other options go to Playwright's context.
 export async function openDevice(
   browser,
-  {baseURL, account, size = PHONE, voice = true, ...options},
+  {baseURL, account, size = PHONE, voice = true, prepare, ...options},
 ) {
   const context = await browser.newContext({
     baseURL,
@@ -49,5 +50,6 @@ export async function openDevice(
   if (voice) {
     await context.addInitScript(installVoice);
   }
+  await prepare?.(context);
   return context.newPage();
 }

@@ -8,7 +8,7 @@ import {launchBrowser, openDevice} from './browser.js';
 
 // The real server, on a database file, and a browser, for one test file.
 // Devices close after each test, and an uncaught error on any of them fails it.
-export function useStage(apiOptions = {}) {
+export function useStage({port: firstPort, ...apiOptions} = {}) {
   const pages = [];
   const pageErrors = [];
   let browser;
@@ -48,7 +48,7 @@ export function useStage(apiOptions = {}) {
 
   before(async () => {
     dataDir = await fs.mkdtemp(path.join(os.tmpdir(), 'pegboard-e2e-'));
-    await startServer();
+    await startServer(firstPort);
     browser = await launchBrowser();
   });
   afterEach(async () => {

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {KeyboardAvoidingView, ScrollView} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
+import UnsentNotice from '../../boardMode/UnsentNotice';
 import Panel from '../../components/Panel';
 import CodeStep from './components/CodeStep';
 import EmailStep from './components/EmailStep';
@@ -24,6 +25,7 @@ export default function SignIn() {
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.column}>
           <Masthead />
+          <UnsentNotice />
           <Panel style={styles.form}>
             {codeSent ? (
               <CodeStep email={email} onBack={() => setCodeSent(false)} />
