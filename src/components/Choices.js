@@ -6,8 +6,15 @@ import {layout} from './styles/layout';
 import Tap from './Tap';
 import {toggled} from './toggled';
 
-// Chips for `options` [{value, label}]. An array as `value` allows several.
-export default function Choices({label, options, value, onChange}) {
+// Chips for `options` [{value, label}]. An array as `value` allows several;
+// `paired` sets them two to a row.
+export default function Choices({
+  label,
+  options,
+  value,
+  paired = false,
+  onChange,
+}) {
   const styles = useChoiceStyles();
   const colors = useColors();
   const several = Array.isArray(value);
@@ -28,7 +35,11 @@ export default function Choices({label, options, value, onChange}) {
               role={several ? 'checkbox' : 'radio'}
               label={option.label}
               aria-checked={chosen}
-              style={[styles.chip, chosen && styles.chosenChip]}
+              style={[
+                styles.chip,
+                paired && styles.pairedChip,
+                chosen && styles.chosenChip,
+              ]}
               onPress={() =>
                 onChange(several ? toggled(value, option.value) : option.value)
               }>

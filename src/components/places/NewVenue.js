@@ -20,14 +20,19 @@ const venueText = newVenue.pick({name: true, postcode: true});
 export default function NewVenue({centre, postcode, venues, onChoose}) {
   const {t} = useTranslation();
   const form = useSchemaForm(venueText, {name: '', postcode});
-  useLeaveGuard(form.formState.isDirty);
+  const markSaved = useLeaveGuard(form.formState.isDirty);
   const [dropped, setDropped] = useState(null);
   const pin = dropped?.centre === centre ? dropped.spot : centre;
+
+  function choose(venue) {
+    markSaved();
+    onChoose(venue);
+  }
+
   const save = useAction(
     text => call('post', '/venues', {...text, lat: pin.lat, lon: pin.lon}),
-    {onSuccess: venue => onChoose(venue)},
+    {onSuccess: choose},
   );
-  const from = centre.label ?? t('places.searchSpot');
   return (
     <>
       <FormText
@@ -49,13 +54,13 @@ export default function NewVenue({centre, postcode, venues, onChoose}) {
         km={OPENING_KM}
         venues={venues}
         pin={pin}
-        onVenue={onChoose}
+        onVenue={choose}
         onPin={spot => setDropped({centre, spot})}
       />
       <Note role="status">
         {distanceKm(centre, pin) < UNMOVED_KM
-          ? t('places.pinAt', {from})
-          : t('places.pinAway', {from, direction: directionText(centre, pin)})}
+          ? t('places.pinAt')
+          : t('places.pinAway', {direction: directionText(centre, pin)})}
       </Note>
       <Action
         label={t('places.useVenue')}

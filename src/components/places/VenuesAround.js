@@ -25,15 +25,19 @@ export default function VenuesAround({centre, postcode, onChoose}) {
   if (venues?.length === 0 && !adding) {
     setAdding(true);
   }
-  const from = centre.label ?? t('places.searchSpot');
   return (
     <>
+      {centre.label ? (
+        <Text role="status" variant="titleMedium">
+          {t('places.bar.near', {label: centre.label})}
+        </Text>
+      ) : null}
       <Fetched query={query}>
         {answer =>
           answer.venues.length > 0 && (
             <Panel>
               <Text role="heading" variant="titleSmall">
-                {t('places.venuesNear', {from})}
+                {t('places.knownVenues')}
               </Text>
               <KnownVenues venues={answer.venues} onChoose={onChoose} />
             </Panel>
@@ -43,7 +47,7 @@ export default function VenuesAround({centre, postcode, onChoose}) {
       {adding ? (
         <Panel>
           <Text role="heading" variant="titleSmall">
-            {t('places.newVenueNear', {from})}
+            {t('places.newVenue')}
           </Text>
           <NewVenue
             centre={centre}

@@ -8,6 +8,8 @@ import useNearby from '../../place/useNearby';
 import DayPeg from './DayPeg';
 import {useRailStyles} from './styles/rail';
 
+const RETRY_MS = 10000;
+
 // Seven pegs with their counts. It stands in one spot on Home and Discover,
 // so that a second day is tapped right beside the first.
 export default function DayRail({chosen, caption, onDay}) {
@@ -16,6 +18,8 @@ export default function DayRail({chosen, caption, onDay}) {
   const {data} = useNearby('/sessions/days', {
     params: filterParams({...useFilters(), days: []}),
     keep: true,
+    // The rail has no Retry of its own.
+    refetchInterval: query => Boolean(query.state.error) && RETRY_MS,
     placeholderData: keepPreviousData,
   });
   return (

@@ -2,17 +2,19 @@ import {memo} from 'react';
 import {View} from 'react-native';
 import {useNavigation} from '@react-navigation/native';
 import {Text} from 'react-native-paper';
+import {distanceText} from '../../place/distanceText';
 import Note from '../Note';
 import PixelText from '../PixelText';
-import SportArt from '../SportArt';
 import Tap from '../Tap';
 import {badgesOf} from './badgesOf';
+import Coming from './Coming';
+import DateLeaf from './DateLeaf';
 import FollowAction from './FollowAction';
 import SessionBadges from './SessionBadges';
 import {
   comingText,
   gameText,
-  joined,
+  hoursText,
   levelText,
   titleOf,
   whenText,
@@ -21,42 +23,43 @@ import {
 import {isShutOut} from './standing';
 import {useCardStyles} from './styles/card';
 
+const spoken = session =>
+  [
+    ...[titleOf, whenText, whereText, gameText, levelText].map(text =>
+      text(session),
+    ),
+    ...badgesOf(session).map(badge => badge.label),
+    comingText(session),
+  ]
+    .filter(Boolean)
+    .join(', ');
+
 function SessionCard({session}) {
   const navigation = useNavigation();
   const styles = useCardStyles();
-  const [title, when, where, coming] = [
-    titleOf,
-    whenText,
-    whereText,
-    comingText,
-  ].map(text => text(session));
-  const game = joined(gameText(session), levelText(session));
-  const badges = badgesOf(session).map(badge => badge.label);
+  const {id: sessionId, clubName, venue, distanceKm} = session;
   return (
     <View style={styles.card}>
       <Tap
-        label={[title, when, where, game, ...badges, coming]
-          .filter(Boolean)
-          .join(', ')}
+        label={spoken(session)}
         style={styles.face}
-        onPress={() => navigation.navigate('Session', {sessionId: session.id})}>
-        <View
-          style={[styles.art, session.status === 'finished' && styles.spent]}>
-          <SportArt sport={session.sport} size={48} />
-        </View>
+        onPress={() => navigation.navigate('Session', {sessionId})}>
+        <DateLeaf session={session} />
         <View style={styles.body}>
-          <PixelText size={24}>{when}</PixelText>
+          <View style={styles.topLine}>
+            <PixelText size={28}>{hoursText(session.local)}</PixelText>
+            {distanceKm !== null && (
+              <Note variant="labelLarge">{distanceText(distanceKm)}</Note>
+            )}
+          </View>
           <Text variant="titleMedium" numberOfLines={2} style={styles.title}>
-            {title}
+            {titleOf(session)}
           </Text>
-          {where ? <Note numberOfLines={2}>{where}</Note> : null}
-          <Note>{game}</Note>
+          {clubName && <Note numberOfLines={1}>{venue.name}</Note>}
+          <Note>{gameText(session)}</Note>
+          <Note>{levelText(session)}</Note>
           <SessionBadges session={session} />
-          {coming ? (
-            <Text variant="bodyMedium" numberOfLines={2} style={styles.coming}>
-              {coming}
-            </Text>
-          ) : null}
+          {session.coming.length > 0 && <Coming session={session} />}
         </View>
       </Tap>
       {isShutOut(session) && session.myRole === 'player' && (

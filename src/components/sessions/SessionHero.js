@@ -5,16 +5,19 @@ import PixelText from '../PixelText';
 import SportArt from '../SportArt';
 import {layout} from '../styles/layout';
 import SessionBadges from './SessionBadges';
-import {dayText, hoursText, titleOf, whereText} from './sessionText';
+import {dayText, hoursText, joined, titleOf, whereText} from './sessionText';
 import {useCardStyles} from './styles/card';
 
 // When and where, large, for a felt panel.
 export default function SessionHero({session}) {
   const styles = useCardStyles();
   const colors = useColors();
-  const where = whereText(session);
+  const where = joined(
+    session.clubName && session.venue.name,
+    whereText({...session, clubName: null}),
+  );
   return (
-    <View style={layout.stack}>
+    <View>
       <View style={[layout.row, styles.baseline]}>
         <View style={layout.grow}>
           <PixelText size={30} color={colors.brass}>

@@ -17,8 +17,11 @@ export function onVenueClock({startsAt, local}, ms) {
 }
 
 // Worked out here, because a stored answer's `isToday` may be days old.
-export function dayText(session, now = Date.now()) {
-  const today = onVenueClock(session, now).slice(0, 10);
+export const todayAt = (session, now = Date.now()) =>
+  onVenueClock(session, now).slice(0, 10);
+
+export function dayText(session) {
+  const today = todayAt(session);
   const names = {
     [today]: 'session.today',
     [addDays(today, 1)]: 'session.tomorrow',

@@ -1,16 +1,22 @@
 import {useTranslation} from 'react-i18next';
 import {checkInOpensAt} from '../../../rules/index.js';
+import {dateText} from '../../i18n/dates';
 import useNow from '../useNow';
-import {onVenueClock} from './sessionText';
+import {onVenueClock, todayAt} from './sessionText';
 
 // When check-in opens, in words, or null once it has.
 export default function useCheckInWait(session) {
   const {t} = useTranslation();
-  const opensAt = checkInOpensAt({startsAt: session.startsAt});
-  if (useNow(5000) >= opensAt || session.status === 'live') {
+  const now = useNow(5000);
+  const opensAt = checkInOpensAt({
+    state: 'scheduled',
+    startsAt: session.startsAt,
+  });
+  if (session.status !== 'upcoming' || now >= opensAt) {
     return null;
   }
-  return t('session.checkInOpens', {
-    time: onVenueClock(session, opensAt).slice(11, 16),
-  });
+  const [date, time] = onVenueClock(session, opensAt).slice(0, 16).split('T');
+  return date === todayAt(session, now)
+    ? t('session.checkInOpens', {time})
+    : t('session.checkInOpensOn', {time, date: dateText(date)});
 }

@@ -16,6 +16,7 @@ export const useChoiceStyles = themedStyles(colors => ({
     borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
+  pairedChip: {flexGrow: 1, flexBasis: '40%'},
   chosenChip: {backgroundColor: colors.primary, borderColor: colors.primary},
   chipText: {flexShrink: 1},
   chosenText: {color: colors.onPrimary},

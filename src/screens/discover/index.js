@@ -6,6 +6,7 @@ import DayRail from '../../components/sessions/DayRail';
 import {toggled} from '../../components/toggled';
 import useWide from '../../components/useWide';
 import {setFilters, useFilters} from '../../place/filters';
+import {useColors} from '../../theme';
 import FilterBar from './components/FilterBar';
 import FilterPane from './components/FilterPane';
 import MapResults from './components/MapResults';
@@ -20,6 +21,7 @@ const VIEWS = {
 export default function Discover() {
   const {t} = useTranslation();
   const styles = useDiscoverStyles();
+  const colors = useColors();
   const wide = useWide();
   const {days, view} = useFilters();
   const {Results, other, icon} = VIEWS[view];
@@ -31,6 +33,7 @@ export default function Discover() {
       actions={
         <Action
           kind="wood"
+          buttonColor={colors.wood}
           icon={icon}
           label={t(`discover.views.${other}`)}
           onPress={() => setFilters({view: other})}

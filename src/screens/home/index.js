@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import Columns from '../../components/Columns';
 import Fetched from '../../components/Fetched';
+import HeaderAction from '../../components/HeaderAction';
 import Credit from '../../components/places/Credit';
 import Screen from '../../components/Screen';
 import usePull from '../../components/usePull';
@@ -14,7 +15,7 @@ import Sessions from './components/Sessions';
 // Often enough for a card to turn live or finished by itself.
 const REFRESH_MS = 30000;
 
-export default function Home() {
+export default function Home({navigation}) {
   const {t} = useTranslation();
   const place = usePlace();
   const query = useNearby('/home', {keep: true, refetchInterval: REFRESH_MS});
@@ -23,6 +24,13 @@ export default function Home() {
       main
       wide
       title={t('common.appName')}
+      actions={
+        <HeaderAction
+          icon="calendar-plus"
+          label={t('home.newSession')}
+          onPress={() => navigation.navigate('SessionForm')}
+        />
+      }
       top={<FreeDays />}
       refreshControl={usePull()}>
       <Fetched query={query}>

@@ -2,13 +2,12 @@ import {useTranslation} from 'react-i18next';
 import {isWorthRetrying} from '../../api/errorText';
 import Columns from '../../components/Columns';
 import Fetched from '../../components/Fetched';
-import Panel from '../../components/Panel';
 import Screen from '../../components/Screen';
-import SessionHero from '../../components/sessions/SessionHero';
 import usePull from '../../components/usePull';
 import useFetch from '../../api/useFetch';
 import Attendees from './components/Attendees';
 import Facts from './components/Facts';
+import Headline from './components/Headline';
 import MainActions from './components/MainActions';
 import Running from './components/Running';
 import Ways from './components/Ways';
@@ -17,10 +16,13 @@ const REFRESH_MS = 15000;
 
 export default function Session({route}) {
   const {t} = useTranslation();
-  const query = useFetch(`/sessions/${route.params.sessionId}`, {
-    keep: true,
-    refetchInterval: REFRESH_MS,
-  });
+  const query = useFetch(
+    `/sessions/${encodeURIComponent(route.params.sessionId)}`,
+    {
+      keep: true,
+      refetchInterval: REFRESH_MS,
+    },
+  );
   const refused = query.error && !isWorthRetrying(query.error);
   const known = refused ? undefined : query.data;
   return (
@@ -34,9 +36,7 @@ export default function Session({route}) {
           <Columns
             first={
               <>
-                <Panel felt>
-                  <SessionHero session={session} />
-                </Panel>
+                <Headline session={session} />
                 <Facts session={session} />
                 <Ways session={session} />
               </>

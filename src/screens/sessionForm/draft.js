@@ -4,6 +4,7 @@ import {clockText, startingAt} from './clock';
 
 // A draft is the body of POST /sessions, with a whole `venue` and `club` in
 // place of their ids. `places` is the typed capacity, or null to follow the courts.
+// `club` is undefined until the host has chosen one or none.
 
 const TIME = ['date', 'start', 'end', 'endsNextDay'];
 const PLAY = [
@@ -33,11 +34,18 @@ export const FIRST_HABITS = {
   places: null,
 };
 
-// What the next new session starts from.
-export const habitsOf = draft => pick(draft, Object.keys(FIRST_HABITS));
+// What the next new session starts from. A time that was only suggested is no habit.
+export function habitsOf(draft, initial) {
+  const {start, end, endsNextDay, ...play} = pick(
+    draft,
+    Object.keys(FIRST_HABITS),
+  );
+  const chosen = start !== initial.start || end !== initial.end;
+  return chosen ? {start, end, endsNextDay, ...play} : play;
+}
 
 // Today at the usual time, or from now when that has passed.
-export function newDraft({habits, club = null, today, minuteNow}) {
+export function newDraft({habits, club, today, minuteNow}) {
   const now = clockText(minuteNow - (minuteNow % MINUTE_STEP));
   return {
     ...habits,
@@ -79,12 +87,4 @@ export function changesBetween(before, after) {
   const changed = Object.keys(body).filter(name => body[name] !== old[name]);
   const timeChanged = changed.some(name => TIME.includes(name));
   return pick(body, timeChanged ? [...changed, ...TIME] : changed);
-}
-
-// Moving one end of the range past the other takes the other along.
-export function withLevel(draft, end, level) {
-  const range = {...pick(draft, ['levelMin', 'levelMax']), [end]: level};
-  const backwards =
-    LEVELS.indexOf(range.levelMin) > LEVELS.indexOf(range.levelMax);
-  return backwards ? {levelMin: level, levelMax: level} : range;
 }

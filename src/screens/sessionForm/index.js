@@ -10,7 +10,7 @@ export default function SessionForm({route}) {
   const {sessionId, clubId} = route.params ?? {};
   const needed = Boolean(sessionId || clubId);
   const query = useFetch(
-    sessionId ? `/sessions/${sessionId}` : `/clubs/${clubId}`,
+    `/${sessionId ? 'sessions' : 'clubs'}/${encodeURIComponent(sessionId ?? clubId)}`,
     {enabled: needed},
   );
   if (needed && !query.data) {

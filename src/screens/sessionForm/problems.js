@@ -14,8 +14,6 @@ function refusalBy(schema, value, field) {
 }
 
 const CHECKS = {
-  Sport: draft => !draft.sport && i18next.t('sessionForm.needsSport'),
-  Venue: draft => !draft.venue && i18next.t('sessionForm.needsVenue'),
   When: draft =>
     refusalBy(sessionTime, timeOf(draft), i18next.t('sessionForm.date')),
   Courts: draft =>

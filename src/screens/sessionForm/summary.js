@@ -15,7 +15,7 @@ export function summaryOf(draft) {
   return {
     Sport: {
       icon: 'tennis',
-      title: draft.sport ? t(`common.sports.${draft.sport}`) : '',
+      title: t(`common.sports.${draft.sport}`),
     },
     Club: {
       icon: 'account-group',

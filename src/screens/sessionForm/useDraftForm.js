@@ -51,7 +51,7 @@ export default function useDraftForm({session, club}) {
         if (session) {
           showToast(t('sessionForm.saved'));
         } else {
-          useHabits.setState(habitsOf(draft));
+          useHabits.setState(habitsOf(draft, initial));
         }
         navigation[session ? 'popTo' : 'replace']('Session', {sessionId});
       },

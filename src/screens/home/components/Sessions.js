@@ -11,7 +11,9 @@ import Welcome from './Welcome';
 
 const card = session => <SessionCard key={session.id} session={session} />;
 
-export default function Sessions({home: {next, today, later, myClubs}}) {
+export default function Sessions({
+  home: {next, today, later, myClubs, nearbyClubs},
+}) {
   const {t} = useTranslation();
   const place = usePlace();
   const locating = useWhereabouts(state => state.locating && !state.failure);
@@ -27,7 +29,7 @@ export default function Sessions({home: {next, today, later, myClubs}}) {
       {isNewcomer && <Welcome />}
       {(place || locating) && <PlaceBar />}
       {needsPlace && <PlacePrompt />}
-      {(place || today.length > 0) && (
+      {today.length + nearbyClubs.length > 0 && (
         <Section title={t('session.today')}>
           <FewOf items={alsoToday} render={card} />
           {alsoToday.length === 0 && (

@@ -19,7 +19,6 @@ export default function Facts({session}) {
   ].filter(Boolean);
   return (
     <Panel>
-      <Row icon="map-marker" title={venue.name} detail={venue.postcode} />
       {timeNotes.length > 0 && (
         <Row
           icon="clock-outline"

@@ -4,7 +4,6 @@ import LinkRow from '../../../components/LinkRow';
 import Panel from '../../../components/Panel';
 import Section from '../../../components/Section';
 import Accepting from './Accepting';
-import Code from './Code';
 import Deletion from './Deletion';
 import Deputies from './Deputies';
 import StepDown from './StepDown';
@@ -18,7 +17,6 @@ export default function Running({session}) {
   const isOver = session.status === 'finished';
   return (
     <Section title={t('session.running')}>
-      {!isOver && <Code code={session.checkInCode} />}
       <Panel>
         <LinkRow
           icon="account-multiple-check"

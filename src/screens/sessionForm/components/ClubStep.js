@@ -41,7 +41,7 @@ export default function ClubStep() {
   });
 
   return (
-    <Step>
+    <Step answered={draft.club !== undefined}>
       <View role="radiogroup" style={layout.stack}>
         <Fetched query={query}>
           {() =>
@@ -59,7 +59,7 @@ export default function ClubStep() {
         <Option
           title={t('sessionForm.noClub')}
           detail={t('sessionForm.noClubHint')}
-          chosen={!draft.club}
+          chosen={draft.club === null}
           onPress={() => advance({club: null})}
         />
       </View>

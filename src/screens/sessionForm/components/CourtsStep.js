@@ -16,7 +16,7 @@ export default function CourtsStep() {
   const {t} = useTranslation();
   const {draft, change, bind} = useDraft();
   return (
-    <Step showsProblem>
+    <Step>
       <Panel>
         <NumberStepper
           label={t('sessionForm.courts')}
@@ -37,13 +37,16 @@ export default function CourtsStep() {
       </Panel>
       <Panel>
         <Choices
+          paired
           label={t('sessionForm.format')}
           options={optionsOf('common.formats', FORMATS)}
           {...bind('format')}
         />
         <Note>{t(`sessionForm.formatHints.${draft.format}`)}</Note>
       </Panel>
-      <LevelRange />
+      <Panel>
+        <LevelRange />
+      </Panel>
     </Step>
   );
 }

@@ -31,6 +31,7 @@ export default function RulesStep() {
         ))}
       </View>
       <Choices
+        paired
         label={t('sessionForm.scoring')}
         options={optionsOf('common.scoreModes', SCORE_MODES)}
         {...bind('scoreMode')}

@@ -5,7 +5,7 @@ import Step from './Step';
 export default function SportStep() {
   const {draft, advance} = useDraft();
   return (
-    <Step>
+    <Step answered={Boolean(draft.sport)}>
       <SportTiles
         large
         value={draft.sport}

@@ -3,10 +3,10 @@ import useDraft from '../useDraft';
 import Step from './Step';
 
 export default function VenueStep() {
-  const {bind} = useDraft();
+  const {draft, advance} = useDraft();
   return (
-    <Step>
-      <VenuePicker {...bind('venue')} />
+    <Step answered={Boolean(draft.venue)}>
+      <VenuePicker value={draft.venue} onChange={venue => advance({venue})} />
     </Step>
   );
 }

@@ -18,7 +18,7 @@ export default function WhenStep() {
   const problem = problemIn('When', draft);
   const zone = draft.venue && zoneText(draft.venue);
   return (
-    <Step showsProblem>
+    <Step>
       <View style={layout.stack}>
         <View style={layout.row}>
           <TimeField

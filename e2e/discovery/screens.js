@@ -1,0 +1,32 @@
+import assert from 'node:assert/strict';
+import {field, tap} from '../support/actions.js';
+
+// A card or row, by how its label begins.
+export const item = (scope, start) =>
+  scope.getByRole('button', {name: new RegExp(`^${start}`)}).first();
+
+export async function findPlace(scope, text) {
+  await field(scope, 'Postcode or town').fill(text);
+  await tap(scope, 'Find');
+}
+
+export const listed = page =>
+  page.getByTestId('sessions').getByRole('button', {name: /\d\d:\d\d–/});
+
+// Waits until Discover lists just these titles, in this order.
+export async function seeListed(page, titles) {
+  const read = async () =>
+    listed(page).evaluateAll(cards =>
+      cards.map(card => card.ariaLabel.split(',')[0]),
+    );
+  const deadline = Date.now() + 30000;
+  while (String(await read()) !== String(titles) && Date.now() < deadline) {
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+  }
+  assert.deepEqual(await read(), titles);
+}
+
+export const stored = page =>
+  page.evaluate(() => JSON.stringify({...localStorage}));
+
+export const path = pathname => url => url.pathname === pathname;

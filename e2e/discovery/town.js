@@ -1,0 +1,85 @@
+import assert from 'node:assert/strict';
+import {DateTime} from 'luxon';
+import {addDays, weekdayOf} from '../../rules/sessions/calendar.js';
+
+const KM_A_DEGREE = 111.195;
+const MINUTE_MS = 60 * 1000;
+
+const USUAL = {
+  sport: 'badminton',
+  courtCount: 3,
+  format: 'doubles',
+  levelMin: 'beginner',
+  levelMax: 'advanced',
+  pickMode: 'pegboard',
+  scoreMode: 'full',
+  capacity: 24,
+};
+
+// More than 50 km from one another, so that tests can share a server.
+export const TOWNS = {
+  edinburgh: {lat: 55.953, lon: -3.188},
+  aberdeen: {lat: 57.149, lon: -2.094},
+  leeds: {lat: 53.797, lon: -1.548},
+  norwich: {lat: 52.629, lon: 1.298},
+  bristol: {lat: 51.455, lon: -2.588},
+  plymouth: {lat: 50.376, lon: -4.143},
+  brighton: {lat: 50.823, lon: -0.138},
+  belfast: {lat: 54.597, lon: -5.93},
+  inverness: {lat: 57.478, lon: -4.224},
+};
+
+export const IN_BRITAIN = {timezoneId: 'Europe/London'};
+
+// Options for a device that has been allowed to know where it is.
+export const standingAt = ({lat, lon}, accuracy = 20) => ({
+  ...IN_BRITAIN,
+  geolocation: {latitude: lat, longitude: lon, accuracy},
+  permissions: ['geolocation'],
+});
+
+// That weekday two to eight days from now, so never today or tomorrow.
+export function coming(weekday) {
+  let date = addDays(DateTime.now().setZone('Europe/London').toISODate(), 2);
+  while (weekdayOf(date) !== weekday) {
+    date = addDays(date, 1);
+  }
+  return date;
+}
+
+export const evening = weekday => ({
+  date: coming(weekday),
+  start: '19:30',
+  end: '22:00',
+});
+
+export const startingIn = minutes => ({
+  startsAt: new Date(Date.now() + minutes * MINUTE_MS).toISOString(),
+  endsAt: new Date(Date.now() + (minutes + 150) * MINUTE_MS).toISOString(),
+});
+
+// A host who makes venues, clubs and sessions around `centre` through the API.
+export async function townAt(stage, centre, hostName = 'Helen Host') {
+  const host = await stage.api.signUp(hostName);
+  async function make(url, input) {
+    const {status, body} = await host.post(url, input);
+    assert.ok(status < 300, body.message);
+    return body;
+  }
+  return {
+    host,
+    venue: (name, {north = 0, east = 0, postcode} = {}) =>
+      make('/venues', {
+        name,
+        postcode,
+        lat: centre.lat + north / KM_A_DEGREE,
+        lon:
+          centre.lon +
+          east / KM_A_DEGREE / Math.cos((centre.lat * Math.PI) / 180),
+      }),
+    club: (name, venue, sports = ['badminton']) =>
+      make('/clubs', {name, sports, venueId: venue.id}),
+    session: (venue, fields) =>
+      make('/sessions', {...USUAL, venueId: venue.id, ...fields}),
+  };
+}

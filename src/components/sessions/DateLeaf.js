@@ -1,0 +1,32 @@
+import {View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import {useColors} from '../../theme';
+import PixelText from '../PixelText';
+import SportArt from '../SportArt';
+import {todayAt} from './sessionText';
+import {useCardStyles} from './styles/card';
+
+// A card's felt edge: the sport and the day, to be scanned down a list.
+export default function DateLeaf({session}) {
+  const {t} = useTranslation();
+  const styles = useCardStyles();
+  const colors = useColors();
+  const {date, weekday} = session.local;
+  const [, month, day] = date.split('-').map(Number);
+  const isToday = date === todayAt(session);
+  return (
+    <View style={[styles.leaf, session.status === 'finished' && styles.spent]}>
+      <SportArt sport={session.sport} size={48} />
+      <PixelText
+        size={26}
+        color={isToday ? colors.brass : colors.onFelt}
+        maxFontSizeMultiplier={1}
+        style={styles.weekday}>
+        {t(isToday ? 'session.today' : `common.weekdaysShort.${weekday}`)}
+      </PixelText>
+      <PixelText size={22} color={colors.onFeltMuted} maxFontSizeMultiplier={1}>
+        {day} {t(`common.monthsShort.${month}`)}
+      </PixelText>
+    </View>
+  );
+}
