@@ -6,6 +6,10 @@ import {PATIENCE_MS, PHONE, TABLET} from '../support/browser.js';
 
 const HOUR_MS = 60 * 60 * 1000;
 
+const BOARD_DEVICE = 'courtside-tablet';
+
+export const PIN = '2468';
+
 export const NAMES = (
   'Ana Ben Cara Dev Eve Finn Gita Hugo Ines Jon ' +
   'Kemi Liam Mei Noor Omar Pia Quinn Rui Sara Tom'
@@ -87,9 +91,20 @@ export async function openNight(
       }
     },
     tablet: options => open(host, {size: TABLET, ...options}),
+    // A tablet that is in board mode already, under PIN.
     async boardTablet(options) {
-      const tablet = await night.tablet(options);
-      await becomeBoard(night, tablet);
+      await night.send('assignBoard', {deviceId: BOARD_DEVICE});
+      const tablet = await stage.open(host, '/health', {
+        size: TABLET,
+        ...options,
+      });
+      await tablet.evaluate(storeLock, {
+        sessionId: id,
+        userId: host.id,
+        pin: PIN,
+        deviceId: BOARD_DEVICE,
+      });
+      await tablet.goto(`/board/${id}`);
       await night.until(board => board.boardStatus === 'reachable');
       return tablet;
     },
@@ -116,10 +131,10 @@ export async function openNight(
   return night;
 }
 
-// Makes a host's open page the board device, without the PIN lock.
-export async function becomeBoard(night, page) {
-  const deviceId = await page.waitForFunction(() =>
-    localStorage.getItem('pegboard:deviceId'),
+function storeLock({deviceId, ...state}) {
+  localStorage.setItem('pegboard:deviceId', deviceId);
+  localStorage.setItem(
+    'pegboard:boardLock',
+    JSON.stringify({version: 1, state}),
   );
-  await night.send('assignBoard', {deviceId: await deviceId.jsonValue()});
 }

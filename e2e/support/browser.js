@@ -10,6 +10,12 @@ export const PATIENCE_MS = 30000;
 export const launchBrowser = () =>
   chromium.launch({executablePath: findBrowser(), args: ['--disable-quic']});
 
+// A test caller as the app stores it once signed in.
+export const accountOf = ({token, id, displayName}) => ({
+  token,
+  user: {id, displayName, sports: []},
+});
+
 function storeAccountOnce(account) {
   if (!localStorage.getItem('e2e:seeded')) {
     localStorage.setItem('e2e:seeded', 'yes');

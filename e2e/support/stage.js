@@ -4,7 +4,7 @@ import os from 'node:os';
 import path from 'node:path';
 import {after, afterEach, before} from 'node:test';
 import {createTestApi} from '../../testing/api.js';
-import {launchBrowser, openDevice} from './browser.js';
+import {accountOf, launchBrowser, openDevice} from './browser.js';
 
 // The real server, on a database file, and a browser, for one test file.
 // Devices close after each test, and an uncaught error on any of them fails it.
@@ -23,13 +23,9 @@ export function useStage({port: firstPort, ...apiOptions} = {}) {
   const stage = {
     // open(user, '/board/…', {size: TABLET}); a null user is signed out.
     async open(user, address = '/', options = {}) {
-      const account = user && {
-        token: user.token,
-        user: {id: user.id, displayName: user.displayName, sports: []},
-      };
       const page = await openDevice(browser, {
         baseURL: stage.url,
-        account,
+        account: user && accountOf(user),
         ...options,
       });
       page.on('pageerror', error =>

@@ -16,3 +16,6 @@ export function waitText(minutes) {
     ? i18next.t('board.me.anyMoment')
     : i18next.t('board.me.onIn', {count: Math.round(minutes)});
 }
+
+// For small print, beside something that gives the whole name.
+export const firstName = label => label.split(' ')[0];

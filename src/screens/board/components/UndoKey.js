@@ -4,6 +4,7 @@ import {confirm} from '../../../components/confirm';
 import {gameText} from '../../../components/score/sides';
 import {shallowEqual, useBoard} from '../../../sync';
 import useActing from '../useActing';
+import {firstName} from '../wording';
 import Key from './Key';
 
 function lastStep(board) {
@@ -13,7 +14,7 @@ function lastStep(board) {
     type,
     court: game?.courtNumber,
     game: game && gameText(board, game),
-    name: attendanceId && labelOf(board, attendanceId),
+    name: labelOf(board, attendanceId),
   };
 }
 
@@ -41,7 +42,10 @@ export default function UndoKey({style}) {
     <Key
       icon="undo"
       label={t('board.undo.label')}
-      detail={t(`board.undo.${type}.what`, about)}
+      detail={t(`board.undo.${type}.what`, {
+        ...about,
+        name: firstName(about.name),
+      })}
       style={style}
       onPress={undo}
     />

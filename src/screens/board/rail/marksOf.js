@@ -1,4 +1,5 @@
 import i18next from 'i18next';
+import {firstName} from '../wording';
 
 const FLAG_ICONS = {partner: 'account-multiple', opponent: 'sword-cross'};
 
@@ -11,7 +12,7 @@ export function marksOf({look, flag, partner, moved, mine}) {
   return [
     look === 'away' && mark('coffee', 'away'),
     flag && mark(FLAG_ICONS[flag], flag),
-    partner && mark('link-variant', 'paired', {name: partner}),
+    partner && mark('link-variant', 'paired', {name: firstName(partner)}),
     moved && mark('swap-vertical', 'moved'),
     mine && mark('star', 'you'),
   ].filter(Boolean);
