@@ -18,7 +18,7 @@ const {manifest} = new XMLParser({
 const {application} = manifest;
 const gradle = read('android/app/build.gradle');
 
-test('Android asks for the network, location and notifications, and no more', () => {
+test('Android asks for the network, location, notifications and vibration, and no more', () => {
   assert.deepEqual(
     namesOf(manifest['uses-permission']),
     [
@@ -26,6 +26,7 @@ test('Android asks for the network, location and notifications, and no more', ()
       'ACCESS_COARSE_LOCATION',
       'ACCESS_FINE_LOCATION',
       'POST_NOTIFICATIONS',
+      'VIBRATE',
     ].map(name => `android.permission.${name}`),
   );
 });

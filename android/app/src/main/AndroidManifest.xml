@@ -3,6 +3,7 @@
   <uses-permission android:name="android.permission.ACCESS_COARSE_LOCATION" />
   <uses-permission android:name="android.permission.ACCESS_FINE_LOCATION" />
   <uses-permission android:name="android.permission.POST_NOTIFICATIONS" />
+  <uses-permission android:name="android.permission.VIBRATE" />
 
   <!-- The permissions would otherwise rule out a tablet with no GPS. -->
   <uses-feature android:name="android.hardware.location" android:required="false" />
