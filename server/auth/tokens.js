@@ -3,6 +3,8 @@ import {DAY_MS, isoNow} from '../clock.js';
 
 const TOKEN_LIFE_MS = 180 * DAY_MS;
 
+const suspended = new Set();
+
 export const newSecret = () => randomBytes(32).toString('base64url');
 
 export const hashSecret = secret =>
@@ -27,13 +29,24 @@ export async function issueToken({db, clock}, userId) {
 }
 
 // {hash, userId, expiresAt}, or undefined for a token that is unknown or over.
-export function findToken({db, clock}, token) {
-  return db
+export async function findToken({db, clock}, token) {
+  const found = await db
     .selectFrom('tokens')
     .select(['hash', 'userId', 'expiresAt'])
     .where('hash', '=', hashSecret(token))
     .where('expiresAt', '>', isoNow(clock))
     .executeTakeFirst();
+  return suspended.has(found?.userId) ? undefined : found;
+}
+
+// No token of this user opens anything while `work` runs.
+export async function withTokensSuspended(userId, work) {
+  suspended.add(userId);
+  try {
+    await work();
+  } finally {
+    suspended.delete(userId);
+  }
 }
 
 // A tablet in weekly use is never signed out mid-night. This writes at most

@@ -15,7 +15,7 @@ function using(sqlite, work) {
 // Safe while serving: the copy is one moment's state. An earlier backup of the
 // same name is replaced only by a complete one.
 export function backUp({databaseFile, photoDir}, file) {
-  if (path.resolve(file).startsWith(databaseFile)) {
+  if (path.resolve(file).replace(/-(wal|shm)$/, '') === databaseFile) {
     throw new OperatorError(
       'Choose another name: that is the database itself.',
     );

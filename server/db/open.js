@@ -7,7 +7,10 @@ import {migrate} from './migrate.js';
 function withStatementCache(sqlite) {
   const statements = new LRUCache({
     max: 500,
-    memoMethod: sql => sqlite.prepare(sql),
+    // A transaction that reads first would fail at once, not wait, if a command
+    // such as `pegboard postcodes` wrote in the meantime.
+    memoMethod: sql =>
+      sqlite.prepare(sql === 'begin' ? 'begin immediate' : sql),
   });
   return {prepare: sql => statements.memo(sql), close: () => sqlite.close()};
 }

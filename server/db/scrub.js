@@ -12,7 +12,11 @@ export const oweScrub = db =>
     .onConflict(conflict => conflict.doNothing())
     .execute();
 
-const emptyLog = db => sql`pragma wal_checkpoint(truncate)`.execute(db);
+// False when a reader, such as a backup, still needs the log.
+async function emptyLog(db) {
+  const {rows} = await sql`pragma wal_checkpoint(truncate)`.execute(db);
+  return !rows[0].busy;
+}
 
 // A failure, such as a full disk, leaves the scrub owed for the next start.
 export async function scrubIfOwed({db, log}) {
@@ -26,8 +30,9 @@ export async function scrubIfOwed({db, log}) {
   }
   try {
     await sql`vacuum`.execute(db);
-    await db.deleteFrom('chores').where('name', '=', 'scrub').execute();
-    await emptyLog(db);
+    if (await emptyLog(db)) {
+      await db.deleteFrom('chores').where('name', '=', 'scrub').execute();
+    }
   } catch (error) {
     log.error(error);
   }

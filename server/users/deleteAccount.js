@@ -1,5 +1,6 @@
 import {Refusal} from '../../rules/refusals/index.js';
 import {forgetCodes} from '../auth/codes.js';
+import {withTokensSuspended} from '../auth/tokens.js';
 import {isoNow} from '../clock.js';
 import {oweScrub, scrubIfQuick} from '../db/scrub.js';
 import {removePhotos} from '../photos/files.js';
@@ -63,15 +64,18 @@ async function wipeRows(db, clock, userId) {
   return [photoUrl, ...(await replaceSports(db, userId, []))];
 }
 
-// The tokens go last, so that a deletion that fails half-way can be repeated.
+// Tokens are deleted last, so that a deletion that fails half-way can be
+// repeated. Meanwhile they are suspended, or another device could check in again.
 export async function deleteAccount(context, userId) {
   const {db, clock, boards} = context;
   await requireNoClubs(db, userId);
-  await stopHosting(context, userId);
-  await boards.forgetUser(userId);
-  const photos = await db
-    .transaction()
-    .execute(transaction => wipeRows(transaction, clock, userId));
-  await removePhotos(context, photos);
+  await withTokensSuspended(userId, async () => {
+    await stopHosting(context, userId);
+    await boards.forgetUser(userId);
+    const photos = await db
+      .transaction()
+      .execute(transaction => wipeRows(transaction, clock, userId));
+    await removePhotos(context, photos);
+  });
   await scrubIfQuick(context);
 }

@@ -169,3 +169,17 @@ test('a rewrite that was left owing is done at the next start', async t => {
   await apiFor(t, {dataDir});
   assert.deepEqual(filesWithTraces(dataDir), []);
 });
+
+test('their other devices are shut out meanwhile, and a failed deletion can be repeated', async t => {
+  const {api, dataDir, zed} = await busyPlayer(t);
+  let meanwhile;
+  async function failHalfWay() {
+    meanwhile = await zed.get('/me');
+    throw new Error('The disk is full');
+  }
+  t.mock.method(api.context.boards, 'forgetUser', failHalfWay, {times: 1});
+  assert.equal((await zed.delete('/me')).status, 500);
+  assert.equal(meanwhile.status, 401);
+  assert.equal((await zed.delete('/me')).status, 204);
+  assert.deepEqual(filesWithTraces(dataDir), []);
+});

@@ -1,0 +1,36 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import Database from 'better-sqlite3';
+import {apiFor, verdictOf} from '../../testing/api.js';
+import {tempFolder} from '../../testing/tempFolder.js';
+
+test('a second process cannot spoil a transaction between its read and its write', async t => {
+  const {db, config} = (await apiFor(t, {dataDir: tempFolder()})).context;
+  const other = new Database(config.databaseFile, {timeout: 0});
+  t.after(() => other.close());
+  await db.transaction().execute(async transaction => {
+    await transaction.selectFrom('chores').selectAll().execute();
+    assert.throws(() => other.exec("insert into chores values ('theirs')"), {
+      code: 'SQLITE_BUSY',
+    });
+    await transaction.insertInto('chores').values({name: 'ours'}).execute();
+  });
+});
+
+test('on a full disk a change is refused whole, reading goes on, and space mends it', async t => {
+  const api = await apiFor(t, {dataDir: tempFolder()});
+  const {sqlite} = api.context;
+  const users = [];
+  for (let count = 0; count < 30; count++) {
+    users.push(await api.signUp('Before'));
+  }
+  const edit = user =>
+    user.patch('/me', {displayName: 'After', bio: 'é'.repeat(300)});
+  sqlite.pragma('max_page_count = 1');
+  const answers = await Promise.all(users.map(edit));
+  const refused = answers.findIndex(({status}) => status !== 200);
+  assert.deepEqual(verdictOf(answers[refused]), [500, 'server_fault']);
+  assert.equal((await users[refused].get('/me')).body.displayName, 'Before');
+  sqlite.pragma('max_page_count = 1000000');
+  assert.equal((await edit(users[refused])).body.displayName, 'After');
+});
