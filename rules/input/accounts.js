@@ -23,7 +23,7 @@ export const email = z
   .min(1)
   .max(MAX_EMAIL_LENGTH, {abort: true})
   .regex(
-    /^[\p{L}\p{N}.!#$%&'*+/=?^_`{|}~-]+@(?:[\p{L}\p{N}-]+\.)+[\p{L}\p{N}-]+$/u,
+    /^[\p{L}\p{M}\p{N}.!#$%&'*+/=?^_`{|}~-]+@(?:[\p{L}\p{M}\p{N}-]+\.)+[\p{L}\p{M}\p{N}-]+$/u,
     'email_invalid',
   );
 

@@ -16,7 +16,11 @@ export async function accountOf(context, identity) {
     return linked.userId;
   }
   const email = emailField.safeParse(identity.email).data;
-  if (!email || !isVerified) {
+  // Tidying could turn a look-alike, such as the Kelvin sign, into another's address.
+  const asGiven = String(identity.email).replace(/[A-Z]/g, letter =>
+    letter.toLowerCase(),
+  );
+  if (email !== asGiven || !isVerified) {
     throw new Refusal('oauth_email_unverified');
   }
   const userId = await accountFor(context, email);

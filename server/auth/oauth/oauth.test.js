@@ -106,6 +106,7 @@ test('an unverified address joins no account and makes none', async t => {
   for (const claims of [
     {...ANA, email_verified: false},
     {...ANA, email_verified: 'false'},
+    {...ANA, email: 'ana@example.test\u200b'},
     {sub: 'ben', email: 'ben@example.test'},
   ]) {
     provider.claims = claims;
