@@ -1,0 +1,90 @@
+import {ONE_PIXEL, uploadPhoto} from '../photo.js';
+import {ANYONE, HOST, SIGNED_IN} from './roles.js';
+import {succeed} from './scene.js';
+
+const PHOTO = {body: ONE_PIXEL, headers: {'content-type': 'image/gif'}};
+const DATES = {query: {from: '2027-01-01', to: '2027-01-31'}};
+const email = 'new@example.test';
+const padel = {sports: [{sport: 'padel', selfLevel: 'beginner'}]};
+
+async function withPadel(_, user) {
+  await user.patch('/me', padel);
+  return {...PHOTO, params: {sport: 'padel'}};
+}
+
+export const ACCOUNT_ROUTES = [
+  ['GET /health', ANYONE],
+  [
+    'GET /*',
+    ANYONE,
+    () => ({params: {'*': 'none.js'}, refusedAs: 'not_found'}),
+  ],
+  [
+    'GET /photos/:name',
+    ANYONE,
+    async ({users}) => {
+      const {photoUrl} = await succeed(uploadPhoto(users.member));
+      return {params: {name: photoUrl.split('/').at(-1)}};
+    },
+  ],
+
+  ['GET /auth/options', ANYONE],
+  ['POST /auth/otp/request', ANYONE, {body: {email}}],
+  [
+    'POST /auth/otp/verify',
+    ANYONE,
+    async ({api}) => {
+      await api.signedOut.post('/auth/otp/request', {email});
+      return {body: {email, code: api.lastCode(email)}};
+    },
+  ],
+  ['POST /auth/oauth/start', ANYONE, {refusedAs: 'oauth_not_set_up'}],
+  ['GET /auth/oauth/callback', ANYONE, {refusedAs: 'oauth_not_set_up'}],
+  ['POST /auth/oauth/finish', ANYONE, {refusedAs: 'oauth_not_set_up'}],
+  ['POST /auth/sign-out', SIGNED_IN],
+  ['POST /me/code/request', SIGNED_IN],
+  [
+    'POST /me/code/verify',
+    SIGNED_IN,
+    async ({api}, user) => {
+      await user.post('/me/code/request');
+      return {body: {code: api.lastCode(user.email)}};
+    },
+  ],
+
+  ['GET /me', SIGNED_IN],
+  [
+    'PATCH /me',
+    SIGNED_IN,
+    {body: {displayName: 'Sam', bio: 'Hi', gender: 'male', ...padel}},
+  ],
+  [
+    'DELETE /me',
+    SIGNED_IN,
+    (_, user) => ({
+      refusedAs: user.plan === 'pro' ? 'account_owns_clubs' : undefined,
+    }),
+  ],
+  ['PUT /me/photo', SIGNED_IN, PHOTO],
+  ['DELETE /me/photo', SIGNED_IN],
+  ['PUT /me/sports/:sport/photo', SIGNED_IN, withPadel],
+  ['DELETE /me/sports/:sport/photo', SIGNED_IN, withPadel],
+  ['GET /me/blocks', SIGNED_IN],
+  ['GET /me/clubs', SIGNED_IN],
+  ['GET /me/attendance', [...HOST, 'otherHost'], DATES],
+  ['GET /clubs/:id/attendance', HOST, DATES],
+  ['POST /billing/receipt', SIGNED_IN, {body: {receipt: 'local-test-pro'}}],
+  ['GET /notifications', SIGNED_IN],
+  ['POST /notifications/seen', SIGNED_IN, {body: {ids: ['notice-01']}}],
+  ['GET /users/:id', SIGNED_IN],
+  [
+    'GET /users/:id/stats',
+    SIGNED_IN,
+    () => ({
+      query: {sport: 'badminton', cursor: '2027-01-12T19:00:00.000Z_session-1'},
+    }),
+  ],
+  ['POST /users/:id/report', SIGNED_IN, {body: {reason: 'Rude'}}],
+  ['PUT /users/:id/block', SIGNED_IN],
+  ['DELETE /users/:id/block', SIGNED_IN],
+];

@@ -1,0 +1,98 @@
+import {HOST, SIGNED_IN} from './roles.js';
+import {HALL, NIGHT} from './scene.js';
+
+const NEAR = {query: {...HALL, km: 20}};
+
+const aboutMember = ({users}) => ({params: {userId: users.member.id}});
+
+export const CLUB_ROUTES = [
+  ['GET /home', SIGNED_IN, NEAR],
+  ['GET /places/region', SIGNED_IN],
+  ['GET /venues', SIGNED_IN, NEAR],
+  [
+    'POST /venues',
+    SIGNED_IN,
+    {body: {name: 'Annexe', ...HALL, postcode: 'EH1 1AA'}},
+  ],
+
+  ['GET /clubs', SIGNED_IN, NEAR],
+  [
+    'POST /clubs',
+    SIGNED_IN,
+    ({venueId}) => ({body: {name: 'New', sports: ['padel'], venueId}}),
+  ],
+  ['GET /clubs/:id', SIGNED_IN, NEAR],
+  ['PATCH /clubs/:id', HOST, {body: {name: 'Renamed', accepting: false}}],
+  ['DELETE /clubs/:id', HOST, ({send}) => send('endSession', {})],
+  ['POST /clubs/:id/follow', SIGNED_IN],
+  ['DELETE /clubs/:id/follow', SIGNED_IN],
+  ['POST /clubs/:id/join', SIGNED_IN],
+  [
+    'DELETE /clubs/:id/join',
+    SIGNED_IN,
+    ({users}, user) => ({
+      refusedAs: user === users.host ? 'club_needs_owner' : undefined,
+    }),
+  ],
+  ['PUT /clubs/:id/hosts/:userId', HOST, aboutMember],
+  ['DELETE /clubs/:id/hosts/:userId', HOST, aboutMember],
+  [
+    'PUT /clubs/:id/owner',
+    HOST,
+    ({users}) => ({body: {userId: users.member.id}}),
+  ],
+
+  [
+    'GET /sessions',
+    SIGNED_IN,
+    () => ({
+      query: {
+        ...NEAR.query,
+        day: 'tue,thu',
+        sport: 'badminton',
+        level: 'improver',
+        sort: 'soonest',
+        limit: 5,
+      },
+    }),
+  ],
+  ['GET /sessions/days', SIGNED_IN, NEAR],
+  ['GET /sessions/map', SIGNED_IN, NEAR],
+  [
+    'POST /sessions',
+    SIGNED_IN,
+    ({venueId}) => ({body: {...NIGHT, venueId, repeat: 'weekly'}}),
+  ],
+  [
+    'POST /sessions',
+    HOST,
+    ({venueId, clubId}) => ({body: {...NIGHT, venueId, clubId}}),
+  ],
+  ['GET /sessions/:id', SIGNED_IN, NEAR],
+  ['GET /sessions/:id/board', SIGNED_IN],
+  [
+    'PATCH /sessions/:id',
+    HOST,
+    {
+      body: {
+        capacity: 30,
+        accepting: false,
+        date: '2027-01-12',
+        start: '19:00',
+        end: '21:30',
+      },
+    },
+  ],
+  ['DELETE /sessions/:id', HOST, () => ({query: {withResults: true}})],
+  ['POST /sessions/:id/join', SIGNED_IN],
+  ['DELETE /sessions/:id/join', SIGNED_IN],
+  ['POST /sessions/:id/follow', SIGNED_IN],
+  ['DELETE /sessions/:id/follow', SIGNED_IN],
+  ['PUT /sessions/:id/deputies/:userId', HOST, aboutMember],
+  ['DELETE /sessions/:id/deputies/:userId', HOST, aboutMember],
+  [
+    'DELETE /sessions/:id/deputies/:userId',
+    [...HOST, 'deputy'],
+    ({users}) => ({params: {userId: users.deputy.id}}),
+  ],
+];
