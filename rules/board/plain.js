@@ -51,9 +51,11 @@ export function keeping(list, test) {
 export function memoised(compute) {
   const results = new WeakMap();
   return source => {
-    if (!results.has(source)) {
-      results.set(source, compute(source));
+    let result = results.get(source);
+    if (result === undefined) {
+      result = compute(source);
+      results.set(source, result);
     }
-    return results.get(source);
+    return result;
   };
 }

@@ -1,5 +1,5 @@
+import {poolWith} from '../picking/chooseGame.js';
 import {isGendered, isWoman} from '../picking/formats.js';
-import {pickWindow} from '../picking/window.js';
 import {memoised, without} from './plain.js';
 
 const NOT_FOR_PLAYERS = [
@@ -34,9 +34,9 @@ const publicPlayers = memoised(players => {
 const publicGames = memoised(games => games.map(publicGame));
 
 // A picker's phone needs to know who fits the women's places: as far back as
-// the window reaches, and only while a pick is open.
+// the pick reaches, and only while a pick is open.
 function womenToPickFrom(board) {
-  const reach = board.queue.indexOf(pickWindow(board).at(-1));
+  const reach = board.queue.indexOf(poolWith(board, board.turn).at(-1));
   return board.queue.slice(0, reach + 1).filter(id => isWoman(board, id));
 }
 

@@ -19,9 +19,14 @@ export const withoutEmoji = text => tidyLine(text.replace(EMOJI, ' '));
 // What people add after a name: "(paid)", "+1", "- late", a phone number.
 const NOTE = /\s*(?:\(.*|\[.*|\+\s*\d.*|\s[-–—]+\s.*|\s\d[\d\s]{6,}.*)$/;
 
+// Well past any name, so that a wall of text is called too long at once.
+const LONGEST_ENTRY = 200;
+
 // The name in one entry of a list, or '' if it holds none.
 export function cleanName(entry) {
-  let text = undecorated(withoutEmoji(entry.replace(MARKER, '')));
+  let text = undecorated(
+    withoutEmoji(entry.slice(0, LONGEST_ENTRY).replace(MARKER, '')),
+  );
   while (MARKER.test(text)) {
     text = undecorated(text.replace(MARKER, ''));
   }

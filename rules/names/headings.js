@@ -4,7 +4,7 @@ import {withoutEmoji} from './cleanName.js';
 // In English and Portuguese, folded. Words that are also names (May, Court,
 // Domingo) are left out, or count only beside a time or a date.
 const TITLE_WORDS =
-  /\b(names?|nomes?|players?|jogador(es|as)?|attendees|participant(e?s)?|members|socios|guests|convidados|list|lista|waitlist|reserves|reservas|suplentes|confirmed|confirmados|inscritos|tonight|today|tomorrow|hoje|amanha|session|sessao|club|clube|courts|badminton|squash|padel|pickleball|tennis|tenis|(mon|tues|wednes|thurs|satur)day|(segunda|terca|quarta|quinta|sexta)-feira|sabado|who'?s|sign.?up)\b/;
+  /\b(names?|nomes?|players?|jogador(es|as)?|attendees|participant(e?s)?|members|socios|guests|convidados|list|lista|totals?|waitlist|reserves|reservas|suplentes|confirmed|confirmados|inscritos|tonight|today|tomorrow|hoje|amanha|session|sessao|club|clube|courts|badminton|squash|padel|pickleball|tennis|tenis|(mon|tues|wednes|thurs|satur)day|(segunda|terca|quarta|quinta|sexta)-feira|sabado|who'?s|sign.?up)\b/;
 const TIME_OR_DATE =
   /\d\s?(am|pm|h)\b|\d[:h]\d\d|\d\/\d|\b\d{1,2}(st|nd|rd|th)\b/;
 

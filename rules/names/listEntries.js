@@ -7,17 +7,18 @@ const CHAT_STAMP =
   /^\u200e?(?:\[[\d\s/.,:apm-]{8,}\]|[\d/.]{6,},? [\d:]{4,}(?:\s?[ap]m)? -) [^:]{1,60}: ?/i;
 
 const NAME_BREAK =
-  /[,;，、|](?![^(]*\))|\s(?:&|and|\/)\s|\s(?=\d{1,3}[.)]\s?\p{L})/u;
+  /[,;，、|](?![^(]{0,60}\))|\s(?:&|and|\/)\s|\s(?=\d{1,3}[.)]\s?\p{L})/u;
 
 const heading = text => ({text: tidyLine(text), isHeading: true});
 
 // A quoted cell may hold the separator.
 function cellsOf(line, separator) {
-  const outsideQuotes = new RegExp(`${separator}(?=(?:[^"]*"[^"]*")*[^"]*$)`);
-  return line.split(outsideQuotes).map(cell =>
-    tidyLine(cell)
-      .replace(/^"(.*)"$/, '$1')
-      .replace(/""/g, '"'),
+  const cell = new RegExp(
+    `(?: *"((?:[^"]|"")*)" *|([^${separator}]*))${separator}`,
+    'g',
+  );
+  return Array.from((line + separator).matchAll(cell), ([, quoted, plain]) =>
+    tidyLine(plain ?? quoted.replace(/""/g, '"')),
   );
 }
 
@@ -27,15 +28,14 @@ function tableWithHeader(lines) {
     const columns = separator && nameColumns(cellsOf(line, separator));
     if (columns && index < lines.length - 1) {
       const rows = lines.slice(index + 1).map(row => cellsOf(row, separator));
-      const names = rows.map(cells => ({
-        text: columns
-          .map(column => cells[column] ?? '')
-          .join(' ')
-          .trim(),
-      }));
+      const names = rows.map(cells =>
+        tidyLine(columns.map(column => cells[column] ?? '').join(' ')),
+      );
       return [
         ...lines.slice(0, index + 1).map(heading),
-        ...names.filter(({text}) => text),
+        ...names
+          .filter(Boolean)
+          .map(text => ({text, isHeading: looksLikeHeading(text)})),
       ];
     }
   }

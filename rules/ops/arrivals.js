@@ -35,7 +35,7 @@ function enrol(board, id, {actor, payload}) {
   if (playerOf(board, id)) {
     return refreshStanding(board, id, profile);
   }
-  if (!profile && id !== actor.userId && !board.view) {
+  if (!id || (!profile && id !== actor.userId && !board.view)) {
     throw new Refusal('player_not_known');
   }
   return addPerson(board, id, profile ?? {name: payload.name});

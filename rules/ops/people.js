@@ -48,6 +48,7 @@ export function forgetPlayer(board, {payload: {attendanceId}}) {
   const next = withChanges(board, {
     members: without(board.members, [attendanceId]),
     keepApart: keeping(board.keepApart, pair => !pair.includes(attendanceId)),
+    undo: keeping(board.undo, record => record.attendanceId !== attendanceId),
   });
   if (!playerOf(board, attendanceId)) {
     return next;

@@ -92,8 +92,7 @@ function leave(board, {attendanceId, onCourt, was}) {
       ? returned
       : toOwnPlaces(returned, [attendanceId]);
   }
-  const stillStands =
-    (onCourt ? player?.after : player?.state) === 'left' && !player.former;
+  const stillStands = (onCourt ? player?.after : player?.state) === 'left';
   return stillStands ? {attendanceId, apply} : null;
 }
 

@@ -1,7 +1,7 @@
 import {timesWaited} from '../queue/timeWaited.js';
 import {strengthOf} from '../ratings/strength.js';
 import {passCost} from './cost.js';
-import {groupKey, meetingsAmong} from './meetings.js';
+import {forEachTwo, groupKey, meetingsAmong} from './meetings.js';
 import {MAX_PASSES, passesInARow} from './passes.js';
 
 function keptApartAmong(board, seats) {
@@ -29,20 +29,15 @@ export function assessor(board, pool) {
   );
   const keptApart = keptApartAmong(board, seats);
 
-  function addMeetings(facts, seated, sideSize) {
-    seated.forEach((seat, place) => {
-      for (let before = 0; before < place; before++) {
-        const other = seated[before];
-        const areTogether = place < sideSize === before < sideSize;
-        facts.partners += areTogether ? partnered[seat][other] : 0;
-        facts.opponents += areTogether ? 0 : opposed[seat][other];
-        facts.known +=
-          partnered[seat][other] + opposed[seat][other] > 0 ? 1 : 0;
-        facts.spread = Math.max(
-          facts.spread,
-          Math.abs(strengths[seat] - strengths[other]),
-        );
-      }
+  function addMeetings(facts, seatsA, seatsB) {
+    forEachTwo(seatsA, seatsB, (seat, other, areOnOneSide) => {
+      facts.partners += areOnOneSide ? partnered[seat][other] : 0;
+      facts.opponents += areOnOneSide ? 0 : opposed[seat][other];
+      facts.known += partnered[seat][other] + opposed[seat][other] > 0 ? 1 : 0;
+      facts.spread = Math.max(
+        facts.spread,
+        Math.abs(strengths[seat] - strengths[other]),
+      );
     });
   }
 
@@ -75,7 +70,7 @@ export function assessor(board, pool) {
       overdue: 0,
       clashes: 0,
     };
-    addMeetings(facts, seated, seatsA.length);
+    addMeetings(facts, seatsA, seatsB);
     addPasses(facts, seated);
     for (const [first, second] of keptApart) {
       if (seated.includes(first) && seated.includes(second)) {

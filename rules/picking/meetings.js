@@ -1,39 +1,55 @@
 // More games than twenty courts play in an evening.
 const GAMES_REMEMBERED = 300;
 
-// How tonight's games have already mixed the pool's players. `partnered` and
-// `opposed` are counts by [seat][seat], a seat being an index in the pool;
-// `groups` counts the games of each whole group, by the bits of its seats.
-export function meetingsAmong(board, seats) {
-  const table = () =>
-    Array.from({length: seats.size}, () => new Array(seats.size).fill(0));
-  const meetings = {partnered: table(), opposed: table(), groups: new Map()};
-  for (const game of board.games.slice(-GAMES_REMEMBERED)) {
-    if (game.state !== 'void') {
-      countGame(meetings, game, seats);
-    }
-  }
-  return meetings;
-}
-
+// The same number for the same seats, in any order.
 export const groupKey = seated =>
   seated.reduce((key, seat) => key + 2 ** seat, 0);
 
-function countGame({partnered, opposed, groups}, {sideA, sideB}, seats) {
-  const sideSize = sideA.length;
-  const seated = sideA.concat(sideB).map(id => seats.get(id));
-  seated.forEach((seat, place) => {
-    for (let other = 0; seat !== undefined && other < place; other++) {
-      if (seated[other] !== undefined) {
-        const counts =
-          place < sideSize === other < sideSize ? partnered : opposed;
-        counts[seat][seated[other]]++;
-        counts[seated[other]][seat]++;
-      }
+// Calls `meet(seat, otherSeat, areOnOneSide)` for every two in a game.
+export function forEachTwo(seatsA, seatsB, meet) {
+  for (const side of [seatsA, seatsB]) {
+    if (side.length === 2) {
+      meet(side[0], side[1], true);
     }
-  });
-  if (!seated.includes(undefined)) {
-    const key = groupKey(seated);
-    groups.set(key, (groups.get(key) ?? 0) + 1);
   }
+  seatsA.forEach(seat => seatsB.forEach(other => meet(seat, other, false)));
+}
+
+function seatsOf(side, seats) {
+  const seated = [];
+  for (const id of side) {
+    const seat = seats.get(id);
+    if (seat !== undefined) {
+      seated.push(seat);
+    }
+  }
+  return seated;
+}
+
+// How tonight's games have already mixed a pool's players. `seats` maps each id to
+// its index in the pool. `partnered` and `opposed` are counts by [seat][seat], and
+// `groups` counts the games of each whole group by its key.
+export function meetingsAmong(board, seats) {
+  const table = () =>
+    Array.from({length: seats.size}, () => new Array(seats.size).fill(0));
+  const [partnered, opposed, groups] = [table(), table(), new Map()];
+  function count(seat, other, areOnOneSide) {
+    const counts = areOnOneSide ? partnered : opposed;
+    counts[seat][other]++;
+    counts[other][seat]++;
+  }
+  for (const {state, sideA, sideB} of board.games.slice(-GAMES_REMEMBERED)) {
+    const seatsA = seatsOf(sideA, seats);
+    const seatsB = seatsOf(sideB, seats);
+    const seatedCount = seatsA.length + seatsB.length;
+    if (state === 'void' || seatedCount < 2) {
+      continue;
+    }
+    forEachTwo(seatsA, seatsB, count);
+    if (seatedCount === 2 * sideA.length) {
+      const key = groupKey([...seatsA, ...seatsB]);
+      groups.set(key, (groups.get(key) ?? 0) + 1);
+    }
+  }
+  return {partnered, opposed, groups};
 }

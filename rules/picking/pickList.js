@@ -78,10 +78,12 @@ export function pickOptions(board, actor) {
     if (placesAnyone) {
       return isIn(turn, id) || !isComplete(turn);
     }
-    if (!mayPick || unitOf(board, id).includes(turn.pickerId)) {
+    if (!mayPick) {
       return false;
     }
-    return isIn(turn, id) || fittingPlacement(board, id) !== undefined;
+    return isIn(turn, id)
+      ? !unitOf(board, id).includes(turn.pickerId)
+      : fittingPlacement(board, id) !== undefined;
   }
 
   return waitingIds(board)

@@ -1,0 +1,195 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import fc from 'fast-check';
+import {moveFor} from '../../testing/rules/moves.js';
+import {HOST, createNight, idsOf} from '../../testing/rules/night.js';
+import {MINUTE} from '../board/time.js';
+import {
+  applyOp,
+  partnerOf,
+  pickOptions,
+  playersIn,
+  statusOf,
+  undoable,
+  viewBoard,
+  waitEstimates,
+} from '../index.js';
+import {replayRatings} from '../ratings/rate.js';
+import {Refusal} from '../refusals/index.js';
+import {FORMATS, PICK_MODES} from '../vocabulary.js';
+
+const RUNS = {
+  seed: Number(process.env.SEED ?? 7),
+  numRuns: Number(process.env.NIGHTS ?? 120),
+};
+
+const settings = fc.record({
+  format: fc.constantFrom('doubles', ...FORMATS),
+  pickMode: fc.constantFrom(...PICK_MODES),
+  courtCount: fc.integer({min: 1, max: 3}),
+});
+const numbers = fc.array(fc.noBias(fc.nat(9999)), {
+  minLength: 14,
+  maxLength: 14,
+});
+
+// Plays random ops on frozen boards, and shows `check` each one that is accepted.
+function forAllNights(check) {
+  const playNight = (chosen, steps) => {
+    const night = createNight({
+      ...chosen,
+      guests: 'abcdefghijk',
+      tiers: '123412341',
+      women: 'acdgjk',
+      keepApart: [idsOf('ab'), idsOf('ce')],
+    });
+    steps.forEach((step, index) => {
+      const before = night.board;
+      const {type, payload, actor, rev, at} = moveFor(
+        before,
+        step,
+        `new-game-${index}`,
+      );
+      night.now = Math.max(night.now + MINUTE, at ?? 0);
+      let opId;
+      try {
+        opId = night.send(type, payload, actor, {rev});
+      } catch (error) {
+        assert.ok(error instanceof Refusal && type !== 'goLive' && !at, error);
+        return;
+      }
+      check(night.board, before, {
+        opId,
+        type,
+        payload,
+        actor,
+        rev,
+        at: night.now,
+      });
+    });
+  };
+  fc.assert(
+    fc.property(
+      settings,
+      fc.array(numbers, {maxLength: 150, size: 'max'}),
+      playNight,
+    ),
+    RUNS,
+  );
+}
+
+const playing = board => board.games.filter(game => game.state === 'playing');
+
+test('everyone who is checked in is in exactly one place, and nobody is on two courts', () => {
+  forAllNights(board => {
+    const present = Object.values(board.players).filter(
+      ({state}) => state === 'checkedIn' || state === 'away',
+    );
+    const places = [...board.queue, ...playing(board).flatMap(playersIn)];
+    assert.deepEqual([...places].sort(), present.map(({id}) => id).sort());
+    assert.equal(
+      new Set(present.map(({queuePos}) => queuePos)).size,
+      present.length,
+    );
+    const positions = board.queue.map(id => board.players[id].queuePos);
+    assert.deepEqual(
+      positions,
+      [...positions].sort((first, second) => first - second),
+    );
+    assert.deepEqual(
+      board.courts
+        .filter(court => court.state === 'playing')
+        .map(court => `${court.number} ${court.currentGameId}`),
+      playing(board)
+        .map(game => `${game.courtNumber} ${game.id}`)
+        .sort(),
+    );
+    assert.ok(
+      !board.turn ||
+        playersIn(board.turn).every(id => statusOf(board, id) === 'waiting'),
+    );
+  });
+});
+
+test('the board stays plain JSON, and its ratings equal a replay of the night', () => {
+  forAllNights(board => {
+    assert.deepEqual(JSON.parse(JSON.stringify(board)), board);
+    assert.deepEqual(replayRatings(board), board);
+  });
+});
+
+test('undo restores the earlier board', () => {
+  // An organiser may start someone who is not in the queue, or displace a game, and that stands.
+  const isPlainStart = (before, {payload}) =>
+    playersIn(payload).every(id => before.queue.includes(id)) &&
+    playing(before).every(game => game.courtNumber !== payload.courtNumber);
+  const layout = ({queue, games, players, skipped}) => ({
+    queue,
+    games,
+    players,
+    skipped,
+  });
+  let undone = 0;
+  forAllNights((board, before, op) => {
+    const isCurrent = op.rev === before.rev;
+    if (
+      board.undo.at(-1)?.opId !== op.opId ||
+      !isCurrent ||
+      (op.type === 'startGame' && !isPlainStart(before, op))
+    ) {
+      return;
+    }
+    assert.equal(undoable(board).opId, op.opId);
+    const restored = applyOp(
+      board,
+      {opId: 'the-undo', type: 'undo', payload: {opId: op.opId}, at: op.at},
+      HOST,
+    );
+    assert.deepEqual(layout(restored), layout(before));
+    undone++;
+  });
+  assert.ok(undone > RUNS.numRuns);
+});
+
+test('an automatic fill uses the head of the queue whenever it could', () => {
+  let fills = 0;
+  forAllNights((board, before, {payload}) => {
+    const waiting = before.queue.filter(
+      id => statusOf(before, id) === 'waiting',
+    );
+    const head = waiting.find(
+      id =>
+        before.format !== 'ladies' || before.players[id].gender === 'female',
+    );
+    const isBoxedIn =
+      before.format !== 'singles' &&
+      waiting.slice(0, 8).filter(id => partnerOf(before, id)).length >= 4;
+    const wasTakenOut =
+      before.turn?.kind === 'pick' &&
+      !playersIn(before.turn).includes(before.turn.pickerId);
+    if (payload?.auto && !isBoxedIn && !wasTakenOut) {
+      assert.ok(playersIn(payload).includes(head));
+      fills++;
+    }
+  });
+  assert.ok(fills > RUNS.numRuns);
+});
+
+test('a device’s view accepts what the server accepts, and its selectors work', () => {
+  const KINDS = {player: 'player', host: 'organiser', board: 'board'};
+  forAllNights((board, before, op) => {
+    if (KINDS[op.actor.role] && !op.actor.replaced) {
+      const view = applyOp(
+        viewBoard(before, KINDS[op.actor.role]),
+        op,
+        op.actor,
+      );
+      assert.deepEqual([view.queue, view.courts], [board.queue, board.courts]);
+      assert.ok(
+        pickOptions(view, op.actor).every(({id}) =>
+          waitEstimates(view, op.at).has(id),
+        ),
+      );
+    }
+  });
+});

@@ -1,0 +1,140 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import {
+  START,
+  about,
+  createNight,
+  idsOf,
+  textOf,
+} from '../../testing/rules/night.js';
+import {SECOND} from '../board/time.js';
+import {nextDeadline, playersIn, strengthOf, suggestGame} from '../index.js';
+
+const skillNight = settings =>
+  createNight({pickMode: 'skill', courtCount: 1, ...settings});
+
+const suggested = night => textOf(suggestGame(night.board));
+
+test('tiers 1, 1, 4, 4 give each side one strong and one weak player', () => {
+  assert.equal(suggested(skillNight({guests: 'abcd', tiers: '1144'})), 'ac bd');
+});
+
+test('with no history, any four are split as evenly as they can be', () => {
+  for (let code = 0; code < 256; code++) {
+    const tiers = [...code.toString(4).padStart(4, '0')].map(
+      digit => Number(digit) + 1,
+    );
+    const night = skillNight({guests: 'abcd', tiers: tiers.join('')});
+    const total = tiers.reduce((sum, tier) => sum + tier);
+    const gapWith = partnerTier =>
+      Math.abs(2 * (tiers[0] + partnerTier) - total);
+    const partner = night.board.players[suggestGame(night.board).sideA[1]];
+    assert.equal(
+      gapWith(partner.tier),
+      Math.min(...tiers.slice(1).map(gapWith)),
+    );
+  }
+});
+
+test('a tier set while the four are shown changes the proposal', () => {
+  const night = skillNight({guests: 'abcd'});
+  night.send('setTier', {...about('a'), tier: 1});
+  night.send('setTier', {...about('b'), tier: 1});
+  assert.equal(textOf(night.board.turn), 'ac bd');
+});
+
+for (const pickMode of ['skill', 'pegboard']) {
+  test(`${pickMode}: the only four, who have just played, go on again with new partners`, () => {
+    const night = skillNight({guests: 'abcd', pickMode});
+    night.play('ab cd');
+    assert.equal(suggested(night), 'ac bd');
+  });
+
+  test(`${pickMode}: an even game wins over fresh partners that put strong against weak`, () => {
+    const night = skillNight({guests: 'abcd', tiers: '1144', pickMode});
+    ['ac bd', 'ad bc', 'ac bd', 'ad bc'].forEach((sides, index) =>
+      night.play(sides, {winner: 'AB'[index % 2]}),
+    );
+    assert.match(suggested(night), /^a[cd] [bcd]{2}$/);
+  });
+
+  test(`${pickMode}: blocked players are kept apart, but never at the cost of an empty court`, () => {
+    const night = skillNight({
+      guests: 'abcd',
+      keepApart: [idsOf('ab')],
+      pickMode,
+    });
+    assert.equal(suggested(night), 'ac bd');
+    night.arrive('e');
+    assert.equal(suggested(night), 'ac de');
+  });
+}
+
+test('the four are shown for ten seconds, during which the court is still free', () => {
+  const night = skillNight({guests: 'abcd'});
+  assert.equal(nextDeadline(night.board, 'server'), START + 10 * SECOND);
+  night.send('setCourt', {courtNumber: 1, enabled: false});
+  assert.equal(nextDeadline(night.board, 'server'), null);
+});
+
+test('the proposal says why these four', () => {
+  const reason = night => night.board.turn.reason;
+  assert.deepEqual(reason(skillNight({guests: 'abcde'})), {code: 'nextInLine'});
+  assert.deepEqual(reason(skillNight({guests: 'abcde', tiers: '11141'})), {
+    code: 'evenSides',
+    passed: 1,
+  });
+  assert.deepEqual(
+    reason(skillNight({guests: 'abcde', keepApart: [idsOf('ab')]})),
+    {code: 'bestFit', passed: 1},
+  );
+  const night = skillNight({guests: 'abcdefgh'});
+  ['ab cd', 'ef gh'].forEach(sides => night.play(sides));
+  assert.equal(reason(night).code, 'newFaces');
+});
+
+test('passes made by anyone’s pick count, and nobody is passed over a third time', () => {
+  const night = skillNight({
+    guests: 'axbcdefghijklm',
+    tiers: '14111111111111',
+    courtCount: 3,
+    keepApart: [idsOf('ax')],
+  });
+  assert.doesNotMatch(suggested(night), /x/);
+  night.start('bc de', 1);
+  assert.doesNotMatch(suggested(night), /x/);
+  night.start('fg hi', 2);
+  assert.match(suggested(night), /^a.*x/);
+});
+
+for (const format of ['doubles', 'singles']) {
+  test(`${format}: all night the head plays, from the first eight, and passes stop at two`, () => {
+    const night = skillNight({
+      guests: 'abcdefghijklmno',
+      tiers: '141414232311144',
+      format,
+    });
+    let passes = {};
+    let mostPasses = 0;
+    for (let round = 0; round < 60; round++) {
+      const {queue} = night.board;
+      const places = playersIn(night.runTimer()).map(id => queue.indexOf(id));
+      const passed = queue.filter(
+        (_, place) => place < Math.max(...places) && !places.includes(place),
+      );
+      assert.ok(places.includes(0) && Math.max(...places) < 8);
+      passes = Object.fromEntries(
+        passed.map(id => [id, (passes[id] ?? 0) + 1]),
+      );
+      mostPasses = Math.max(mostPasses, ...Object.values(passes));
+      night.finish();
+    }
+    assert.equal(mostPasses, 2);
+  });
+}
+
+test('strength is the rating from five games, else the tier, else 1000', () => {
+  assert.equal(strengthOf({tier: 1, rating: 1234, ratedGames: 5}), 1234);
+  assert.equal(strengthOf({tier: 4, rating: 1234, ratedGames: 4}), 750);
+  assert.equal(strengthOf({tier: null, rating: 1234, ratedGames: 4}), 1000);
+});
