@@ -1,43 +1,43 @@
 import {View} from 'react-native';
 import {Icon, Text} from 'react-native-paper';
 import {useColors} from '../../theme';
+import Action from '../Action';
 import {layout} from '../styles/layout';
 import useAnnouncement from '../useAnnouncement';
-import {useStripStyles} from './styles/strip';
+import {stripStyles} from './styles/strip';
 
+// The ground, the words and the icon.
 const TONES = {
-  notice: ['peg', 'onPeg'],
-  good: ['primaryContainer', 'onPrimaryContainer'],
-  bad: ['errorContainer', 'onErrorContainer'],
+  notice: ['woodRaised', 'onWood', 'brass'],
+  good: ['primaryContainer', 'onPrimaryContainer', 'onPrimaryContainer'],
+  bad: ['errorContainer', 'onErrorContainer', 'onErrorContainer'],
 };
 
-// A full-width notice under a header. Its children are its buttons.
-export default function Strip({
-  tone = 'notice',
-  icon,
-  title,
-  detail,
-  children,
-}) {
-  const styles = useStripStyles();
+// A full-width notice under a header. `action` is {label, onPress}.
+export default function Strip({tone = 'notice', icon, title, detail, action}) {
   const colors = useColors();
-  const [backgroundColor, color] = TONES[tone].map(token => colors[token]);
+  const [backgroundColor, color, accent] = TONES[tone].map(
+    token => colors[token],
+  );
   useAnnouncement(title);
   return (
-    <View style={[styles.strip, {backgroundColor}]}>
-      <View style={styles.message}>
-        <Icon source={icon} size={24} color={color} />
+    <View
+      style={[stripStyles.strip, {backgroundColor, borderColor: colors.wood}]}>
+      <View style={stripStyles.message}>
+        <Icon source={icon} size={24} color={accent} />
         <View style={layout.grow}>
           <Text
             role="status"
             variant="titleMedium"
-            style={[styles.title, {color}]}>
+            style={[stripStyles.title, {color}]}>
             {title}
           </Text>
           {detail ? <Text style={{color}}>{detail}</Text> : null}
         </View>
       </View>
-      {children}
+      {action && (
+        <Action buttonColor={colors.peg} textColor={colors.onPeg} {...action} />
+      )}
     </View>
   );
 }

@@ -22,7 +22,7 @@ export const useKeypadStyles = themedStyles(colors => ({
   nextSlot: {borderColor: colors.brass},
   dot: {width: 16, height: 16, backgroundColor: colors.onWood},
   countdown: {...centred, flexDirection: 'row', gap: 12, height: 64},
-  message: {...centred, minHeight: 40},
+  message: {...centred, minHeight: 48},
   prompt: {color: colors.onWoodMuted, textAlign: 'center'},
   problem: {color: colors.brass, fontWeight: '700', textAlign: 'center'},
   key: {

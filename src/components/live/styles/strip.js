@@ -1,6 +1,7 @@
-import {TOUCH, themedStyles} from '../../../theme';
+import {StyleSheet} from 'react-native';
+import {TOUCH} from '../../../theme';
 
-export const useStripStyles = themedStyles(() => ({
+export const stripStyles = StyleSheet.create({
   strip: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -11,6 +12,7 @@ export const useStripStyles = themedStyles(() => ({
     minHeight: TOUCH,
     paddingHorizontal: 12,
     paddingVertical: 4,
+    borderBottomWidth: 2,
   },
   message: {
     flexDirection: 'row',
@@ -20,5 +22,5 @@ export const useStripStyles = themedStyles(() => ({
     flexBasis: 180,
     gap: 12,
   },
-  title: {fontWeight: '700'},
-}));
+  title: {fontWeight: '700', lineHeight: 20},
+});

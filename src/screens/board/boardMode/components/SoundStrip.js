@@ -1,6 +1,5 @@
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import Action from '../../../../components/Action';
 import Strip from '../../../../components/live/Strip';
 import {playChime} from '../../../../device/chime';
 import {needsTapForSound} from '../../../../device/speech';
@@ -32,13 +31,11 @@ export default function SoundStrip() {
   return (
     speaks &&
     isSilent && (
-      <Strip icon="volume-off" title={t('desk.boardMode.silent')}>
-        <Action
-          kind="wood"
-          label={t('desk.boardMode.soundOn')}
-          onPress={wake}
-        />
-      </Strip>
+      <Strip
+        icon="volume-off"
+        title={t('desk.boardMode.silent')}
+        action={{label: t('desk.boardMode.soundOn'), onPress: wake}}
+      />
     )
   );
 }

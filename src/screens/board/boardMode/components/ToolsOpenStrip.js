@@ -1,6 +1,5 @@
 import {useTranslation} from 'react-i18next';
 import {closeTools} from '../../../../boardMode/tools';
-import Action from '../../../../components/Action';
 import Strip from '../../../../components/live/Strip';
 import useNow from '../../../../components/useNow';
 
@@ -11,12 +10,8 @@ export default function ToolsOpenStrip({closesAt}) {
     <Strip
       icon="lock-open-variant"
       title={t('desk.boardMode.toolsOpen')}
-      detail={t('desk.boardMode.locksIn', {seconds})}>
-      <Action
-        kind="wood"
-        label={t('desk.boardMode.lockNow')}
-        onPress={closeTools}
-      />
-    </Strip>
+      detail={t('desk.boardMode.locksIn', {seconds})}
+      action={{label: t('desk.boardMode.lockNow'), onPress: closeTools}}
+    />
   );
 }

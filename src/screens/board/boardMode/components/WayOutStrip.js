@@ -1,6 +1,5 @@
 import {useTranslation} from 'react-i18next';
 import useBoardMode from '../../../../boardMode/useBoardMode';
-import Action from '../../../../components/Action';
 import Strip from '../../../../components/live/Strip';
 import useLasting from '../../../../components/live/useLasting';
 import {useBoard, useViewer} from '../../../../sync';
@@ -17,13 +16,11 @@ export default function WayOutStrip() {
   const {leave} = useBoardMode();
   return (
     isIdle && (
-      <Strip icon="lock" title={t('desk.boardMode.stillLocked')}>
-        <Action
-          kind="wood"
-          label={t('desk.tools.device.leave')}
-          onPress={leave}
-        />
-      </Strip>
+      <Strip
+        icon="lock"
+        title={t('desk.boardMode.stillLocked')}
+        action={{label: t('desk.tools.device.leave'), onPress: leave}}
+      />
     )
   );
 }

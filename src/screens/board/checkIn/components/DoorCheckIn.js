@@ -47,7 +47,7 @@ export default function DoorCheckIn({onClose}) {
   return (
     <Sheet title={t('desk.checkIn.title')} onClose={onClose}>
       <TouchWatcher style={layout.stack} onTouch={stir}>
-        {lastIn && <Welcome attendanceId={lastIn} />}
+        {lastIn && <Welcome key={`in ${lastIn}`} attendanceId={lastIn} />}
         {byHost || admittedBy === 'code' ? (
           <NameStep key={lastIn} onCheckedIn={onCheckedIn} />
         ) : (

@@ -1,7 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {labelOf, waitEstimates} from '../../../../../rules/index.js';
 import Strip from '../../../../components/live/Strip';
+import useLasting from '../../../../components/live/useLasting';
 import {boardNow, useBoard} from '../../../../sync';
+
+const SHOWN_MS = 10000;
 
 export default function Welcome({attendanceId}) {
   const {t} = useTranslation();
@@ -9,6 +12,9 @@ export default function Welcome({attendanceId}) {
   const place = useBoard(
     board => waitEstimates(board, boardNow()).get(attendanceId)?.place,
   );
+  if (useLasting(true, SHOWN_MS)) {
+    return null;
+  }
   return (
     <Strip
       tone="good"

@@ -5,7 +5,8 @@ export const useNameStyles = themedStyles(colors => ({
   results: {minHeight: 220, gap: 8},
   peg: {
     flexGrow: 1,
-    flexBasis: 150,
+    flexBasis: '40%',
+    maxWidth: '50%',
     justifyContent: 'center',
     minHeight: 60,
     paddingHorizontal: 12,

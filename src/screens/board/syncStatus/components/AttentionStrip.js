@@ -21,14 +21,15 @@ export default function AttentionStrip() {
   }
 
   return (
-    <Strip
-      tone="bad"
-      icon="alert"
-      title={t('desk.attention.count', {count: needsAttention.length})}>
-      <Action
-        kind="wood"
-        label={t('desk.attention.review')}
-        onPress={() => setOpen(true)}
+    <>
+      <Strip
+        tone="bad"
+        icon="alert"
+        title={t('desk.attention.count', {count: needsAttention.length})}
+        action={{
+          label: t('desk.attention.review'),
+          onPress: () => setOpen(true),
+        }}
       />
       {isOpen && (
         <Sheet title={t('desk.attention.title')} onClose={() => setOpen(false)}>
@@ -49,6 +50,6 @@ export default function AttentionStrip() {
           )}
         </Sheet>
       )}
-    </Strip>
+    </>
   );
 }

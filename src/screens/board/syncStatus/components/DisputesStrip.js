@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import useHostRights from '../../../../boardMode/useHostRights';
-import Action from '../../../../components/Action';
 import Strip from '../../../../components/live/Strip';
 import {useBoard} from '../../../../sync';
 
@@ -14,13 +13,14 @@ export default function DisputesStrip() {
   return (
     canManage &&
     count > 0 && (
-      <Strip icon="scale-balance" title={t('desk.sync.disputes', {count})}>
-        <Action
-          kind="wood"
-          label={t('desk.sync.settle')}
-          onPress={() => navigation.navigate('History', {sessionId})}
-        />
-      </Strip>
+      <Strip
+        icon="scale-balance"
+        title={t('desk.sync.disputes', {count})}
+        action={{
+          label: t('desk.sync.settle'),
+          onPress: () => navigation.navigate('History', {sessionId}),
+        }}
+      />
     )
   );
 }

@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {useLockedSession} from '../../../../boardMode/lock';
 import useBoardMode from '../../../../boardMode/useBoardMode';
-import Action from '../../../../components/Action';
 import Strip from '../../../../components/live/Strip';
 import {useSyncStatus} from '../../../../sync';
 
@@ -18,12 +17,11 @@ export default function ReplacedStrip() {
     <Strip
       icon="eye-outline"
       title={t('desk.sync.replaced')}
-      detail={results.join(' ') || t('desk.sync.nothingToDeliver')}>
-      <Action
-        kind="wood"
-        label={t(isLocked ? 'desk.tools.device.leave' : 'desk.sync.resume')}
-        onPress={leave}
-      />
-    </Strip>
+      detail={results.join(' ') || t('desk.sync.nothingToDeliver')}
+      action={{
+        label: t(isLocked ? 'desk.tools.device.leave' : 'desk.sync.resume'),
+        onPress: leave,
+      }}
+    />
   );
 }

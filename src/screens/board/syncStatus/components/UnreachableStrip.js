@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import useBoardMode from '../../../../boardMode/useBoardMode';
 import useHostRights from '../../../../boardMode/useHostRights';
-import Action from '../../../../components/Action';
 import Strip from '../../../../components/live/Strip';
 import {useBoard} from '../../../../sync';
 
@@ -15,15 +14,14 @@ export default function UnreachableStrip() {
       <Strip
         icon="tablet"
         title={t('desk.sync.unreachable')}
-        detail={t('desk.sync.unreachableHint')}>
-        {canManage && (
-          <Action
-            kind="wood"
-            label={t('desk.boardMode.takeOver.yes')}
-            onPress={becomeBoard}
-          />
-        )}
-      </Strip>
+        detail={t('desk.sync.unreachableHint')}
+        action={
+          canManage && {
+            label: t('desk.boardMode.takeOver.yes'),
+            onPress: becomeBoard,
+          }
+        }
+      />
     )
   );
 }

@@ -1,0 +1,146 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import {seeQueue} from '../board/moves.js';
+import {openNight} from '../board/night.js';
+import {
+  agree,
+  button,
+  field,
+  see,
+  seeNo,
+  tab,
+  tap,
+} from '../support/actions.js';
+import {signInThrough} from '../support/signIn.js';
+import {useStage} from '../support/stage.js';
+import {
+  PIN,
+  closeSheet,
+  closed,
+  givePin,
+  openTools,
+  sheet,
+  startBoardMode,
+  tapRow,
+  typeCode,
+  unlockTools,
+} from './moves.js';
+import {openWifi} from './wifi.js';
+
+const stage = useStage();
+
+async function lockedTablet(options) {
+  const night = await openNight(stage, {players: 2});
+  const tablet = await night.tablet(options);
+  await startBoardMode(tablet);
+  return {night, tablet};
+}
+
+async function expectHome(page) {
+  await tap(page, 'Back');
+  await tab(page, 'Settings').waitFor();
+}
+
+test('board mode holds the app on its board across reloads and links, until the PIN', async () => {
+  const {night, tablet} = await lockedTablet();
+  const other = await openNight(stage, {players: ['Zoe']});
+  for (const link of [
+    '/',
+    `/board/${other.id}`,
+    `/participants/${night.id}`,
+    '/settings',
+  ]) {
+    await tablet.goto(link);
+    await seeQueue(tablet, ['Ana', 'Ben']);
+    assert.equal(await button(tablet, 'Back').count(), 0);
+  }
+
+  const tools = await openTools(tablet);
+  await button(tools, 'Add a guest').waitFor();
+  await seeNo(tools, new RegExp(`${night.code}|End the night|Participants`));
+  await tapRow(tools, 'Leave board mode');
+  await givePin(tablet);
+  await night.until(board => board.boardStatus === 'none');
+  await expectHome(tablet);
+});
+
+test('the PIN opens the tools, which lock again by themselves', async () => {
+  const night = await openNight(stage, {players: 2});
+  const tablet = await night.tablet();
+  await tablet.clock.install();
+  await tablet.goto(`/history/${night.id}`);
+  await tablet.goto(`/board/${night.id}`);
+  await startBoardMode(tablet);
+  await tap(await unlockTools(tablet), 'Participants');
+  await tablet.clock.fastForward(40000);
+  await tapRow(tablet, 'Ana');
+  await tablet.clock.fastForward(40000);
+  await closeSheet(tablet, 'Ana');
+
+  await tablet.clock.fastForward(60000);
+  await seeNo(tablet, /Participants|Host tools are unlocked/);
+  await see(await openTools(tablet), 'Unlock with the PIN');
+});
+
+test('wrong PINs lock the keypad, and an e-mailed code sets a new one', async () => {
+  const {night, tablet} = await lockedTablet();
+  await tapRow(await openTools(tablet), 'Unlock with the PIN');
+  await typeCode(sheet(tablet, "Host's PIN"), '0000');
+  await see(tablet, 'Wrong PIN. 4 tries left.');
+  await tablet.keyboard.type('0000'.repeat(4) + PIN);
+  await see(tablet, 'The keypad is locked.');
+
+  await tap(tablet, 'Forgot the PIN?');
+  const reset = sheet(tablet, 'Reset the PIN');
+  await tap(reset, 'Send the code');
+  await see(reset, 'The code is on its way.');
+  const code = stage.api.lastCode(night.host.email);
+  await field(reset, 'Code from the e-mail').fill(
+    code === '000000' ? '111111' : '000000',
+  );
+  await tap(reset, 'Next');
+  await reset.getByRole('alert').waitFor();
+  await field(reset, 'Code from the e-mail').fill(code);
+  await tap(reset, 'Next');
+  await typeCode(reset, '13571358');
+  await see(reset, "The two didn't match.");
+  await typeCode(reset, '13571357');
+  await closed(tablet, 'Reset the PIN');
+
+  await tablet.reload();
+  await tapRow(await openTools(tablet), 'Unlock with the PIN');
+  await givePin(tablet, '1357');
+  await see(tablet, night.code);
+});
+
+test('the PIN leaves a board whose session was deleted under an open sheet', async () => {
+  const {night, tablet} = await lockedTablet();
+  await openTools(tablet);
+  await night.host.delete(`/sessions/${night.id}`);
+  await see(tablet, 'This device is still in board mode');
+  await tap(tablet, 'Leave board mode');
+  await givePin(tablet);
+  await expectHome(tablet);
+});
+
+test('the PIN leaves board mode with no network', async t => {
+  const wifi = await openWifi(t, stage);
+  const {tablet} = await lockedTablet(wifi.via);
+  wifi.cut();
+  await see(tablet, /^Offline/);
+  await tapRow(await openTools(tablet), 'Leave board mode');
+  await givePin(tablet);
+  await agree(tablet, 'Leave');
+  await expectHome(tablet);
+});
+
+test('another account that signs in on a locked tablet gets its own app', async () => {
+  const {night, tablet} = await lockedTablet();
+  const stranger = await stage.api.signUp('Sol');
+  await night.host.post('/auth/sign-out');
+  await signInThrough(stage, tablet, stranger.email);
+  await tab(tablet, 'Settings').waitFor();
+  await tablet.goto(`/board/${night.id}`);
+  await seeQueue(tablet, ['Ana', 'Ben']);
+  assert.equal(await button(tablet, 'Host tools').count(), 0);
+});
