@@ -40,13 +40,9 @@ export default function ClubHeading({club}) {
         {name}
       </Text>
       <Text variant="bodyLarge" style={{color: colors.onFeltMuted}}>
-        {[
-          ...sports.map(sport => t(`common.sports.${sport}`)),
-          venue.name,
-          venue.postcode,
-        ]
-          .filter(Boolean)
-          .join(' · ')}
+        {sports.map(sport => t(`common.sports.${sport}`)).join(', ')}
+        {'\n'}
+        {[venue.name, venue.postcode].filter(Boolean).join(', ')}
       </Text>
       <Badge
         tone={accepting ? 'plain' : 'bad'}

@@ -1,0 +1,134 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import {openNight} from '../board/night.js';
+import {agree, field, see, seeNo, tab, tap} from '../support/actions.js';
+import {useStage} from '../support/stage.js';
+
+const stage = useStage();
+
+// A club whose night is under way, with Ana and Ben checked in from their phones.
+async function clubInPlay() {
+  const host = await stage.api.signUp('Hana Host');
+  const venue = (
+    await host.post('/venues', {name: 'Mill Hall', lat: 51.5, lon: -0.12})
+  ).body;
+  const club = (
+    await host.post('/clubs', {
+      name: 'Mill Shuttlers',
+      sports: ['badminton'],
+      venueId: venue.id,
+    })
+  ).body;
+  const night = await openNight(stage, {
+    host,
+    clubId: club.id,
+    players: 5,
+    phones: ['Ana', 'Ben'],
+  });
+  await night.startGame();
+  return {
+    host,
+    night,
+    address: `/club/${club.id}`,
+    read: async () => (await host.get(`/clubs/${club.id}`)).body,
+  };
+}
+
+test('a host sees the live courts, edits the club, adds a host and hands it over', async () => {
+  const {host, night, address, read} = await clubInPlay();
+  const page = await stage.open(host, address);
+  await see(page, /Ana & \w+ v \w+ & \w+/);
+  await see(page, '1 waiting');
+
+  await tab(page, 'Manage').click();
+  await tap(page, 'Edit club');
+  await field(page, 'Club name').fill('Mill Feathers');
+  await tap(page, 'Save');
+  await page.getByRole('heading', {name: 'Mill Feathers'}).waitFor();
+
+  await tab(page, 'Members').click();
+  await tap(page, 'Manage Ana');
+  await tap(page, 'Make a host');
+  await page.getByRole('button', {name: 'Ana, Host'}).waitFor();
+  await tap(page, 'Manage Ben');
+  await tap(page, 'Hand over the club');
+  await agree(page, 'Hand over the club');
+  await page.getByRole('button', {name: 'Ben, Owner'}).waitFor();
+  const {members} = await read();
+  assert.equal(members.find(member => member.name === 'Ana').source, 'auto');
+
+  const owner = await stage.open(night.users.Ben, address);
+  await tab(owner, 'Manage').click();
+  await tap(owner, 'Delete club');
+  await agree(owner, 'Delete club');
+  await see(owner, 'End it first.');
+  await night.send('endSession', {});
+  await tap(owner, 'Delete club');
+  await agree(owner, 'Delete club');
+  await tab(owner, 'Discover').waitFor();
+  assert.equal((await read()).code, 'club_not_found');
+});
+
+test('a follower hears once that a closed club has reopened, and is asked for permission only on following', async () => {
+  const {host, address, read} = await clubInPlay();
+  const hostPage = await stage.open(host, address);
+  await tab(hostPage, 'Manage').click();
+  const accepting = hostPage.getByRole('switch', {name: 'Accepting players'});
+  await accepting.click();
+  await see(hostPage, 'Closed to new players');
+
+  const follower = await stage.api.signUp('Zoe');
+  const page = await stage.open(follower, address);
+  const permission = () =>
+    page.evaluate(() => localStorage.getItem('pegboard:pushPermission'));
+  await see(page, 'Closed to new players');
+  assert.equal(await permission(), null);
+  await page.getByRole('button', {name: 'Follow', exact: true}).first().click();
+  await see(page, 'Stop following');
+  assert.equal(await permission(), 'granted');
+
+  await accepting.click();
+  await seeNo(hostPage, 'Closed to new players');
+  const seen = page.waitForResponse('**/notifications/seen');
+  await page.reload();
+  await see(page, 'Mill Shuttlers is taking players again.');
+  await seen;
+  assert.deepEqual(
+    (await follower.get('/notifications')).body.notifications,
+    [],
+  );
+  await tap(page, 'Join club');
+  await see(page, 'Leave club');
+  assert.equal((await read()).memberCount, 4);
+});
+
+test('a free host gets the upgrade prompt and no data, and with Pro the report', async () => {
+  const {host, address} = await clubInPlay();
+  const page = await stage.open(host, address);
+  await tab(page, 'Manage').click();
+  const [answer] = await Promise.all([
+    page.waitForResponse('**/attendance?*'),
+    tap(page, 'Attendance'),
+  ]);
+  await see(page, 'Attendance needs Pro');
+  assert.equal(answer.status(), 403);
+  assert.doesNotMatch(await answer.text(), /Ana/);
+  await seeNo(page, /Ana/);
+
+  await tap(page, 'Restore a purchase');
+  await see(page, 'No purchase was found');
+  await tap(page, 'Upgrade to Pro');
+  await field(page, 'To').fill('2000-01-01');
+  await tap(page, 'Show these dates');
+  await page
+    .getByRole('alert')
+    .filter({hasText: /before|after/})
+    .waitFor();
+  assert.equal(await field(page, 'To').inputValue(), '2000-01-01');
+
+  await field(page, 'To').fill('2100-01-01');
+  await tap(page, 'Show these dates');
+  await see(page, 'Ana, Ben, Cara, Dev, Eve');
+  await tab(page, 'Members').click();
+  await see(page, '1 night');
+});

@@ -1,0 +1,47 @@
+import assert from 'node:assert/strict';
+import fs from 'node:fs/promises';
+import os from 'node:os';
+import path from 'node:path';
+import {test} from 'node:test';
+import {WEEKDAYS} from '../../rules/vocabulary.js';
+import {createTestApi, signInByCode} from '../../testing/api.js';
+import {createFakeClock} from '../../testing/sync/fakeClock.js';
+import {readConfig} from '../config.js';
+import {seedDemo} from './index.js';
+
+// The second moment is just after midnight, on the night that the clocks go forward.
+for (const moment of ['2027-01-06T19:52:00Z', '2027-03-28T00:10:00Z']) {
+  test(`a demo started at ${moment} has a night in progress and play on every weekday`, async t => {
+    const folder = await fs.mkdtemp(path.join(os.tmpdir(), 'pegboard-demo-'));
+    const config = readConfig({DATA_DIR: folder}, 'demo');
+    const lines = await seedDemo(config, Date.parse(moment));
+    const api = await createTestApi({
+      dataDir: config.dataDir,
+      clock: createFakeClock(Date.parse(moment)),
+    });
+    t.after(async () => {
+      await api.close();
+      await fs.rm(folder, {recursive: true});
+    });
+
+    const [host, player] = config.demoAccounts;
+    const asHost = await signInByCode(api, host.email);
+    const {next} = (await (await signInByCode(api, player.email)).get('/home'))
+      .body;
+    assert.equal(next.status, 'live');
+    const board = (await asHost.get(`/sessions/${next.id}/board`)).body;
+    assert.deepEqual(
+      board.courts.map(court => court.state),
+      Array(4).fill('playing'),
+    );
+    assert.equal(board.queue.length, 12);
+    assert.match(lines.join('\n'), new RegExp(`code is ${board.checkInCode}`));
+
+    const {days} = (await asHost.get('/sessions/days?lat=53.48&lon=-2.23'))
+      .body;
+    assert.deepEqual(
+      WEEKDAYS.filter(day => days[day] > 0),
+      WEEKDAYS,
+    );
+  });
+}
