@@ -46,7 +46,7 @@ function largest(text, {width, height, size}) {
 function shortened(label) {
   const [first, ...rest] = label.split(' ');
   const last = [...(rest.pop() ?? '')];
-  const ending = last.length > 3 ? `${last[0]}.` : last.join('');
+  const ending = last.length > 4 ? `${last[0]}.` : last.join('');
   return `${first} ${ending}`.trim();
 }
 
