@@ -3,6 +3,7 @@ import {test} from 'node:test';
 import fc from 'fast-check';
 import {diff} from './diff.js';
 import {patch, reusing} from './patch.js';
+import {expand, shorten} from './shorthand.js';
 
 const overTheWire = value =>
   value === undefined ? value : JSON.parse(JSON.stringify(value));
@@ -64,4 +65,36 @@ test('equal parts keep their identity', () => {
   assert.equal(after.queue, before.queue);
   assert.equal(after.courts[0], before.courts[0]);
   assert.deepEqual(after.courts[1], {number: 2, state: 'off'});
+});
+
+test('shorthand is read back exactly, whatever people have typed', () => {
+  const text = fc.constantFrom(
+    ...[
+      '',
+      '~',
+      '~0',
+      '~a',
+      '~~1',
+      '~long text',
+      'the-op-id',
+      '12345678',
+      'player-01',
+      'queuePos',
+    ],
+  );
+  const {value} = fc.letrec(tie => ({
+    value: fc.oneof(
+      {maxDepth: 3},
+      text,
+      fc.array(tie('value')),
+      fc.dictionary(text, tie('value'), {noNullPrototype: true}),
+    ),
+  }));
+  fc.assert(
+    fc.property(value, change => {
+      const sent = overTheWire(shorten(change, 'the-op-id'));
+      assert.deepEqual(expand(sent, 'the-op-id'), change);
+    }),
+    {seed: 1, numRuns: 2000},
+  );
 });

@@ -1,3 +1,4 @@
+import {setImmediate} from 'node:timers/promises';
 import {anonymiseOp, applyOp} from '../../rules/index.js';
 import {SERVER, commit, opOfServer} from './room/commit.js';
 import {knows} from './room/refresh.js';
@@ -58,6 +59,8 @@ export async function forgetEverywhere({db}, rooms, userId) {
   const listed = rooms.all().filter(room => room.board && knows(room, userId));
   for (const {sessionId} of [...attended, ...listed]) {
     await rooms.run(sessionId, room => forgetOnBoard(room, userId));
+    // Years of nights take a while, and live boards must not wait for them.
+    await setImmediate();
   }
   await db.transaction().execute(async trx => {
     await anonymiseOps(trx, userId);

@@ -13,6 +13,10 @@ export async function boardRoutes(app, context) {
     pingInterval: 4000,
     pingTimeout: 5000,
   });
+  // Otherwise each socket keeps its whole first HTTP request in memory.
+  io.engine.on('connection', connection => {
+    connection.request = null;
+  });
   serveBoards(io, context);
 
   app.get('/sessions/:id/board', ({params, userId, headers}) =>

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {patch} from '../../rules/sync/patch.js';
+import {withPatch} from '../../rules/sync/boardPatch.js';
+import {expand} from '../../rules/sync/shorthand.js';
 import {apiFor, verdictOf} from '../../testing/api.js';
 import {
   WIN_FOR_A,
@@ -10,7 +11,12 @@ import {
   nextGame,
 } from '../../testing/sync/night.js';
 import {CODE, addClub, addSession} from '../../testing/sync/rows.js';
-import {nextEvent, opOf, plainSocket} from '../../testing/sync/sockets.js';
+import {
+  nextEvent,
+  opOf,
+  plainSocket,
+  realClient,
+} from '../../testing/sync/sockets.js';
 import {hashSecret} from '../auth/tokens.js';
 import {OPS_PER_MINUTE} from './limits.js';
 
@@ -39,7 +45,7 @@ async function serverFor(t) {
 
   const board = async (user = host, headers = {}) =>
     (await user.get(`/sessions/${sessionId}/board`, undefined, headers)).body;
-  return {api, host, sessionId, connect, join, board};
+  return {api, url, host, sessionId, connect, join, board};
 }
 
 test('ops sent straight after a join, without waiting, are applied in order', async t => {
@@ -94,17 +100,14 @@ test('patches bring a player’s board up to date, and hold no secret', async t 
   await desk.ask('assignBoard', {deviceId: 'device-tablet'});
   await phone.emitWithAck('board:check');
 
-  const followed = patches.reduce(
-    (before, {rev, changes}) => patch(before, {...changes, rev}),
-    phone.board,
-  );
+  const followed = patches.reduce(withPatch, phone.board);
   const ignored = {serverTime: 0, verdicts: []};
   assert.deepEqual(
     {...followed, ...ignored},
     {...(await board(zoe)), ...ignored},
   );
   assert.doesNotMatch(
-    JSON.stringify([phone.board, patches]),
+    JSON.stringify([phone.board, patches.map(({changes}) => expand(changes))]),
     /"4821"|device-tablet|tier|female|rating/i,
   );
 });
@@ -185,6 +188,15 @@ test('a time that is wrong by hours or years is replaced by the server’s', asy
     const time = Date.parse(players[id].checkedInAt);
     assert.ok(time >= began && time <= Date.now());
   }
+});
+
+test('a device that can only poll follows the board too', async t => {
+  const {url, host, sessionId} = await serverFor(t);
+  const socket = {transports: ['polling'], upgrade: false};
+  const client = realClient(url, {user: host, sessionId, socket});
+  t.after(client.close);
+  await client.request('addGuest', guest(1));
+  assert.deepEqual(client.getBoard().queue, [guestId(1)]);
 });
 
 test('an unknown session is refused over HTTP and on a socket', async t => {

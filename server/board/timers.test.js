@@ -36,6 +36,17 @@ test('a fill that meets a full disk happens once there is room', async t => {
   assert.equal((await hall.rows('games')).length, 1);
 });
 
+test('a board opens on a full disk, and takes in its session’s changes later', async t => {
+  const hall = await hallFor(t);
+  await hall.restartServer();
+  await hall.context.db.updateTable('sessions').set({capacity: 9}).execute();
+  hall.fillDisk();
+  assert.equal((await hall.board()).queue.length, 8);
+  hall.fillDisk(false);
+  await hall.wait(5000);
+  assert.equal((await hall.board()).capacity, 9);
+});
+
 test('the server runs no fill while a device is the board', async t => {
   const hall = await hallFor(t, {guests: 4, pickMode: 'skill'});
   await hall.submit('assignBoard', {deviceId: 'device-tablet'});

@@ -96,6 +96,17 @@ test('a rejected op leaves the screen', async t => {
   assert.deepEqual([tablet.board().queue, tablet.toasts], [[], ['forbidden']]);
 });
 
+test('an op that overtakes its join, as after sleep, is sent again', async t => {
+  const hall = await hallFor(t, {guests: 0});
+  const tablet = await hall.tablet();
+  tablet.line.reject('board_not_joined');
+  addGuests(tablet, 1);
+  await hall.wait();
+  tablet.line.mend();
+  await hall.wait(2000);
+  assert.deepEqual([await queueOf(hall), tablet.toasts], [[guestId(1)], []]);
+});
+
 test('a full disk on the server is no verdict: the ops wait, in order', async t => {
   const hall = await hallFor(t, {guests: 0});
   const tablet = await hall.tablet();
@@ -107,6 +118,7 @@ test('a full disk on the server is no verdict: the ops wait, in order', async t 
     [tablet.status().pending, tablet.toasts, await queueOf(hall)],
     [2, [], []],
   );
+  assert.deepEqual(tablet.status().progress, {sent: 0, total: 2});
   hall.fillDisk(false);
   addGuests(tablet, 3);
   await hall.wait(2000);

@@ -1,30 +1,21 @@
 import assert from 'node:assert/strict';
-import {spawn} from 'node:child_process';
 import {once} from 'node:events';
-import {createInterface} from 'node:readline';
 import {test} from 'node:test';
-import {fileURLToPath} from 'node:url';
 import Database from 'better-sqlite3';
 import {createTestApi} from '../api.js';
 import {tempFolder} from '../tempFolder.js';
 import {finishedIn, guest, playOn} from './night.js';
 import {addClub, addSession} from './rows.js';
+import {forkServer} from './serverProcess.js';
 import {asDevice, realClient, until} from './sockets.js';
 
-const CLI = fileURLToPath(
-  new URL('../../server/cli/index.js', import.meta.url),
-);
 const KILLS = 6;
 const GAMES_A_ROUND = 60;
 
 async function startServer(t, dataDir, port) {
-  const child = spawn(process.execPath, [CLI, 'serve'], {
-    env: {DATA_DIR: dataDir, WEB_DIR: dataDir, PORT: port},
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
-  t.after(() => child.kill('SIGKILL'));
-  const [line] = await once(createInterface(child.stdout), 'line');
-  return {child, url: new URL(line.split(' ').at(-1))};
+  const server = await forkServer({dataDir, port});
+  t.after(() => server.child.kill('SIGKILL'));
+  return server;
 }
 
 function readDatabase(file) {
@@ -50,7 +41,7 @@ test('a server killed again and again during a backlog loses no acked op and dou
   await api.close();
 
   let server = await startServer(t, dataDir, 0);
-  const {origin, port} = server.url;
+  const {origin, port} = new URL(server.url);
   const socket = {reconnectionDelay: 20, reconnectionDelayMax: 100};
   const client = realClient(origin, {user, sessionId, socket});
   t.after(client.close);

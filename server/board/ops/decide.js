@@ -9,13 +9,33 @@ import {MAX_OP_BYTES} from '../limits.js';
 import {commit} from '../room/commit.js';
 import {knows} from '../room/refresh.js';
 import {loadLock, saveLock} from '../store/codeLocks.js';
-import {saveOwnChoice} from '../store/saveBoard.js';
+import {saveOwnChoice} from '../store/parts.js';
 import {saveAccepted, saveRejected} from '../store/verdicts.js';
 import {actorFor, arrivalOf} from './actor.js';
 import {timeOf} from './opTime.js';
 
 const typesCode = ({type, payload}, {role}) =>
   role === 'player' && type === 'checkIn' && payload?.code !== undefined;
+
+function lockedOut(lock, now) {
+  const seconds = lockSecondsLeft(lock, now);
+  return seconds ? new Refusal('keypad_locked', {seconds}) : undefined;
+}
+
+// The wrong code that locks the keypad is answered with the lock.
+async function reject(room, key, cause, lock) {
+  const now = room.context.clock.now();
+  const nextLock =
+    lock && cause.code === 'wrong_code' && afterWrongCode(lock, now);
+  const refusal = (nextLock && lockedOut(nextLock, now)) || cause;
+  await room.context.db.transaction().execute(async trx => {
+    await saveRejected(trx, key, refusal);
+    if (nextLock) {
+      await saveLock(trx, key.userId, nextLock);
+    }
+  });
+  return refusal;
+}
 
 // {next} or {refusal}. A fault in the rules is a refusal too: trying again
 // would fail for ever and hold back the sender's other results.
@@ -24,9 +44,9 @@ function attempt({board, context}, op, actor, lock) {
     if (Buffer.byteLength(JSON.stringify(op)) > MAX_OP_BYTES) {
       throw new Refusal('too_large');
     }
-    const seconds = lock && lockSecondsLeft(lock, context.clock.now());
-    if (seconds) {
-      throw new Refusal('keypad_locked', {seconds});
+    const locked = lock && lockedOut(lock, context.clock.now());
+    if (locked) {
+      throw locked;
     }
     return {next: applyOp(board, op, actor)};
   } catch (error) {
@@ -50,13 +70,7 @@ export async function decide(room, sent, caller) {
   const lock = typesCode(op, actor) && (await loadLock(context.db, userId));
   const {next, refusal} = attempt(room, op, actor, lock);
   if (refusal) {
-    await commit(room, room.board, op, async trx => {
-      await saveRejected(trx, key, refusal);
-      if (lock && refusal.code === 'wrong_code') {
-        await saveLock(trx, userId, afterWrongCode(lock, context.clock.now()));
-      }
-    });
-    return refusal;
+    return reject(room, key, refusal, lock);
   }
   const arrival = arrivalOf(op, caller);
   const isKnown = !arrival || knows(room, arrival);

@@ -15,6 +15,10 @@ export function createRoom(context, events, sessionId) {
     sessionId,
     session: null,
     board: null,
+    replacedDeviceId: null,
+    // The board has yet to take in a change made outside it.
+    isStale: false,
+    hasNewcomer: false,
     watchers: new Set(),
     rateCounters: new Map(),
     lastOpAt: clock.now(),

@@ -10,11 +10,12 @@ export const knows = ({board}, userId) =>
   Boolean(playerOf(board, userId)) || Object.hasOwn(board.members, userId);
 
 // `setContext` only adds members, so those who have gone are taken out first.
-function commitContext(room, roster) {
+async function commitContext(room, roster) {
   const {board, session} = room;
   const op = opOfServer(room, 'setContext', {...contextOf(session), ...roster});
   const next = applyOp({...board, members: roster.members}, op, SERVER);
-  return commit(room, reusing(board, next), op);
+  await commit(room, reusing(board, next), op);
+  room.isStale = false;
 }
 
 export async function openRoom(room) {
@@ -25,12 +26,17 @@ export async function openRoom(room) {
   room.session = session;
   room.board = {...board, ...roster};
   room.replacedDeviceId = row?.replacedDeviceId;
-  await commitContext(room, roster);
+  room.isStale = true;
+  // A board can be read on a full disk; `keepUp` tries the write again.
+  await commitContext(room, roster).catch(error =>
+    room.context.log.error(error),
+  );
 }
 
 // Takes in whatever changed outside the board: the session, people and rights.
 export async function refreshRoom(room) {
   const {db} = room.context;
+  room.isStale = true;
   room.session = await loadSession(db, room.sessionId);
   await refreshRights(room);
   await commitContext(room, await loadRoster(db, room.session, room.board));

@@ -1,3 +1,4 @@
+import {setImmediate} from 'node:timers/promises';
 import {findBoardsDueBy} from '../store/loadBoard.js';
 import {createRoom} from './createRoom.js';
 
@@ -27,7 +28,8 @@ export function createRooms(context, events) {
     try {
       return await room.run(task);
     } finally {
-      if (!room.board && room.tasks === 0 && rooms.get(sessionId) === room) {
+      const isUnwanted = isClosed || !room.board;
+      if (isUnwanted && room.tasks === 0 && rooms.get(sessionId) === room) {
         close(sessionId);
       }
     }
@@ -47,6 +49,7 @@ export function createRooms(context, events) {
     for (const sessionId of await findBoardsDueBy(db, soon)) {
       if (!rooms.has(sessionId) && !isClosed) {
         await run(sessionId, () => {}).catch(error => log.error(error));
+        await setImmediate();
       }
     }
   }

@@ -1,7 +1,7 @@
 import {dueOp, nextDeadline} from '../../../rules/index.js';
 import {newId} from '../../ids.js';
 import {commitAsServer} from './commit.js';
-import {refreshKeepApart} from './refresh.js';
+import {refreshKeepApart, refreshRoom} from './refresh.js';
 
 const RETRY_MS = 5000;
 
@@ -28,6 +28,9 @@ async function runDueOps(room) {
 // (ms, or null). A failure here must not fail the caller's own read or op.
 export async function keepUp(room) {
   try {
+    if (room.isStale) {
+      await refreshRoom(room);
+    }
     if (room.hasNewcomer) {
       await refreshKeepApart(room);
       room.hasNewcomer = false;

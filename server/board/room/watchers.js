@@ -1,5 +1,5 @@
 import {viewBoard} from '../../../rules/index.js';
-import {diff} from '../../../rules/sync/diff.js';
+import {patchBetween} from '../../../rules/sync/boardPatch.js';
 import {kindOf} from '../../../rules/sync/protocol.js';
 import {roleIn} from '../../sessions/roleIn.js';
 import {roleOf, stateFor} from './viewers.js';
@@ -44,12 +44,13 @@ export function publishChange(room, before, {opId, at}) {
   const kinds = new Set();
   room.watchers.forEach(watcher => kinds.add(kindOf(watcher.role)));
   for (const kind of kinds) {
-    const {rev, ...changes} = diff(
+    const patch = patchBetween(
       viewBoard(before, kind),
       viewBoard(board, kind),
+      opId,
     );
     const old = at < now - OLD_NEWS_MS || undefined;
-    events.emit('patch', room.sessionId, {kind, rev, opId, now, old, changes});
+    events.emit('patch', room.sessionId, {...patch, kind, now, old});
   }
   if (board.boardDeviceId !== before.boardDeviceId) {
     showChangedRoles(room);

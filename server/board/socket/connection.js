@@ -1,12 +1,9 @@
 import * as z from 'zod';
 import {parseInput} from '../../../rules/input/parse.js';
 import {Refusal} from '../../../rules/refusals/index.js';
-import {
-  MAX_JOIN_OP_IDS,
-  refusedVerdict,
-  retryVerdict,
-} from '../../../rules/sync/protocol.js';
+import {MAX_JOIN_OP_IDS, retryVerdict} from '../../../rules/sync/protocol.js';
 import {JOINS_PER_MINUTE, createRateCounter} from '../limits.js';
+import {createEventQueue} from './eventQueue.js';
 
 const joinInput = z.object({
   sessionId: z.string().max(64),
@@ -15,11 +12,11 @@ const joinInput = z.object({
 
 export const channelOf = (sessionId, kind) => `${kind}:${sessionId}`;
 
-// One socket's events. They run in the order they came, so an op may follow
-// its `board:join` without waiting.
-export function serveConnection(socket, {boards, clock, log}) {
+// What one socket can ask, and what it is sent.
+export function serveConnection(socket, context) {
+  const {boards, clock} = context;
+  const {serve, afterAll} = createEventQueue(socket, context);
   const waitToJoin = createRateCounter(clock);
-  let last = Promise.resolve();
   let watching;
   let channel;
 
@@ -72,27 +69,6 @@ export function serveConnection(socket, {boards, clock, log}) {
     return {ok: true, rev: watching.rev()};
   }
 
-  function verdictOfError(error) {
-    if (error instanceof Refusal) {
-      return refusedVerdict(error);
-    }
-    log.error(error);
-    return retryVerdict({code: 'server_fault'});
-  }
-
-  function serve(event, handle, afterwards) {
-    socket.on(event, (...args) => {
-      const ack = typeof args.at(-1) === 'function' ? args.pop() : undefined;
-      last = last.then(async () => {
-        if (!socket.data.isSignedOut) {
-          const verdict = await handle(args[0]).catch(verdictOfError);
-          afterwards?.(verdict, args[0]);
-          ack?.(verdict);
-        }
-      });
-    });
-  }
-
   function announceRejection({ok, retry, ...refusal}, op) {
     if (!ok && !retry) {
       const opId = typeof op?.opId === 'string' ? op.opId.slice(0, 64) : null;
@@ -108,7 +84,5 @@ export function serveConnection(socket, {boards, clock, log}) {
     now: clock.now(),
   }));
   serve('op', async op => joined().send(op), announceRejection);
-  socket.on('disconnect', () => {
-    last = last.then(leave);
-  });
+  socket.on('disconnect', () => afterAll(leave));
 }

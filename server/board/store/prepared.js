@@ -1,22 +1,20 @@
-import {CompiledQuery} from 'kysely';
-
 // Compiles a query once, because building one costs more than running it and
 // these run for every op. `build(db, slots)` writes the query with a slot for
-// each name; the result is `(db, values) => rows`.
+// each name; the result is `(db, values) => Promise of {rows}`.
 export function prepared(names, build) {
   let compiled;
-  return async (db, values) => {
-    compiled ??= build(
-      db,
-      Object.fromEntries(names.map(name => [name, `:${name}`])),
-    ).compile();
-    const parameters = compiled.parameters.map(slot =>
-      typeof slot === 'string' ? values[slot.slice(1)] : slot,
-    );
-    const {rows} = await db.executeQuery(
-      CompiledQuery.raw(compiled.sql, parameters),
-    );
-    return rows;
+  let readers;
+  return (db, values) => {
+    if (!compiled) {
+      const slots = Object.fromEntries(names.map(name => [name, `:${name}`]));
+      compiled = build(db, slots).compile();
+      readers = compiled.parameters.map(slot => {
+        const name = names.find(other => slots[other] === slot);
+        return name ? given => given[name] : () => slot;
+      });
+    }
+    const parameters = readers.map(read => read(values));
+    return db.executeQuery({...compiled, parameters});
   };
 }
 

@@ -84,7 +84,10 @@ export async function saveResults(trx, board, changedGames) {
       if (totals.wins + totals.losses <= 0) {
         await removeIfEmpty(trx, key);
       }
-      if (player.startGames === 0) {
+      if (
+        player.startGames === 0 &&
+        player.ratedGames <= totals.wins + totals.losses
+      ) {
         await writeStart(trx, {...key, rating: player.startRating});
       }
     }

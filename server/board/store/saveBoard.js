@@ -1,76 +1,48 @@
 import {nextDeadline} from '../../../rules/index.js';
 import {changedGames, changedPlayers} from './changes.js';
 import {saveMemberships} from './memberships.js';
-import {preparedUpsert} from './prepared.js';
+import {saveGames, savePlayers} from './parts.js';
+import {prepared, preparedUpsert} from './prepared.js';
 import {saveResults} from './results.js';
-import {isRegistered} from './roster.js';
 import {saveSession} from './session.js';
 
 const writeBoard = preparedUpsert('boards', {
   key: ['sessionId'],
-  updated: ['dueAt', 'data'],
-});
-
-const writePlayer = preparedUpsert('attendance', {
-  key: ['sessionId', 'id'],
-  kept: ['addedAtRev'],
-  updated: ['userId', 'name', 'state', 'checkedInAt', 'data'],
-});
-
-const writeGame = preparedUpsert('games', {
-  key: ['sessionId', 'id'],
-  kept: ['addedAtRev'],
   updated: ['data'],
 });
 
-const playerColumns = player => ({
-  userId: isRegistered(player) ? player.id : null,
-  name: player.name,
-  state: player.state,
-  checkedInAt: player.checkedInAt ?? null,
-});
+const writeDueAt = prepared(['sessionId', 'dueAt'], (db, {sessionId, dueAt}) =>
+  db.updateTable('boards').set({dueAt}).where('sessionId', '=', sessionId),
+);
 
-async function saveParts(trx, board, table, changes, write, columnsOf) {
-  const {sessionId, rev} = board;
-  for (const [was, part] of changes) {
-    await (part
-      ? write(trx, {
-          ...columnsOf?.(part),
-          sessionId,
-          id: part.id,
-          addedAtRev: rev,
-          data: JSON.stringify(part),
-        })
-      : trx
-          .deleteFrom(table)
-          .where(eb => eb.and({sessionId, id: was.id}))
-          .execute());
-  }
-}
+const STORED_APART = {
+  players: undefined,
+  games: undefined,
+  members: undefined,
+  keepApart: undefined,
+};
 
 // Writes only the rows that differ between two boards.
 export async function saveBoard(trx, session, before, after) {
-  const {players: _, games: __, members, keepApart, ...rest} = after;
+  const sessionId = session.id;
+  await writeBoard(trx, {
+    sessionId,
+    data: JSON.stringify({...after, ...STORED_APART}),
+  });
+  const due = nextDeadline(after, 'server');
+  if (before.rev === 0 || due !== nextDeadline(before, 'server')) {
+    await writeDueAt(trx, {
+      sessionId,
+      dueAt: due === null ? null : new Date(due).toISOString(),
+    });
+  }
   const players = changedPlayers(before, after);
   const games = changedGames(before, after);
-  const dueAt = nextDeadline(after, 'server');
-  await writeBoard(trx, {
-    sessionId: session.id,
-    dueAt: dueAt === null ? null : new Date(dueAt).toISOString(),
-    data: JSON.stringify(rest),
-  });
-  await saveParts(
-    trx,
-    after,
-    'attendance',
-    players,
-    writePlayer,
-    playerColumns,
-  );
-  await saveParts(trx, after, 'games', games, writeGame);
+  await savePlayers(trx, after, players);
+  await saveGames(trx, after, games);
   await saveResults(trx, after, games);
   await saveMemberships(trx, session, players);
-  await saveSession(trx, before, after);
+  await saveSession(trx, before, after, players);
 }
 
 export const saveReplacedDevice = (trx, sessionId, replacedDeviceId) =>
@@ -78,11 +50,4 @@ export const saveReplacedDevice = (trx, sessionId, replacedDeviceId) =>
     .updateTable('boards')
     .set({replacedDeviceId})
     .where('sessionId', '=', sessionId)
-    .execute();
-
-export const saveOwnChoice = (trx, sessionId, userId) =>
-  trx
-    .updateTable('attendance')
-    .set({ownChoice: 1})
-    .where(eb => eb.and({sessionId, id: userId}))
     .execute();

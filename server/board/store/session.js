@@ -40,14 +40,16 @@ const columnsOf = board => ({
   scoreMode: board.scoreMode,
   winnersFirst: Number(board.winnersFirst),
   courtCount: board.courts.length,
-  attendeeCount: placesTaken(board),
 });
 
-export async function saveSession(trx, before, after) {
+export async function saveSession(trx, before, after, changedPlayers) {
   const old = columnsOf(before);
   const changed = Object.entries(columnsOf(after)).filter(
     ([column, value]) => value !== old[column],
   );
+  if (changedPlayers.some(([was, player]) => was?.state !== player?.state)) {
+    changed.push(['attendeeCount', placesTaken(after)]);
+  }
   if (changed.length > 0) {
     await trx
       .updateTable('sessions')

@@ -16,7 +16,7 @@ const writeOp = prepared(
 
 // The verdict that this op was given, or undefined for a new op.
 export async function findVerdict(db, sessionId, opId) {
-  const [row] = await readOp(db, {sessionId, opId});
+  const [row] = (await readOp(db, {sessionId, opId})).rows;
   if (!row) {
     return undefined;
   }

@@ -95,7 +95,12 @@ export function createBoardClient(options) {
   }));
   parts.sender = createSender(
     {clock},
-    {outbox, link, onVerdict: follower.onVerdict},
+    {
+      outbox,
+      link,
+      onVerdict: follower.onVerdict,
+      onStalled: parts.status.showStall,
+    },
   );
   restorer.restore();
 

@@ -1,4 +1,4 @@
-import {patch as patched} from '../../../rules/sync/patch.js';
+import {withPatch} from '../../../rules/sync/boardPatch.js';
 import {kindOf, refusalOf} from '../../../rules/sync/protocol.js';
 import {isResult, takeoverAfter} from './takeover.js';
 
@@ -77,7 +77,8 @@ export function createFollower({clock, fetchBoard}, parts) {
       parts.changed();
     },
 
-    onPatch({kind, rev, opId, now, old, changes}) {
+    onPatch(patch) {
+      const {kind, rev, opId, now, old} = patch;
       const {confirmed, viewer} = replica;
       if (rev <= confirmed.rev) {
         return;
@@ -87,7 +88,7 @@ export function createFollower({clock, fetchBoard}, parts) {
         return;
       }
       clock.correct(now, LONGEST_DELAY_MS);
-      replica.confirmed = patched(confirmed, {...changes, rev});
+      replica.confirmed = withPatch(confirmed, patch);
       const wasNext = outbox.pending[0]?.op.opId === opId;
       const isOwn = settle(opId, {ok: true});
       // The view holds that op already, so a backlog is replayed once, at its end.

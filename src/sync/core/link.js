@@ -69,8 +69,20 @@ export function createLink({openSocket, clock, sessionId}, handlers) {
   const link = {
     connection: 'connecting',
     isJoined: false,
-    emitOp: (op, ack) =>
-      socket.emit('op', op, verdict => isClosed || ack(verdict)),
+
+    // Socket.IO holds back an op sent just as it finds the link dead, as after
+    // sleep, and sends it ahead of the next join. That refusal is no verdict.
+    emitOp(op, ack) {
+      socket.emit('op', op, verdict => {
+        if (!isClosed) {
+          ack(
+            verdict.code === 'board_not_joined'
+              ? {...verdict, retry: true}
+              : verdict,
+          );
+        }
+      });
+    },
 
     refetch() {
       if (link.isJoined) {

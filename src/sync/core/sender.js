@@ -6,8 +6,11 @@ const RETRY_MS = 2000;
 
 // Sends the outbox in order, several ops at a time. Each names the one before
 // it, so the server lets none overtake an op that was lost or has to be retried.
-export function createSender({clock}, {outbox, link, onVerdict}) {
-  const alarm = createAlarm(clock, restart);
+export function createSender({clock}, {outbox, link, onVerdict, onStalled}) {
+  const alarm = createAlarm(clock, () => {
+    restart();
+    onStalled();
+  });
   let inFlight = new Set();
   let isHeld = false;
 

@@ -53,6 +53,14 @@ export function createStatus({clock, userId}, parts, actions) {
       backlog = outbox.actions > 0 ? {total: outbox.actions} : null;
     },
 
+    // Online, yet ops are not getting through: the banner must show them.
+    showStall() {
+      if (outbox.actions > 0 && (!backlog || backlog.isDone)) {
+        status.beginBacklog();
+        parts.changed();
+      }
+    },
+
     update() {
       const {view, viewer} = replica;
       const {connection} = parts.link;
