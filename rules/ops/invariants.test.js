@@ -33,7 +33,8 @@ const numbers = fc.array(fc.noBias(fc.nat(9999)), {
   maxLength: 14,
 });
 
-// Plays random ops on frozen boards, and shows `check` each one that is accepted.
+// Plays random ops and shows `check` each one that is accepted. The boards are frozen,
+// so an op that changed one, even on its way to a refusal, would fail with a TypeError.
 function forAllNights(check) {
   const playNight = (chosen, steps) => {
     const night = createNight({
