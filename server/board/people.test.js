@@ -102,6 +102,15 @@ test('an organiser can add only someone who came to the club or the host by choi
   assert.equal((await hall.board()).players[stranger.id].name, 'Stranger');
 });
 
+test('with no club, the keypad offers the host and those who joined their other sessions', async t => {
+  const hall = await hallFor(t, {clubId: null});
+  const zoe = await hall.addUser('Zoe');
+  await hall.addUser('Stranger');
+  await hall.submit('join', {}, zoe, await nextWeek(hall));
+  const {members} = (await hall.tablet()).board();
+  assert.deepEqual(Object.keys(members).sort(), [hall.host.id, zoe.id]);
+});
+
 test('five wrong codes lock an account for 60 s, across a restart', async t => {
   const hall = await hallFor(t);
   const zoe = await hall.addUser('Zoe');

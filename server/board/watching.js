@@ -1,5 +1,6 @@
 import {roleIn} from '../sessions/roleIn.js';
 import {receiveOp, verdictsOf} from './ops/receive.js';
+import {noticeRosterGrowth} from './room/refresh.js';
 import {showState} from './room/watchers.js';
 
 // `watch(sessionId, watcher, opIds)` shows a watcher the board, with the
@@ -10,6 +11,9 @@ export const createWatching =
     rooms.run(sessionId, async room => {
       const verdicts = await verdictsOf(room, opIds);
       watcher.accountRole = await roleIn(db, room.session, watcher.userId);
+      if (watcher.accountRole !== 'player') {
+        await noticeRosterGrowth(room);
+      }
       room.watchers.add(watcher);
       showState(room, watcher, {verdicts});
       return {

@@ -3,23 +3,17 @@ import {once} from 'node:events';
 import {test} from 'node:test';
 import Database from 'better-sqlite3';
 import {createTestApi} from '../api.js';
+import {startPegboard} from '../pegboard.js';
 import {tempFolder} from '../tempFolder.js';
 import {finishedIn, guest, playOn} from './night.js';
 import {addClub, addSession} from './rows.js';
-import {forkServer} from './serverProcess.js';
 import {asDevice, realClient, until} from './sockets.js';
 
 const KILLS = 6;
 const GAMES_A_ROUND = 60;
 
-async function startServer(t, dataDir, port) {
-  const server = await forkServer({dataDir, port});
-  t.after(() => server.child.kill('SIGKILL'));
-  return server;
-}
-
 function readDatabase(file) {
-  const sqlite = new Database(file);
+  const sqlite = new Database(file, {readonly: true});
   const column = query => sqlite.prepare(query).pluck().all();
   const stored = {
     ops: column('SELECT count(*) FROM ops')[0],
@@ -40,7 +34,7 @@ test('a server killed again and again during a backlog loses no acked op and dou
   );
   await api.close();
 
-  let server = await startServer(t, dataDir, 0);
+  let server = await startPegboard(t, {DATA_DIR: dataDir});
   const {origin, port} = new URL(server.url);
   const socket = {reconnectionDelay: 20, reconnectionDelayMax: 100};
   const client = realClient(origin, {user, sessionId, socket});
@@ -65,7 +59,7 @@ test('a server killed again and again during a backlog loses no acked op and dou
     await until(client, status => status.connection === 'offline');
     const acked = made - client.getStatus().pending;
     assert.ok(readDatabase(databaseFile).ops >= acked);
-    server = await startServer(t, dataDir, port);
+    server = await startPegboard(t, {DATA_DIR: dataDir, PORT: port});
   }
 
   const played = client.getBoard().games.map(game => game.id);

@@ -1,7 +1,12 @@
 import {applyOp, playerOf} from '../../../rules/index.js';
 import {reusing} from '../../../rules/sync/patch.js';
 import {loadBoard} from '../store/loadBoard.js';
-import {loadKeepApart, loadRoster, registeredIds} from '../store/roster.js';
+import {
+  loadKeepApart,
+  loadRoster,
+  registeredIds,
+  rosterIds,
+} from '../store/roster.js';
 import {contextOf, loadSession} from '../store/session.js';
 import {SERVER, commit, commitAsServer, opOfServer} from './commit.js';
 import {refreshRights} from './watchers.js';
@@ -40,6 +45,14 @@ export async function refreshRoom(room) {
   room.session = await loadSession(db, room.sessionId);
   await refreshRights(room);
   await commitContext(room, await loadRoster(db, room.session, room.board));
+}
+
+// Someone may have joined another of the host's sessions since this one opened.
+export async function noticeRosterGrowth(room) {
+  if (room.board.state !== 'ended') {
+    const userIds = await rosterIds(room.context.db, room.session);
+    room.isStale ||= userIds.some(userId => !knows(room, userId));
+  }
 }
 
 // A newcomer may have blocked someone who is here, or the other way round.

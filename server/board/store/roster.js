@@ -1,6 +1,9 @@
 import {mayBeAdded} from './consent.js';
 import {loadProfiles} from './profiles.js';
 
+const RECENT_SESSIONS = 20;
+const RECENT_PLAYERS = 300;
+
 export const isRegistered = player => !player.guest && !player.former;
 
 async function memberIds(db, session) {
@@ -13,6 +16,39 @@ async function memberIds(db, session) {
     .execute();
   return rows.map(row => row.id);
 }
+
+const latestSessions = (db, column, value) =>
+  db
+    .selectFrom('sessions')
+    .select('id')
+    .where(column, '=', value)
+    .where('attendeeCount', '>', 0)
+    .orderBy('startsAt', 'desc')
+    .limit(RECENT_SESSIONS);
+
+async function recentPlayerIds(db, {hostId, clubId}) {
+  const rows = await db
+    .selectFrom('attendance')
+    .select('userId')
+    .distinct()
+    .where('ownChoice', '=', 1)
+    .where(eb =>
+      eb.or([
+        eb('sessionId', 'in', latestSessions(db, 'hostId', hostId)),
+        eb('sessionId', 'in', latestSessions(db, 'clubId', clubId)),
+      ]),
+    )
+    .limit(RECENT_PLAYERS)
+    .execute();
+  return rows.map(row => row.userId).filter(Boolean);
+}
+
+// Whom the keypad offers besides tonight's players.
+export const rosterIds = async (db, session) => [
+  session.hostId,
+  ...(await memberIds(db, session)),
+  ...(await recentPlayerIds(db, session)),
+];
 
 // Sorted within and between pairs, so that nothing tells who blocked whom.
 export async function loadKeepApart(db, userIds) {
@@ -40,7 +76,7 @@ export async function loadRoster(db, session, board) {
     return {members: {}, keepApart: []};
   }
   const userIds = [
-    ...new Set([...registeredIds(board), ...(await memberIds(db, session))]),
+    ...new Set([...registeredIds(board), ...(await rosterIds(db, session))]),
   ];
   return {
     members: await loadProfiles(db, session, userIds),
