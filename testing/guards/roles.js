@@ -17,9 +17,9 @@ export function standIn({users, api}, role) {
 }
 
 // A socket on the scene's board, or the refusal that kept it out.
-export async function joinBoard(scene, url, role) {
+export async function joinBoard(scene, url, role, auth) {
   const {user, deviceId} = standIn(scene, role);
-  const socket = plainSocket(url, {token: user.token, deviceId});
+  const socket = plainSocket(url, {token: user.token, deviceId, ...auth});
   const error = await Promise.race([
     nextEvent(socket, 'connect'),
     nextEvent(socket, 'connect_error'),
