@@ -94,7 +94,7 @@ test('with no place at all the list is by date, and a town can be chosen', async
   await findPlace(page, 'LEEDS');
   await item(page.getByRole('dialog'), 'Leeds').click();
   await seeListed(page, ['Armley Centre']);
-  await see(page, /Place data: .*GeoNames/);
+  await see(page, /GeoNames \(CC BY/);
 });
 
 test('a timeout and a coarse fix each say what happened', async () => {
@@ -129,7 +129,7 @@ test('a region guessed from the connection is used, named and credited', async (
   });
   await see(page, 'A guess from your connection');
   await item(page, 'Leith Shuttlers').waitFor();
-  await see(page, 'Place data: DB-IP');
+  await see(page, 'DB-IP');
   await findPlace(page, 'ls12 3hb');
   await seeNo(page, 'Leith Shuttlers');
 });

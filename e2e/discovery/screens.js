@@ -26,6 +26,9 @@ export async function seeListed(page, titles) {
   assert.deepEqual(await read(), titles);
 }
 
+export const toggle = (page, name) =>
+  page.getByRole('switch', {name, exact: true}).first().click();
+
 export const stored = page =>
   page.evaluate(() => JSON.stringify({...localStorage}));
 

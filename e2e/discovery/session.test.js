@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {openNight} from '../board/night.js';
 import {agree, button, see, seeNo, tap} from '../support/actions.js';
 import {useStage} from '../support/stage.js';
-import {item, stored} from './screens.js';
+import {item, stored, toggle} from './screens.js';
 import {
   IN_BRITAIN,
   TOWNS,
@@ -25,9 +26,6 @@ async function sessionIn(centre, fields) {
     address: `/session/${session.id}`,
   };
 }
-
-const toggle = (page, name) =>
-  page.getByRole('switch', {name, exact: true}).first().click();
 
 test('a follower of a closed session hears when it reopens, and Join appears', async () => {
   const {host, player, url, address} = await sessionIn(
@@ -117,4 +115,25 @@ test('a deputy gets the code but cannot edit or delete, and may step down', asyn
   await tap(deputy, 'Step down as deputy');
   await agree(deputy, 'Step down as deputy');
   await seeNo(deputy, 'Check-in code');
+});
+
+test('deleting a night with results asks a second time', async () => {
+  const night = await openNight(stage, {players: 4, scoreMode: 'winnerOnly'});
+  await night.send('finishGame', {...(await night.startGame()), winner: 'A'});
+  const url = `/sessions/${night.id}`;
+  const page = await stage.open(night.host, `/session/${night.id}`);
+  for (const [answer, status] of [
+    ['Cancel', 200],
+    ['Delete with results', 404],
+  ]) {
+    await tap(page, 'Delete session');
+    await agree(page, 'Delete');
+    await see(page, 'Delete the results too?');
+    await agree(page, answer);
+    await see(page, status === 404 ? 'Session deleted.' : 'Run this session');
+    assert.equal((await night.host.get(url)).status, status);
+  }
+  await page.goto(`/session/${night.id}`);
+  await see(page, 'This session does not exist, or was deleted.');
+  assert.equal(await button(page, 'Open the board').count(), 0);
 });

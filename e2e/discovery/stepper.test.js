@@ -14,14 +14,12 @@ import {
 } from '../support/actions.js';
 import {signInThrough} from '../support/signIn.js';
 import {useStage} from '../support/stage.js';
-import {findPlace, item, seeListed} from './screens.js';
+import {findPlace, item, seeListed, toggle} from './screens.js';
 import {IN_BRITAIN, TOWNS, evening, townAt} from './town.js';
 
 const stage = useStage();
 
 const heading = (page, name) => page.getByRole('heading', {name, exact: true});
-const toggle = (page, name) =>
-  page.getByRole('switch', {name, exact: true}).first().click();
 
 async function next(page, title) {
   await tap(page, 'Next');

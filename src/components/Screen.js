@@ -46,7 +46,11 @@ export default function Screen({
           ) : (
             <View style={styles.fill}>{children}</View>
           )}
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          {footer ? (
+            <View style={styles.footerEdge}>
+              <View style={styles.footer}>{footer}</View>
+            </View>
+          ) : null}
         </SafeAreaView>
         {main && <FootBar />}
       </KeyboardAvoidingView>

@@ -1,7 +1,7 @@
 import {call} from '../api/client';
 import {queryClient} from '../api/queryClient';
 import {settledPlace} from './locate';
-import {onPlaceChange} from './store';
+import {onPlaceChange, useWhereabouts} from './store';
 
 const NEARBY = 'nearby';
 
@@ -9,6 +9,8 @@ const NEARBY = 'nearby';
 // the key, which is stored; so the last answer also shows before a fix arrives.
 export const nearbyQuery = (url, params) => ({
   queryKey: [url, params ?? null, NEARBY],
+  // Asking is also what looks for the place, so even a new answer is asked for again.
+  staleTime: 0,
   async queryFn({signal, pageParam}) {
     const place = await settledPlace();
     return call('get', url, undefined, {
@@ -18,9 +20,14 @@ export const nearbyQuery = (url, params) => ({
   },
 });
 
+const countMove = by =>
+  useWhereabouts.setState(({moves}) => ({moves: moves + by}));
+
 // Cancelled first, so that a slow answer for the old place is never shown.
 onPlaceChange(async () => {
   const nearby = {predicate: query => query.queryKey[2] === NEARBY};
+  countMove(1);
   await queryClient.cancelQueries(nearby);
   await queryClient.invalidateQueries(nearby);
+  countMove(-1);
 });

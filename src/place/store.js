@@ -12,7 +12,9 @@ export const useWhereabouts = create(() => ({
   chosen: null,
   fix: null,
   failure: null,
-  locating: false,
+  locating: true,
+  // How many searches for a new place are under way.
+  moves: 0,
   // undefined until the server has answered.
   region: undefined,
 }));

@@ -1,11 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import Note from '../Note';
 
 export default function Credit({place}) {
-  const {t} = useTranslation();
-  return place?.credit ? (
-    <Note variant="bodySmall">
-      {t('places.credit', {credit: place.credit})}
-    </Note>
-  ) : null;
+  return place?.credit ? <Note variant="bodySmall">{place.credit}</Note> : null;
 }

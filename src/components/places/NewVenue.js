@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {distanceKm} from '../../../rules/geo.js';
 import {newVenue} from '../../../rules/input/clubs.js';
@@ -23,6 +23,13 @@ export default function NewVenue({centre, postcode, venues, onChoose}) {
   const markSaved = useLeaveGuard(form.formState.isDirty);
   const [dropped, setDropped] = useState(null);
   const pin = dropped?.centre === centre ? dropped.spot : centre;
+
+  // A later search fills in its postcode, unless one was typed here.
+  useEffect(() => {
+    if (!form.getFieldState('postcode').isDirty) {
+      form.resetField('postcode', {defaultValue: postcode});
+    }
+  }, [form, postcode]);
 
   function choose(venue) {
     markSaved();

@@ -24,7 +24,8 @@ export default function PlaceBar({busy}) {
   const styles = usePlaceStyles();
   const {primary} = useColors();
   const place = usePlace();
-  const {title, detail} = placeText(place, useWhereabouts());
+  const whereabouts = useWhereabouts();
+  const {title, detail} = placeText(place, whereabouts);
   const [open, setOpen] = useState(false);
   return (
     <>
@@ -32,7 +33,7 @@ export default function PlaceBar({busy}) {
         label={`${t('places.changePlace')}: ${title}, ${detail}`}
         style={styles.bar}
         onPress={() => setOpen(true)}>
-        {busy ? (
+        {busy || whereabouts.moves > 0 ? (
           <ActivityIndicator color={primary} style={styles.barIcon} />
         ) : (
           <Icon

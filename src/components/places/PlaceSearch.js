@@ -6,12 +6,11 @@ import {getCountry} from 'react-native-localize';
 import {call} from '../../api/client';
 import {errorText, isWorthRetrying} from '../../api/errorText';
 import readCoordinates from '../../place/readCoordinates';
-import Action from '../Action';
 import Note from '../Note';
 import Row from '../Row';
 import {layout} from '../styles/layout';
 import TextField from '../TextField';
-import {usePlaceStyles} from './styles/places';
+import FindButton from './FindButton';
 
 async function findPlaces(text) {
   const spot = readCoordinates(text);
@@ -27,7 +26,6 @@ async function findPlaces(text) {
 // The postcode box. A name that several towns share asks which is meant.
 export default function PlaceSearch({hint, onSearch, onFound}) {
   const {t} = useTranslation();
-  const styles = usePlaceStyles();
   const [text, setText] = useState('');
   const [blank, setBlank] = useState(false);
   const search = useMutation({mutationFn: findPlaces});
@@ -75,12 +73,7 @@ export default function PlaceSearch({hint, onSearch, onFound}) {
           onChangeText={type}
           onSubmitEditing={find}
         />
-        <Action
-          label={t(retry ? 'common.retry' : 'places.find')}
-          busy={search.isPending}
-          contentStyle={styles.findButton}
-          onPress={find}
-        />
+        <FindButton busy={search.isPending} retry={retry} onPress={find} />
       </View>
       {error || hint ? (
         <Note error={Boolean(error)}>{error || hint}</Note>

@@ -32,9 +32,14 @@ export default function StreetMap({
   const styles = useMapStyles();
   const {dark} = useTheme();
   const map = useRef(null);
+  const opened = useRef(false);
 
+  // Not on opening: Android cannot fit a region before the map has a size.
   useEffect(() => {
-    map.current.animateToRegion(regionAround(lat, lon, km));
+    if (opened.current) {
+      map.current.animateToRegion(regionAround(lat, lon, km));
+    }
+    opened.current = true;
   }, [lat, lon, km]);
 
   function dropPin({nativeEvent: {action, coordinate}}) {

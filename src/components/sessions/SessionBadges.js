@@ -3,12 +3,18 @@ import Badge from '../Badge';
 import {badgesOf} from './badgesOf';
 import {useCardStyles} from './styles/card';
 
-export default function SessionBadges({session}) {
+const LOUD = ['live', 'bad'];
+
+export default function SessionBadges({session, onFelt = false}) {
   const styles = useCardStyles();
   return (
     <View style={styles.badges}>
       {badgesOf(session).map(badge => (
-        <Badge key={badge.label} {...badge} />
+        <Badge
+          key={badge.label}
+          {...badge}
+          style={onFelt && !LOUD.includes(badge.tone) && styles.feltBadge}
+        />
       ))}
     </View>
   );

@@ -39,7 +39,7 @@ export default function SessionHero({session}) {
           </Text>
         ) : null}
       </View>
-      <SessionBadges session={session} />
+      <SessionBadges onFelt session={session} />
     </View>
   );
 }

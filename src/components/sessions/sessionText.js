@@ -57,7 +57,7 @@ export const gameText = ({sport, format, courtCount}) =>
 // Without a club the venue is already the title.
 export const whereText = ({clubName, venue, distanceKm}) =>
   joined(
-    clubName ? venue.name : venue.postcode,
+    clubName ? venue.name : venue.postcode?.replace(/ /g, '\u00a0'),
     typeof distanceKm === 'number' && distanceText(distanceKm),
   );
 

@@ -18,6 +18,7 @@ export const useFrameStyles = themedStyles(colors => ({
   wideColumn: {maxWidth: 1100},
   pane: {gap: 16},
   panes: {flexDirection: 'row', alignItems: 'flex-start', gap: 24},
+  footerEdge: {borderTopWidth: 1, borderColor: colors.outlineVariant},
   footer: {...column, paddingHorizontal: 16, paddingVertical: 8, gap: 8},
   footBar: {
     flexDirection: 'row',

@@ -20,6 +20,7 @@ export default function Session({route}) {
     `/sessions/${encodeURIComponent(route.params.sessionId)}`,
     {
       keep: true,
+      staleTime: 0,
       refetchInterval: REFRESH_MS,
     },
   );

@@ -1,7 +1,14 @@
-import {TOUCH, themedStyles} from '../../../theme';
+import {CORNER, TOUCH, themedStyles} from '../../../theme';
 
 export const usePlaceStyles = themedStyles(colors => ({
-  findButton: {minHeight: 56},
+  findButton: {
+    width: 56,
+    height: 56,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: CORNER,
+    backgroundColor: colors.primary,
+  },
   bar: {flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: TOUCH},
   barIcon: {width: 24},
   strong: {fontWeight: '700'},

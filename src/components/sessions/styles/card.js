@@ -46,6 +46,7 @@ export const useCardStyles = themedStyles(colors => ({
     borderBottomWidth: 2,
     borderColor: colors.onFelt,
   },
+  feltBadge: {color: colors.onFelt, backgroundColor: colors.feltDeep},
   onFelt: {color: colors.onFelt},
   onFeltMuted: {color: colors.onFeltMuted},
 }));

@@ -24,8 +24,8 @@ export const useFilterStyles = themedStyles(colors => ({
     borderWidth: 1,
     borderColor: colors.outline,
   },
-  fields: {gap: 16},
+  fields: {gap: 12},
   show: {marginTop: 8},
   pane: {flexGrow: 0, width: 380},
-  paneContent: {gap: 16, padding: 16, paddingRight: 0},
+  paneContent: {gap: 8, padding: 16, paddingVertical: 8, paddingRight: 0},
 }));

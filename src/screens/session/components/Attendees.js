@@ -12,7 +12,10 @@ const AT_A_TIME = 30;
 export default function Attendees({session}) {
   const {t} = useTranslation();
   const [shown, setShown] = useState(AT_A_TIME);
-  const {attendees, attendeeCount: count, capacity, host, deputies} = session;
+  const {attendeeCount: count, capacity, host, deputies} = session;
+  const attendees = [...session.attendees].sort((a, b) =>
+    a.name.localeCompare(b.name),
+  );
   return (
     <>
       <Section

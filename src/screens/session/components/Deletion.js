@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {call} from '../../../api/client';
-import {refusalIn} from '../../../api/errorText';
+import {errorText, refusalIn} from '../../../api/errorText';
 import useAction from '../../../api/useAction';
 import {confirm} from '../../../components/confirm';
 import Row from '../../../components/Row';
@@ -29,7 +29,7 @@ export default function Deletion({session}) {
       }
       const agreed = await ask(
         t('session.resultsTitle'),
-        refusal.message,
+        errorText({...refusal, params: {date: dateText(refusal.params.date)}}),
         t('session.deleteResults'),
       );
       return agreed ? send({scope, withResults: true}) : null;

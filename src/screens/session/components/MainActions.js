@@ -38,7 +38,7 @@ export default function MainActions({session}) {
           <CheckInAction
             sessionId={sessionId}
             disabled={Boolean(wait)}
-            style={layout.grow}
+            style={styles.mainOfPair}
           />
         </View>
       </>
@@ -48,7 +48,7 @@ export default function MainActions({session}) {
     return (
       <View style={styles.pair}>
         {!isShutOut(session) && <JoinAction kind="plain" session={session} />}
-        <BoardAction sessionId={sessionId} style={layout.grow} />
+        <BoardAction sessionId={sessionId} style={styles.mainOfPair} />
       </View>
     );
   }
@@ -66,7 +66,7 @@ export default function MainActions({session}) {
   return (
     <View style={styles.pair}>
       {following && <FollowAction session={session} icon={undefined} />}
-      <JoinAction session={session} style={layout.grow} />
+      <JoinAction session={session} style={styles.mainOfPair} />
     </View>
   );
 }

@@ -1,7 +1,8 @@
 import {CORNER, themedStyles} from '../../../theme';
 
 export const useSessionStyles = themedStyles(colors => ({
-  pair: {flexDirection: 'row', gap: 8},
+  pair: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
+  mainOfPair: {flexGrow: 1},
   code: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -57,6 +57,7 @@ export default function ReviewStep() {
       </Panel>
       {session?.seriesId && (
         <Choices
+          paired
           label={t('sessionForm.applyTo')}
           options={optionsOf('session.scopes', ['night', 'later'])}
           value={scope}
