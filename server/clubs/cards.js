@@ -57,6 +57,9 @@ function cardOf(row, {origin, now}) {
 
 // The cards of these clubs, in the same order. docs/api-sessions.md gives the shape.
 export async function clubCards(db, ids, viewer) {
+  if (ids.length === 0) {
+    return [];
+  }
   const {userId, now} = viewer;
   const rows = await db
     .selectFrom('clubs')

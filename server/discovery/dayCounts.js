@@ -1,3 +1,4 @@
+import {sql} from 'kysely';
 import {WEEKDAYS} from '../../rules/vocabulary.js';
 import {matchingNights} from './matching.js';
 
@@ -14,7 +15,7 @@ export async function dayCounts(db, search) {
     const listings = matchingNights(db, {...search, day: [weekday]})
       .select(eb => listingKey(eb).as('listing'))
       .distinct()
-      .limit(CAP);
+      .limit(sql.lit(CAP));
     const {count} = await db
       .selectFrom(listings.as('listings'))
       .select(eb => eb.fn.countAll().as('count'))

@@ -1,3 +1,4 @@
+import {sql} from 'kysely';
 import {DAY_MS, toIso} from '../../rules/sessions/calendar.js';
 import {sessionStatus} from '../../rules/sessions/status.js';
 import {todayIn} from '../sessions/localTime.js';
@@ -15,7 +16,7 @@ export async function mySessionIds(db, {userId, now}) {
     .select('sessions.id')
     .where('startsAt', '>=', toIso(now - 2 * DAY_MS))
     .orderBy('startsAt')
-    .limit(MAX_OF_EACH_KIND);
+    .limit(sql.lit(MAX_OF_EACH_KIND));
   const mine = (table, column) =>
     db.selectFrom(table).select(column).where('userId', '=', userId);
   const joined = mine('attendance', 'sessionId').where('state', '<>', 'left');
@@ -48,7 +49,7 @@ export async function nearbyTodayIds(db, {origin, now}, km) {
       .where(reach, '>', ring.beyond)
       .orderBy(reach)
       .execute();
-    return found.filter(isOnToday).slice(0, ring.wanted);
+    return found.filter(isOnToday);
   });
   return rows.map(row => row.id);
 }

@@ -22,7 +22,7 @@ function readRing(db, search, ring) {
     .where(reach, '>', ring.beyond)
     .groupBy('venueId')
     .orderBy('reach')
-    .limit(ring.wanted);
+    .limit(ring.limit);
   return db
     .selectFrom(found.as('found'))
     .innerJoin('venues', 'venues.id', 'found.venueId')

@@ -1,3 +1,4 @@
+import {sql} from 'kysely';
 import {
   DAY_MS,
   HOUR_MS,
@@ -44,15 +45,17 @@ function fits(eb, table, {sport, level, venueId, now}) {
 // Every night that passes the filters, in one span of time and out to `km`.
 export function matchingNights(db, search, slice = {}) {
   const {from, to, km} = {...listedSpan(search.now), km: search.km, ...slice};
-  return db
+  const inSpan = sql`"startsAt" >= ${toIso(from)} and "startsAt" < ${toIso(to)}`;
+  const nights = db
     .selectFrom('sessions')
     .where('sessions.localDate', 'in', datesDuring({from, to}, search.day))
-    .where(eb => fits(eb, 'sessions', search))
-    .where('sessions.startsAt', '>=', toIso(from))
-    .where('sessions.startsAt', '<', toIso(to))
-    .$if(Boolean(search.origin), query =>
-      query.where(withinKm(search.origin, km, 'sessions')),
-    );
+    .where(eb => fits(eb, 'sessions', search));
+  // "is true" hides the span from the planner, which would read the whole world by time.
+  return search.origin
+    ? nights
+        .where(sql`(${inSpan}) is true`)
+        .where(withinKm(search.origin, km, 'sessions'))
+    : nights.where(inSpan);
 }
 
 // A series shows once: as its first night that passes the filters.

@@ -23,7 +23,7 @@ export async function searchClubs(db, {origin, km, sport, limit, cursor}) {
       )
       .orderBy('reach')
       .orderBy('clubs.id')
-      .limit(ring.wanted)
+      .limit(ring.limit)
       .execute(),
   );
   return pageOf(CURSORS.clubs, rows, limit);

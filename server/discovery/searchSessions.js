@@ -2,45 +2,69 @@ import {sql} from 'kysely';
 import {MAX_RADIUS_KM} from '../../rules/sessions/limits.js';
 import {kmOf, reachFrom} from './area.js';
 import {CURSORS, pageOf, readCursor} from './cursor.js';
-import {isFirstOfSeries, listedSpan, matchingNights} from './matching.js';
+import {
+  datesDuring,
+  isFirstOfSeries,
+  listedSpan,
+  matchingNights,
+} from './matching.js';
 import {walkForwards, walkOutwards} from './walk.js';
+
+const NO_LIMIT = sql.lit(2 ** 31 - 1);
+
+const listOf = keys => sql.join(keys.map(key => sql.ref(key)));
+
+// The first of `nights` after the cursor, in the order of `keys`, each series once.
+function firstOf(db, search, nights, {keys, after, limit}) {
+  const cursor = sql.join(keys.map(key => after?.[key]));
+  const rest = db
+    .selectFrom(nights.select(['id', 'startsAt', 'seriesId']).as('sessions'))
+    .selectAll()
+    .$if(Boolean(after), query =>
+      query.where(sql`((${listOf(keys)}) > (${cursor})) is true`),
+    );
+  const sorted = search.origin
+    ? sortedFirst(db, rest, keys)
+    : rest.orderBy(listOf(keys));
+  return sorted.where(isFirstOfSeries(search)).limit(limit).execute();
+}
+
+// An area has to be sorted anyway. Doing that in a subquery of its own spares
+// the series check for rows past the page. Ordering by `"startsAt" || id`
+// keeps the planner off the index by time, which spans the whole world.
+function sortedFirst(db, rows, keys) {
+  const sorted = rows
+    .$if(keys.includes('reach'), query => query.orderBy('reach'))
+    .orderBy(sql`"startsAt" || id`)
+    .limit(NO_LIMIT);
+  return db.selectFrom(sorted.as('sessions')).select(keys);
+}
 
 function nearest(db, search, wanted, after) {
   const reach = reachFrom(search.origin, 'sessions');
+  const keys = Object.keys(CURSORS.nearest);
   const walk = {km: search.km, wanted, fromReach: after?.reach};
-  return walkOutwards(walk, ring =>
-    matchingNights(db, search, {km: ring.km})
-      .select(['id', 'startsAt', reach.as('reach')])
-      .where(reach, '>', ring.beyond)
-      .$if(Boolean(after), query =>
-        query.where(
-          sql`(${reach}, "startsAt", id) > (${after.reach}, ${after.startsAt}, ${after.id})`,
-        ),
-      )
-      .where(isFirstOfSeries(search))
-      .orderBy('reach')
-      .orderBy('startsAt')
-      .orderBy('id')
-      .limit(ring.wanted)
-      .execute(),
-  );
+  return walkOutwards(walk, ({km, beyond, limit}) => {
+    const nights = matchingNights(db, search, {km})
+      .select(reach.as('reach'))
+      .where(reach, '>', beyond);
+    return firstOf(db, search, nights, {keys, after, limit});
+  });
 }
 
 function soonest(db, search, wanted, after) {
   const listed = listedSpan(search.now);
+  const keys = Object.keys(CURSORS.soonest);
   const from = Math.max(listed.from, after ? Date.parse(after.startsAt) : 0);
   const walk = {from, now: search.now, until: listed.to, wanted};
-  return walkForwards(walk, span =>
-    matchingNights(db, search, span)
-      .select(['id', 'startsAt'])
-      .$if(Boolean(after), query =>
-        query.where(sql`("startsAt", id) > (${after.startsAt}, ${after.id})`),
-      )
-      .where(isFirstOfSeries(search))
-      .orderBy('startsAt')
-      .orderBy('id')
-      .limit(span.wanted)
-      .execute(),
+  return walkForwards(walk, ({limit, ...span}) =>
+    datesDuring(span, search.day).length === 0
+      ? []
+      : firstOf(db, search, matchingNights(db, search, span), {
+          keys,
+          after,
+          limit,
+        }),
   );
 }
 

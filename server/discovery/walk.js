@@ -1,3 +1,4 @@
+import {sql} from 'kysely';
 import {HOUR_MS} from '../../rules/sessions/calendar.js';
 import {kmOf, reachOf} from './area.js';
 
@@ -6,7 +7,10 @@ import {kmOf, reachOf} from './area.js';
 
 const FIRST_RING_KM = 1;
 
-// `readRing({beyond, km, wanted})` gives the nearest rows with a reach above
+// SQLite plans a statement again each time that a bare `limit ?` is bound.
+const asLimit = count => sql`cast(${count} as integer)`;
+
+// `readRing({beyond, km, limit})` gives the nearest rows with a reach above
 // `beyond`, out to `km`. `fromReach` is where an earlier page stopped.
 export async function walkOutwards({km, wanted, fromReach = 0}, readRing) {
   const innerKm = kmOf(fromReach);
@@ -15,9 +19,8 @@ export async function walkOutwards({km, wanted, fromReach = 0}, readRing) {
   let width = FIRST_RING_KM;
   while (rows.length < wanted && beyond < reachOf(km)) {
     const outerKm = Math.min(km, innerKm + width);
-    rows.push(
-      ...(await readRing({beyond, km: outerKm, wanted: wanted - rows.length})),
-    );
+    const limit = asLimit(wanted - rows.length);
+    rows.push(...(await readRing({beyond, km: outerKm, limit})));
     beyond = reachOf(outerKm);
     // Aim a little past where the density so far would fill the page.
     const growth = 1.2 * Math.sqrt(wanted / rows.length);
@@ -26,16 +29,15 @@ export async function walkOutwards({km, wanted, fromReach = 0}, readRing) {
   return rows.slice(0, wanted);
 }
 
-// `readSpan({from, to, wanted})` gives the earliest rows that start in that span, in ms.
+// `readSpan({from, to, limit})` gives the earliest rows that start in that span, in ms.
 export async function walkForwards({from, now, until, wanted}, readSpan) {
   const rows = [];
   let start = from;
   let length = 6 * HOUR_MS;
   while (rows.length < wanted && start < until) {
     const to = Math.min(until, Math.max(start, now) + length);
-    rows.push(
-      ...(await readSpan({from: start, to, wanted: wanted - rows.length})),
-    );
+    const limit = asLimit(wanted - rows.length);
+    rows.push(...(await readSpan({from: start, to, limit})));
     start = to;
     length *= 3;
   }

@@ -4,12 +4,13 @@ import {
   isNorthAmerican,
   keyPrefixes,
   tidyPostcode,
+  widerPrefixes,
 } from './postcodeForms.js';
 import {GEONAMES, middleOf, startsWith} from './rows.js';
 import {labelOf} from './townNames.js';
 
 const MAX_ROWS = 300;
-const SAME_AREA_KM = 40;
+const SAME_AREA_KM = 60;
 
 const rowsOf = (db, table, prefix) =>
   db
@@ -36,11 +37,19 @@ async function lookUp(db, prefixes, credit) {
   return [...places.values()];
 }
 
+// Countries whose own postcodes are never five digits.
+const WITHOUT_ZIP_FORM =
+  'GB IE PT BR CA NL BE CH AT DK NO AU NZ ZA IN JP CN SG';
+
 // 'E1W' is in London and in Canada, '10115' in Berlin and in New York. So the
-// packaged tables answer only a North American, or a form that no one else writes.
+// packaged tables answer only where the asker's country cannot mean its own.
 function mayBeAmerican(text, country) {
-  const isLocal = !country || country === 'US' || country === 'CA';
-  return isNorthAmerican(text) || (isLocal && !isBritish(text));
+  if (isNorthAmerican(text)) {
+    return true;
+  }
+  return /^\d/.test(text)
+    ? !country || country === 'US' || WITHOUT_ZIP_FORM.includes(country)
+    : (!country || country === 'CA') && !isBritish(text);
 }
 
 // Our own venues, where they know the code more exactly than the table.
@@ -63,7 +72,11 @@ async function fromVenues(db, prefixes, anchor) {
 export async function findPostcode(db, packaged, text, country) {
   const prefixes = keyPrefixes(text);
   const code = tidyPostcode(text);
-  const imported = await lookUp(db, prefixes, GEONAMES);
+  const imported = await lookUp(
+    db,
+    [...prefixes, ...widerPrefixes(text)],
+    GEONAMES,
+  );
   const american = mayBeAmerican(text, country)
     ? await lookUp(await packaged.open(), prefixes, null)
     : [];

@@ -5,6 +5,9 @@ import {labelOf, liesIn, townKey} from './townNames.js';
 const MAX_ROWS = 200;
 const SAME_TOWN_KM = 15;
 
+// Nobody says all of 'Newcastle upon Tyne' or 'New York City'.
+const FORMAL_ENDING = /^(upon|on|am|an|sur|city) /;
+
 // 'Portland, OR', and 'Portland OR' once no town is called that.
 function readings(text) {
   const [name, ...qualifiers] = text.split(',').filter(part => part.trim());
@@ -19,13 +22,10 @@ function readings(text) {
 }
 
 function likelihood(town, key, country) {
-  const isExact = town.townKey === key;
-  const atHome = isExact ? 200 : 40;
-  return (
-    (town.weight ?? 0) +
-    (isExact ? 25 : 0) +
-    (town.country === country ? atHome : 0)
-  );
+  const rest = town.townKey.slice(key.length);
+  const isExact = rest === '' || FORMAL_ENDING.test(rest);
+  const score = 25 + (town.weight ?? 0) + (town.country === country ? 200 : 0);
+  return isExact ? score : score / 5;
 }
 
 async function townsCalled(db, tables, key) {

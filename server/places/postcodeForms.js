@@ -29,8 +29,11 @@ function partsOf(text) {
 // Each part ends in a space, so 'EH1 ' begins the keys of that district and not EH14's.
 export const postcodeKey = text => `${partsOf(text).join(' ')} `;
 
+// British and Canadian codes get their one space; others stay as they were typed.
 export const tidyPostcode = text =>
-  parseUk(wordsOf(text).join('')).postcode ?? text.toUpperCase();
+  /^[A-Z]\w+ \w+ $/.test(postcodeKey(text))
+    ? postcodeKey(text).trim()
+    : text.toUpperCase();
 
 // What a typed postcode may mean, as beginnings of keys, the most exact first:
 // 'eh141bz' gives 'EH14 1BZ ', 'EH14 1' and 'EH14 '.
@@ -49,6 +52,10 @@ export function keyPrefixes(text) {
   const isDistrict = words.length === 1 && /^[A-Z]{1,2}\d[A-Z\d]?$/.test(area);
   return isDistrict ? [`${area} `] : inSector;
 }
+
+// A last resort for a district that was split, as AB5 was into AB51 to AB56.
+export const widerPrefixes = text =>
+  /^[A-Z]{2}\d(?= $)/.exec(postcodeKey(text)) ?? [];
 
 // Whether only the US or Canada writes a postcode so: '10001-2345' or 'M5V 3L9'.
 export const isNorthAmerican = text =>

@@ -1,11 +1,12 @@
 import {foldText} from '../../rules/text.js';
 
-// The town table names these in English only.
-const LOCAL_NAMES = new Map(
+// The town table has only the second name of each pair.
+const OTHER_NAMES = new Map(
   `lisboa lisbon, oporto porto, londres london, roma rome, milano milan, napoli naples,
   torino turin, firenze florence, venezia venice, genova genoa, munchen munich,
   nurnberg nuremberg, wien vienna, geneve geneva, praha prague, warszawa warsaw,
-  kobenhavn copenhagen, goteborg gothenburg, bruxelles brussels, athina athens`
+  kobenhavn copenhagen, goteborg gothenburg, bruxelles brussels, athina athens,
+  cologne koln`
     .split(/,\s+/)
     .map(pair => pair.split(' ')),
 );
@@ -18,7 +19,7 @@ export function townKey(name) {
     .filter(Boolean)
     .map(word => (word === 'saint' ? 'st' : word))
     .join(' ');
-  return `${LOCAL_NAMES.get(words) ?? words} `;
+  return `${OTHER_NAMES.get(words) ?? words} `;
 }
 
 const countryNames = ['en', 'pt-PT'].map(

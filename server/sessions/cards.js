@@ -25,7 +25,8 @@ const COLUMNS =
 
 const coming = sql`(select json_group_array(name) from (
   select name from attendance
-  where "sessionId" = sessions.id and state <> 'left' limit ${sql.lit(NAMES_SHOWN)}
+  where "sessionId" = sessions.id and state <> 'left'
+  order by "addedAtRev" limit ${sql.lit(NAMES_SHOWN)}
 ) as names)`;
 
 const myState = userId => sql`(
@@ -83,6 +84,9 @@ function cardOf(row, {origin, now}) {
 
 // The cards of these sessions, in the same order. docs/api-sessions.md gives the shape.
 export async function sessionCards(db, ids, viewer) {
+  if (ids.length === 0) {
+    return [];
+  }
   const {userId} = viewer;
   const rows = await db
     .selectFrom('sessions')

@@ -127,6 +127,20 @@ test('joining and leaving show on the session, also with no name yet', async t =
   assert.equal((await ok(nameless.post(url))).attendeeCount, 1);
 });
 
+test('a card names the first four to join', async t => {
+  const {api, addSession, search} = await openTown(t);
+  const {id} = await addSession();
+  for (const name of ['Zoe', 'Ana', 'Mo', 'Eve', 'Bo']) {
+    await ok((await api.signUp(name)).post(`/sessions/${id}/join`));
+  }
+  assert.deepEqual((await search()).sessions[0].coming, [
+    'Zoe',
+    'Ana',
+    'Mo',
+    'Eve',
+  ]);
+});
+
 test('twenty people after the last place get one', async t => {
   const {api, addSession, player} = await openTown(t);
   const url = `/sessions/${(await addSession({capacity: 2})).id}`;

@@ -81,7 +81,7 @@ export async function venuesNear(db, origin, km) {
       .where(withinKm(origin, ring.km, 'venues'))
       .where(reach, '>', ring.beyond)
       .orderBy(reach)
-      .limit(ring.wanted)
+      .limit(ring.limit)
       .execute(),
   );
   return found.map(venue => ({

@@ -87,7 +87,7 @@ export async function up(db) {
     .execute();
   await addIndex(db, 'sessions', ['clubId', 'startsAt']);
   await addIndex(db, 'sessions', ['hostId', 'startsAt']);
-  await addIndex(db, 'sessions', ['seriesId', 'startsAt']);
+  await addIndex(db, 'sessions', ['seriesId', 'startsAt', 'id']);
 
   await db.schema
     .createTable('deputies')

@@ -9,7 +9,6 @@ const FILTERED = [
   'state',
   'seriesId',
   'venueId',
-  'id',
 ];
 
 function addColumn(db, table, name, type) {
@@ -31,6 +30,8 @@ export async function up(db) {
   await addIndex(db, 'venues', ['band', 'lon', 'lat', 'id']);
   await addIndex(db, 'venues', ['postcodeKey']);
   await addIndex(db, 'clubs', ['venueId']);
+  // A card names the first to join.
+  await addIndex(db, 'attendance', ['sessionId', 'addedAtRev']);
 
   // Copied from the venue, which never moves.
   await addColumn(db, 'sessions', 'band', 'integer');
@@ -42,8 +43,9 @@ export async function up(db) {
     'lon',
     'lat',
     'startsAt',
+    'id',
   ]);
-  await indexSessions(db, 'sessions_by_time', ['localDate', 'startsAt']);
+  await indexSessions(db, 'sessions_by_time', ['localDate', 'startsAt', 'id']);
 
   await db.schema
     .createTable('postcodes')

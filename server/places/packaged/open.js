@@ -9,7 +9,7 @@ import Database from 'better-sqlite3';
 import {Kysely, SqliteDialect} from 'kysely';
 
 // Raise this when build.js, or the form of a key, changes.
-const LAYOUT = 1;
+const LAYOUT = 2;
 
 const require = createRequire(import.meta.url);
 const nearby = name => fileURLToPath(new URL(name, import.meta.url));
