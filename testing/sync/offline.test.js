@@ -11,6 +11,7 @@ import {
   goOnline,
   guest,
   hallFor,
+  nextGame,
   playOn,
   startOn,
 } from './night.js';
@@ -175,6 +176,33 @@ test('the board device fills courts by itself offline, and that is not counted a
   assert.deepEqual((await hall.board()).games, []);
   await goOnline(hall, tablet);
   assert.deepEqual((await hall.board()).games, games);
+});
+
+test('a tablet that wakes past a deadline hears the server before it fills a court', async t => {
+  const hall = await hallFor(t, {pickMode: 'pegboard', courtCount: 1});
+  const tablet = await hall.tablet();
+  tablet.kill();
+  await hall.submit('startGame', nextGame(await hall.board(), 'game-by-host'));
+  await hall.wait(10 * 60_000);
+  tablet.line.delay(300);
+  tablet.open();
+  await hall.wait(10_000);
+  const {games} = await hall.board();
+  assert.deepEqual(
+    games.map(({id, state}) => [id, state]),
+    [['game-by-host', 'playing']],
+  );
+});
+
+test('a tablet that wakes past a deadline with no network fills the court in 5 s', async t => {
+  const hall = await hallFor(t, {pickMode: 'pegboard'});
+  const tablet = await hall.tablet();
+  tablet.kill();
+  tablet.line.cut();
+  await hall.wait(10 * 60_000);
+  tablet.open();
+  await hall.wait(5000);
+  assert.equal(tablet.board().games.length, 1);
 });
 
 test('fresh changes are announced, and a catch-up is not', async t => {

@@ -2,38 +2,62 @@ import {dueOp, nextDeadline} from '../../../rules/index.js';
 import {createAlarm} from './alarm.js';
 
 const REST_MS = 10_000;
+const MISSED_MS = 2000;
+const CATCH_UP_MS = 5000;
 
 // On the board device: the 3-minute fill and skill mode's starts. Deadlines
 // are times on the board, so they hold through sleep and restarts.
-export function createBoardTimers({clock, newId}, {replica, send}) {
+export function createBoardTimers({clock, newId}, parts, send) {
+  const {replica, memo} = parts;
   const alarm = createAlarm(clock, run);
   let restUntil = 0;
+  let missed = null;
 
   // After a failure the same fill is due again at once, which must not spin.
   function rest() {
     restUntil = clock.now() + REST_MS;
   }
 
-  function update() {
+  // A device that slept through a deadline gives the server a moment to speak:
+  // a fill from its old board would displace a game that someone has started since.
+  function catchUpTime(deadline, now) {
+    if (deadline > now - MISSED_MS || memo.heardAt >= deadline) {
+      return 0;
+    }
+    if (missed?.deadline !== deadline) {
+      missed = {deadline, until: now + CATCH_UP_MS};
+      parts.link.nudge();
+    }
+    return missed.until - now;
+  }
+
+  // Null when no timer is running.
+  function timeLeft() {
     const {view, viewer} = replica;
     const deadline =
       view && viewer.role === 'board' ? nextDeadline(view, 'board') : null;
     if (deadline === null) {
+      return null;
+    }
+    const now = clock.now();
+    const resting = Math.min(REST_MS, restUntil - now);
+    return Math.max(0, deadline - now, resting, catchUpTime(deadline, now));
+  }
+
+  function update() {
+    const ms = timeLeft();
+    if (ms === null) {
       alarm.clear();
     } else {
-      const now = clock.now();
-      alarm.set(
-        Math.max(0, deadline - now, Math.min(REST_MS, restUntil - now)),
-      );
+      alarm.set(ms);
     }
   }
 
   function run() {
     const {view} = replica;
-    const due = dueOp(view, clock.now(), 'board');
-    if (due) {
-      const gameId = due.type === 'startGame' && {gameId: newId()};
-      send(due.type, {...due.payload, ...gameId});
+    if (timeLeft() === 0) {
+      const {type, payload} = dueOp(view, clock.now(), 'board');
+      send(type, {...payload, gameId: newId()});
       if (replica.view === view) {
         rest();
       }

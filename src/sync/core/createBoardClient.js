@@ -73,7 +73,7 @@ export function createBoardClient(options) {
   }
 
   const {send, request} = createActions(options, parts);
-  const timers = createBoardTimers(options, {replica, send});
+  const timers = createBoardTimers(options, parts, send);
   const follower = createFollower(options, parts);
   const restorer = createRestorer(options, parts);
   parts.status = createStatus(options, parts, {dismiss, retry: nudge});

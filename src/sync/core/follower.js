@@ -113,11 +113,12 @@ export function createFollower({clock, fetchBoard}, parts) {
     },
 
     onCheck({rev, role}) {
-      memo.heardAt = clock.now();
-      parts.changed();
       if (rev > replica.confirmed?.rev || role !== replica.viewer?.role) {
         parts.link.refetch();
+      } else {
+        memo.heardAt = clock.now();
       }
+      parts.changed();
     },
 
     // The session is gone, so nothing in the outbox can ever be taken.
