@@ -1,4 +1,4 @@
-import {gameOnCourt, labelOf} from '../../rules/index.js';
+import {gameOnCourt, labelOf, statusOf} from '../../rules/index.js';
 import {Refusal} from '../../rules/refusals/index.js';
 import {DAY_MS, toIso} from '../../rules/sessions/calendar.js';
 import {sessionCards} from '../sessions/cards.js';
@@ -60,7 +60,8 @@ async function courtsOf(boards, session, userId) {
       sideB: names(game?.sideB),
     };
   });
-  return {session, waiting: board.queue.length, courts};
+  const waiting = board.queue.filter(id => statusOf(board, id) === 'waiting');
+  return {session, waiting: waiting.length, courts};
 }
 
 export async function clubDetail({db, boards}, id, viewer) {

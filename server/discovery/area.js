@@ -31,17 +31,17 @@ export const reachOf = km => Math.sin(km / EARTH_RADIUS_KM / 2) ** 2;
 export const kmOf = reach => 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(reach));
 
 export function reachFrom(origin, table) {
-  const [lat, lon] = [sql.ref(`${table}.lat`), sql.ref(`${table}.lon`)];
-  return sql`(power(sin((${lat} - ${origin.lat}) * ${RADIAN / 2}), 2)
-    + ${Math.cos(toRadians(origin.lat))} * cos(${lat} * ${RADIAN})
-    * power(sin((${lon} - ${origin.lon}) * ${RADIAN / 2}), 2))`;
+  const row = sql.raw(table);
+  return sql`(power(sin((${row}.lat - ${origin.lat}) * ${RADIAN / 2}), 2)
+    + ${Math.cos(toRadians(origin.lat))} * cos(${row}.lat * ${RADIAN})
+    * power(sin((${row}.lon - ${origin.lon}) * ${RADIAN / 2}), 2))`;
 }
 
 // Conditions for the rows of `table` that lie within `km` of `origin`.
 export function withinKm(origin, km, table) {
   const {bands, west, east} = boxAround(origin, km);
-  return sql`${sql.ref(`${table}.band`)} in (${sql.join(bands)})
-    and ${sql.ref(`${table}.lon`)} between ${west} and ${east}
+  return sql`${sql.raw(table)}.band in (${sql.join(bands)})
+    and ${sql.raw(table)}.lon between ${west} and ${east}
     and ${reachFrom(origin, table)} <= ${reachOf(km)}`;
 }
 

@@ -1,5 +1,5 @@
 import {sql} from 'kysely';
-import {VENUE_COLUMNS} from '../venues/venues.js';
+import {VENUE_COLUMNS, venuesNear} from '../venues/venues.js';
 import {reachFrom, shownDistance} from './area.js';
 import {listingKey} from './dayCounts.js';
 import {matchingNights} from './matching.js';
@@ -15,28 +15,31 @@ function readRing(db, search, ring) {
   const found = matchingNights(db, search, {km: ring.km})
     .select(eb => [
       'venueId',
-      eb.fn.min(reach).as('reach'),
       eb.fn.count(listingKey(eb)).distinct().as('sessionCount'),
       soonestId.as('sessionId'),
     ])
     .where(reach, '>', ring.beyond)
-    .groupBy('venueId')
-    .orderBy('reach')
-    .limit(ring.limit);
+    .groupBy('venueId');
   return db
     .selectFrom(found.as('found'))
     .innerJoin('venues', 'venues.id', 'found.venueId')
     .innerJoin('sessions as soonest', 'soonest.id', 'found.sessionId')
     .select([...VENUE_COLUMNS, 'sessionCount', 'sessionId', 'soonest.clubId'])
-    .orderBy('reach')
+    .orderBy(reachFrom(search.origin, 'venues'))
+    .limit(ring.limit)
     .execute();
 }
 
 // The nearest venues that have a matching session.
 export async function findMarkers(db, search) {
-  const rows = await walkOutwards(
-    {km: search.km, wanted: MAX_MARKERS + 1},
-    ring => readRing(db, search, ring),
+  const {origin, km} = search;
+  const wanted = MAX_MARKERS + 1;
+  // No smaller ring holds enough venues, and a marker costs all of its nights to read.
+  const venues = await venuesNear(db, origin, km, wanted);
+  const firstKm =
+    venues.length < wanted ? km : 1.02 * venues.at(-1).distanceKm + 0.01;
+  const rows = await walkOutwards({km, wanted, firstKm}, ring =>
+    readRing(db, search, ring),
   );
   const markers = rows
     .slice(0, MAX_MARKERS)

@@ -1,4 +1,5 @@
 import {sql} from 'kysely';
+import {LRUCache} from 'lru-cache';
 import {
   DAY_MS,
   HOUR_MS,
@@ -18,28 +19,38 @@ export const listedSpan = now => ({
   to: now + DAYS_AHEAD * DAY_MS,
 });
 
+// Formatting a date is slow, and every search wants the same few.
+const calendar = new LRUCache({
+  max: 100,
+  memoMethod(dayNumber) {
+    const date = utcDateOf(dayNumber * DAY_MS);
+    return {date, weekday: weekdayOf(date)};
+  },
+});
+
 // Every date that a clock somewhere (UTC−12 to UTC+14) shows during a span.
 export function datesDuring({from, to}, weekdays) {
-  const dates = [];
-  const first = Date.parse(utcDateOf(from - 12 * HOUR_MS));
-  for (let day = first; day <= to + 14 * HOUR_MS; day += DAY_MS) {
-    dates.push(utcDateOf(day));
-  }
-  return dates.filter(date => weekdays?.includes(weekdayOf(date)) ?? true);
+  const first = Math.floor((from - 12 * HOUR_MS) / DAY_MS);
+  const last = Math.floor((to + 14 * HOUR_MS) / DAY_MS);
+  return Array.from({length: last - first + 1}, (_, n) =>
+    calendar.memo(first + n),
+  )
+    .filter(({weekday}) => weekdays?.includes(weekday) ?? true)
+    .map(({date}) => date);
 }
 
-function fits(eb, table, {sport, level, venueId, now}) {
+const allOf = conditions => sql.join(conditions.filter(Boolean), sql` and `);
+
+// Its columns have no table, so in a subquery they are those of the inner night.
+function fits({sport, level, venueId, now}) {
   const rank = LEVELS.indexOf(level);
-  return eb.and(
-    [
-      sport && eb(`${table}.sport`, '=', sport),
-      eb(`${table}.endsAt`, '>', toIso(now)),
-      eb(`${table}.state`, '<>', 'ended'),
-      level && eb(`${table}.levelMin`, 'in', LEVELS.slice(0, rank + 1)),
-      level && eb(`${table}.levelMax`, 'in', LEVELS.slice(rank)),
-      venueId && eb(`${table}.venueId`, '=', venueId),
-    ].filter(Boolean),
-  );
+  return allOf([
+    sport && sql`sport = ${sport}`,
+    sql`"endsAt" > ${toIso(now)} and state <> 'ended'`,
+    level && sql`"levelMin" in (${sql.join(LEVELS.slice(0, rank + 1))})`,
+    level && sql`"levelMax" in (${sql.join(LEVELS.slice(rank))})`,
+    venueId && sql`"venueId" = ${venueId}`,
+  ]);
 }
 
 // Every night that passes the filters, in one span of time and out to `km`.
@@ -49,7 +60,7 @@ export function matchingNights(db, search, slice = {}) {
   const nights = db
     .selectFrom('sessions')
     .where('sessions.localDate', 'in', datesDuring({from, to}, search.day))
-    .where(eb => fits(eb, 'sessions', search));
+    .where(fits(search));
   // "is true" hides the span from the planner, which would read the whole world by time.
   return search.origin
     ? nights
@@ -59,30 +70,19 @@ export function matchingNights(db, search, slice = {}) {
 }
 
 // A series shows once: as its first night that passes the filters.
-export const isFirstOfSeries = search => eb => {
+export function isFirstOfSeries(search) {
   const {origin, km, day, now} = search;
   const span = listedSpan(now);
-  const earlier = eb
-    .selectFrom('sessions as earlier')
-    .select('earlier.id')
-    .whereRef('earlier.seriesId', '=', 'sessions.seriesId')
-    .where('earlier.startsAt', '>=', toIso(span.from))
-    .where(inner =>
-      inner(
-        inner.refTuple('earlier.startsAt', 'earlier.id'),
-        '<',
-        inner.refTuple('sessions.startsAt', 'sessions.id'),
-      ),
-    )
-    .where(inner => fits(inner, 'earlier', search))
-    .$if(Boolean(day), query =>
-      query.where('earlier.localDate', 'in', datesDuring(span, day)),
-    )
-    .$if(Boolean(origin), query =>
-      query.where(reachFrom(origin, 'earlier'), '<=', reachOf(km)),
-    );
-  return eb.or([
-    eb('sessions.seriesId', 'is', null),
-    eb.not(eb.exists(earlier)),
-  ]);
-};
+  const conditions = [
+    fits(search),
+    day && sql`earlier."localDate" in (${sql.join(datesDuring(span, day))})`,
+    origin && sql`${reachFrom(origin, 'earlier')} <= ${reachOf(km)}`,
+  ];
+  return sql`(sessions."seriesId" is null or not exists (
+    select 1 from sessions as earlier
+    where earlier."seriesId" = sessions."seriesId"
+    and earlier."startsAt" >= ${toIso(span.from)}
+    and (earlier."startsAt", earlier.id) < (sessions."startsAt", sessions.id)
+    and ${allOf(conditions)}
+  ))`;
+}

@@ -43,7 +43,9 @@ function sortedFirst(db, rows, keys) {
 function nearest(db, search, wanted, after) {
   const reach = reachFrom(search.origin, 'sessions');
   const keys = Object.keys(CURSORS.nearest);
-  const walk = {km: search.km, wanted, fromReach: after?.reach};
+  // Each of these filters thins the results, so the first ring starts wider.
+  const firstKm = (search.sport ? 1.8 : 1) * (search.day ? 1.8 : 1);
+  const walk = {km: search.km, wanted, firstKm, fromReach: after?.reach};
   return walkOutwards(walk, ({km, beyond, limit}) => {
     const nights = matchingNights(db, search, {km})
       .select(reach.as('reach'))

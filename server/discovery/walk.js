@@ -12,11 +12,12 @@ const asLimit = count => sql`cast(${count} as integer)`;
 
 // `readRing({beyond, km, limit})` gives the nearest rows with a reach above
 // `beyond`, out to `km`. `fromReach` is where an earlier page stopped.
-export async function walkOutwards({km, wanted, fromReach = 0}, readRing) {
+export async function walkOutwards(walk, readRing) {
+  const {km, wanted, fromReach = 0, firstKm = FIRST_RING_KM} = walk;
   const innerKm = kmOf(fromReach);
   const rows = [];
   let beyond = -1;
-  let width = FIRST_RING_KM;
+  let width = firstKm;
   while (rows.length < wanted && beyond < reachOf(km)) {
     const outerKm = Math.min(km, innerKm + width);
     const limit = asLimit(wanted - rows.length);

@@ -27,19 +27,17 @@ const placeOf = record => ({
 
 // The reader answers in the order asked. It dies at once where the optional
 // table is not installed, and every question then gets null.
-function startReader(onEnd) {
+function startReader() {
   const waiting = [];
   const child = fork(new URL('regionReader.js', import.meta.url), {
     execArgv: [],
     stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
   });
-  const end = () => {
-    onEnd();
-    waiting.splice(0).forEach(answer => answer(null));
-  };
+  const end = () => waiting.splice(0).forEach(answer => answer(null));
   child.on('message', ({record}) => waiting.shift()?.(record));
   child.on('error', end).on('exit', end);
   return {
+    isRunning: () => child.connected && !child.killed,
     stop: () => child.kill(),
     ask: address =>
       new Promise(answer => {
@@ -61,7 +59,7 @@ export function ipRegions(clock) {
     if (!isIP(address) || local.check(address, `ipv${isIP(address)}`)) {
       return null;
     }
-    reader ??= startReader(() => (reader = undefined));
+    reader = reader?.isRunning() ? reader : startReader();
     clock.clearTimeout(timer);
     timer = clock.setTimeout(close, IDLE_MS);
     const record = await reader.ask(address);

@@ -74,9 +74,9 @@ export function addVenue(db, input) {
   });
 }
 
-export async function venuesNear(db, origin, km) {
+export async function venuesNear(db, origin, km, wanted = NEAREST_VENUES) {
   const reach = reachFrom(origin, 'venues');
-  const found = await walkOutwards({km, wanted: NEAREST_VENUES}, ring =>
+  const found = await walkOutwards({km, wanted}, ring =>
     venues(db)
       .where(withinKm(origin, ring.km, 'venues'))
       .where(reach, '>', ring.beyond)
