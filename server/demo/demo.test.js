@@ -35,6 +35,7 @@ for (const moment of ['2027-01-06T19:52:00Z', '2027-03-28T00:10:00Z']) {
       Array(4).fill('playing'),
     );
     assert.equal(board.queue.length, 12);
+    assert.equal(board.players[board.queue[0]].name, 'Sam Carter');
     assert.match(lines.join('\n'), new RegExp(`code is ${board.checkInCode}`));
 
     const {days} = (await asHost.get('/sessions/days?lat=53.48&lon=-2.23'))
