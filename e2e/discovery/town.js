@@ -1,20 +1,10 @@
 import assert from 'node:assert/strict';
 import {DateTime} from 'luxon';
 import {addDays, weekdayOf} from '../../rules/sessions/calendar.js';
+import {SETTINGS} from '../../testing/discovery/town.js';
 
 const KM_A_DEGREE = 111.195;
 const MINUTE_MS = 60 * 1000;
-
-const USUAL = {
-  sport: 'badminton',
-  courtCount: 3,
-  format: 'doubles',
-  levelMin: 'beginner',
-  levelMax: 'advanced',
-  pickMode: 'pegboard',
-  scoreMode: 'full',
-  capacity: 24,
-};
 
 // More than 50 km from one another, so that tests can share a server.
 export const TOWNS = {
@@ -80,6 +70,6 @@ export async function townAt(stage, centre, hostName = 'Helen Host') {
     club: (name, venue, sports = ['badminton']) =>
       make('/clubs', {name, sports, venueId: venue.id}),
     session: (venue, fields) =>
-      make('/sessions', {...USUAL, venueId: venue.id, ...fields}),
+      make('/sessions', {...SETTINGS, venueId: venue.id, ...fields}),
   };
 }

@@ -29,8 +29,8 @@ export function projection(centre, km, size) {
   const perKm = radius / km;
   return {
     radius,
-    shows: ({x, y}) =>
-      Math.max(Math.abs(x - middle), Math.abs(y - middle)) <= radius + 1,
+    // The corners are for the zoom buttons.
+    shows: ({x, y}) => Math.hypot(x - middle, y - middle) <= radius + 1,
     pointOf(spot) {
       const {east, north} = offsetOf(centre, spot);
       return {x: middle + east * perKm, y: middle - north * perKm};

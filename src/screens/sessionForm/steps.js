@@ -1,6 +1,7 @@
+// None is named like a screen of the main stack, whose link it would take on.
 export const STEPS = [
   'Sport',
-  'Club',
+  'ForClub',
   'Venue',
   'When',
   'Courts',
@@ -13,7 +14,7 @@ export const STEPS = [
 export function stepAfter(current, draft, initial) {
   const settled = {
     Sport: initial.sport,
-    Club: initial.club,
+    ForClub: initial.club,
     Venue: draft.club && draft.venue === draft.club.venue,
   };
   return STEPS.slice(STEPS.indexOf(current) + 1).find(step => !settled[step]);

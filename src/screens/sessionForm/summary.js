@@ -17,7 +17,7 @@ export function summaryOf(draft) {
       icon: 'tennis',
       title: t(`common.sports.${draft.sport}`),
     },
-    Club: {
+    ForClub: {
       icon: 'account-group',
       title: draft.club?.name ?? t('sessionForm.noClub'),
     },

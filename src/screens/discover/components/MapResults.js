@@ -1,4 +1,6 @@
 import {ScrollView, View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import Note from '../../../components/Note';
 import Credit from '../../../components/places/Credit';
 import PlaceBar from '../../../components/places/PlaceBar';
 import PlacePrompt from '../../../components/places/PlacePrompt';
@@ -9,6 +11,7 @@ import {useDiscoverStyles} from '../styles/discover';
 import Venues from './Venues';
 
 export default function MapResults({filters}) {
+  const {t} = useTranslation();
   const styles = useDiscoverStyles();
   const place = usePlace();
   return (
@@ -20,7 +23,12 @@ export default function MapResults({filters}) {
         <PlaceBar />
         {filters}
         {place ? <Venues place={place} /> : <PlacePrompt />}
-        {!place && canShowMap && <WorldMap onPin={choosePin} />}
+        {!place &&
+          (canShowMap ? (
+            <WorldMap onPin={choosePin} />
+          ) : (
+            <Note>{t('discover.plotNeedsPlace')}</Note>
+          ))}
         <Credit place={place} />
       </View>
     </ScrollView>

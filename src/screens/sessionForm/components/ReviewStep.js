@@ -44,7 +44,7 @@ export default function ReviewStep() {
       }>
       <Panel>
         {Object.entries(summaryOf(draft)).map(([step, row]) =>
-          session && step === 'Club' ? (
+          session && step === 'ForClub' ? (
             <Row key={step} {...row} />
           ) : (
             <LinkRow

@@ -22,7 +22,7 @@ export default function Stepper({session, club}) {
         }
         screenOptions={{headerShown: false}}>
         <Stack.Screen name="Sport" component={SportStep} />
-        <Stack.Screen name="Club" component={ClubStep} />
+        <Stack.Screen name="ForClub" component={ClubStep} />
         <Stack.Screen name="Venue" component={VenueStep} />
         <Stack.Screen name="When" component={WhenStep} />
         <Stack.Screen name="Courts" component={CourtsStep} />
