@@ -22,9 +22,10 @@ export function townKey(name) {
   return `${OTHER_NAMES.get(words) ?? words} `;
 }
 
-const countryNames = ['en', 'pt-PT'].map(
-  language => new Intl.DisplayNames(language, {type: 'region'}),
-);
+const namesOf = country =>
+  ['en', 'pt-PT'].map(language =>
+    new Intl.DisplayNames(language, {type: 'region'}).of(country),
+  );
 const NICKNAMES = {GB: 'uk', US: 'usa'};
 
 // Whether the 'OR' of 'Portland, OR' or the 'France' of 'Paris, France' fits a town.
@@ -34,7 +35,7 @@ export function liesIn({region, regionCode, country}, qualifier) {
     regionCode,
     country,
     NICKNAMES[country],
-    ...countryNames.map(names => names.of(country)),
+    ...namesOf(country),
   ].some(name => name && townKey(name) === townKey(qualifier));
 }
 
