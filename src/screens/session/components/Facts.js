@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
+import Note from '../../../components/Note';
 import Panel from '../../../components/Panel';
 import Row from '../../../components/Row';
 import {
   gameText,
-  joined,
   levelText,
   rulesText,
   zoneText,
@@ -12,19 +12,15 @@ import {
 export default function Facts({session}) {
   const {t} = useTranslation();
   const {venue, local, pickMode} = session;
+  const zone = zoneText(venue);
   const timeNotes = [
     session.repeat && t(`session.every.${local.weekday}`),
     local.endsNextDay && t('session.endsNextDay'),
-    zoneText(venue),
   ].filter(Boolean);
   return (
     <Panel>
       {timeNotes.length > 0 && (
-        <Row
-          icon="clock-outline"
-          title={timeNotes[0]}
-          detail={joined(...timeNotes.slice(1))}
-        />
+        <Row icon="clock-outline" title={timeNotes[0]} detail={timeNotes[1]} />
       )}
       <Row
         icon="signal"
@@ -36,6 +32,7 @@ export default function Facts({session}) {
         title={rulesText(session)}
         detail={t(`common.pickModeHints.${pickMode}`)}
       />
+      {zone && <Note variant="bodySmall">{zone}</Note>}
     </Panel>
   );
 }
