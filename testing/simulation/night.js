@@ -62,12 +62,10 @@ function act(night, device) {
   if (device.client.getViewer().readOnly && random.chance(0.2)) {
     device.client.resume();
   }
-  const deed = random.weighted(
-    night.organisers.includes(device) ? ORGANISER : PLAYER,
-  );
-  const me = device.user.id;
-  const [type, payload, options] =
-    deed({board, me, users, random, newId: device.newId}) || [];
+  const choices = night.organisers.includes(device) ? ORGANISER : PLAYER;
+  const scene = {board, me: device.user.id, users, random, newId: device.newId};
+  const choose = () => random.weighted(choices)(scene);
+  const [type, payload, options] = choose() || choose() || choose() || [];
   const before = device.status().pending;
   if (
     type &&

@@ -16,6 +16,17 @@ const YEAR = 365 * 24 * HOUR;
 const timesOf = ({games}) =>
   games.flatMap(game => [game.startedAt, game.endedAt]).map(Date.parse);
 
+test('a clock that is reset before the first op still gives a time from tonight', async t => {
+  const hall = await hallFor(t);
+  const heardAt = hall.clock.now();
+  const tablet = await hall.tablet();
+  await goOffline(hall, tablet);
+  tablet.kill();
+  tablet.skew = -3 * HOUR;
+  startOn(tablet.open());
+  assert.ok(Date.parse(tablet.board().games[0].startedAt) >= heardAt);
+});
+
 for (const [name, skew] of Object.entries({
   'three hours slow': -3 * HOUR,
   'three hours fast': 3 * HOUR,

@@ -76,6 +76,16 @@ test('a tablet killed offline reopens on the same board with every result', asyn
   assert.deepEqual((await hall.board()).games, games);
 });
 
+test('a tablet killed just after a tap reopens on the board that the tap was made on', async t => {
+  const hall = await hallFor(t, {guests: 3});
+  const tablet = await hall.tablet();
+  await hall.submit('addGuest', guest(4));
+  await hall.wait(10);
+  tablet.line.cut();
+  startOn(tablet);
+  assert.equal(tablet.restart().board().games.length, 1);
+});
+
 test('a lapsed sign-in keeps the queue, and results go after signing in again', async t => {
   const hall = await hallFor(t);
   let signOuts = 0;

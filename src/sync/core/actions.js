@@ -38,6 +38,8 @@ export function createActions({clock, newId, onRefusal}, parts) {
     if (next === replica.view && op.role === 'board') {
       return;
     }
+    // After a restart the op must find the board that it was made on.
+    parts.saved.flush();
     if (!outbox.add(op)) {
       throw new Refusal('op_not_stored');
     }

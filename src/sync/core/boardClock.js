@@ -21,6 +21,7 @@ export function createBoardClock(device, storage) {
     setTimeout: (callback, ms) => device.setTimeout(callback, ms),
     clearTimeout: timer => device.clearTimeout(timer),
     now,
+    save,
 
     // The time for an op: no op made after a restart gets an earlier one.
     stamp() {

@@ -34,7 +34,7 @@ export function createFollower({clock, fetchBoard}, parts) {
     replica.viewer = viewer;
     replica.confirmed = board;
     verdicts.forEach(verdict => settle(verdict.opId, verdict));
-    outbox.endBy(clock.now());
+    outbox.fitBetween(memo.heardAt, clock.now());
     replica.replay();
     heard();
     if (hasNewRole) {

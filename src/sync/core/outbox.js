@@ -75,15 +75,15 @@ export function createOutbox({storage, userId, sessionId}) {
     },
 
     // Ops stamped after the clock jumped ahead move back, keeping their spacing.
-    endBy(now) {
+    fitBetween(heardAt, now) {
       const ahead = outbox.pending[outbox.pending.length - 1]?.op.at - now;
-      let earliest = 0;
+      let earliest = Math.min(heardAt, now);
       for (const entry of ahead > 0 ? outbox.pending : []) {
         if (entry.op.at > now) {
           entry.op = {...entry.op, at: Math.max(earliest, entry.op.at - ahead)};
           write(entry);
         }
-        earliest = entry.op.at;
+        earliest = Math.max(earliest, entry.op.at);
       }
     },
   };

@@ -16,6 +16,7 @@ export function createSavedBoard(options, {outbox, current, onFailure}) {
 
   function saveNow() {
     alarm.clear();
+    clock.save();
     const value = current();
     const save = () => !value.board || writeStored(storage, key, value);
     const isSaved = save();
@@ -32,7 +33,7 @@ export function createSavedBoard(options, {outbox, current, onFailure}) {
     read: () => readStored(storage, key),
     saveNow,
     saveSoon: () => alarm.setIfIdle(SAVE_DELAY_MS),
-    flush: () => alarm.isSet() && saveNow(),
+    flush: () => (alarm.isSet() || hasFailed) && saveNow(),
     remove: () => storage.remove(key),
   };
 }
