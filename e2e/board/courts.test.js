@@ -91,9 +91,14 @@ test('a board that was taken over offers nothing to change', async () => {
   assert.equal(await button(tablet, 'Check in').count(), 0);
 });
 
-test('a link to no session says so, and offers Retry', async () => {
-  const user = await stage.api.signUp('Lost Lou');
-  const phone = await stage.open(user, '/board/no-such-session');
+test('a session deleted under an open sheet says so', async () => {
+  const night = await openNight(stage, {players: 4});
+  await night.startGame();
+  const phone = await night.phone(night.host);
+  await court(phone, 1).click();
+  await sheet(phone).waitFor();
+  await night.host.delete(`/sessions/${night.id}?withResults=true`);
   await button(phone, 'Retry').waitFor();
+  assert.equal(await sheet(phone).count(), 0);
   assert.equal(await phone.getByTestId('rail').count(), 0);
 });

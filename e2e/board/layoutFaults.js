@@ -6,7 +6,14 @@ export function layoutFaults() {
   const CONTROL = '[role=button], [role=checkbox], [role=switch]';
   const faults = [];
 
-  const boxOf = element => element.getBoundingClientRect();
+  // A negative margin gives up the blank above and below the letters.
+  function boxOf(element) {
+    const {x, y, width, height} = element.getBoundingClientRect();
+    const margin = parseFloat(getComputedStyle(element).marginBottom);
+    const blank = Math.max(0, -margin);
+    return new DOMRect(x, y + blank, width, height - 2 * blank);
+  }
+
   const nameOf = element => element.ariaLabel ?? element.textContent;
   const report = (fault, ...elements) =>
     faults.push(`${fault}: ${elements.map(nameOf).join(' | ')}`);

@@ -58,12 +58,7 @@ export async function score(page, number, side, losersScore) {
   await sheet(page).waitFor({state: 'detached'});
 }
 
-// While a tap would pick a peg, its knob opens the sheet.
-export async function openPeg(page, name) {
-  await peg(page, name).waitFor();
-  const knob = rail(page).getByLabel(new RegExp(`^Menu of ${name},`));
-  await knob.or(peg(page, name)).first().click();
-}
+export const openPeg = (page, name) => peg(page, `Menu of ${name}`).click();
 
 export async function pegAction(page, name, action) {
   await openPeg(page, name);

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {typeCode} from '../desk/moves.js';
 import {agree, button, field, radio, see, tap} from '../support/actions.js';
 import {useStage} from '../support/stage.js';
 import {
@@ -11,7 +12,7 @@ import {
   seeQueue,
   sheet,
 } from './moves.js';
-import {openNight} from './night.js';
+import {PIN, openNight} from './night.js';
 
 const stage = useStage();
 
@@ -85,4 +86,21 @@ test('a phone says when its player is on, and lets them rest, pair and leave', a
   await tap(sheet(finn), 'Check out');
   await see(myPlace(finn), 'Not in the queue');
   await seeQueue(hugo, ['Eve', 'Gita', 'Hugo']);
+});
+
+test('on the locked board, tiers and moves wait for the PIN', async () => {
+  const night = await busyNight();
+  await night.send('setTier', {attendanceId: night.idOf('Eve'), tier: 4});
+  const tablet = await night.boardTablet();
+  assert.equal(await peg(tablet, 'Eve').getAttribute('aria-label'), 'Eve');
+  assert.equal(await button(tablet, 'Back').count(), 0);
+
+  await peg(tablet, 'Eve').click();
+  await button(tablet, 'Check out').waitFor();
+  assert.equal(await button(tablet, 'Move peg').count(), 0);
+  assert.equal(await radio(tablet, '4').count(), 0);
+  await tap(tablet, 'Tier, pair up or move (PIN)');
+  await typeCode(sheet(tablet).last(), PIN);
+  await radio(tablet, '1').click();
+  await night.until(board => board.players[night.idOf('Eve')].tier === 1);
 });

@@ -1,34 +1,32 @@
+import {useCallback, useLayoutEffect, useRef} from 'react';
 import {View} from 'react-native';
 import {Text} from 'react-native-paper';
-import {useColors} from '../../theme';
-import PixelText from '../PixelText';
 import {controlStyles} from '../styles/controls';
 import {layout} from '../styles/layout';
-import Tap from '../Tap';
+import ScoreKey from './ScoreKey';
 import {useScoreStyles} from './styles/score';
 
 // Any score below `count` in one tap, where the stepper could take twenty.
 export default function ScoreKeys({label, count, value, disabled, onChange}) {
   const styles = useScoreStyles();
-  const colors = useColors();
+  // One handler for good, so that a tap draws two keys again and not all.
+  const latest = useRef(onChange);
+  useLayoutEffect(() => {
+    latest.current = onChange;
+  });
+  const press = useCallback(score => latest.current(score), []);
   return (
     <View role="group" aria-label={label} style={layout.stack}>
       <Text variant="titleSmall">{label}</Text>
       <View style={[styles.keys, disabled && controlStyles.disabled]}>
         {Array.from({length: count}, (_, score) => (
-          <Tap
+          <ScoreKey
             key={score}
-            label={String(score)}
+            score={score}
+            chosen={score === value}
             disabled={disabled}
-            aria-selected={score === value}
-            style={[styles.key, score === value && styles.chosenKey]}
-            onPress={() => onChange(score)}>
-            <PixelText
-              size={32}
-              color={score === value ? colors.onPrimary : colors.onSurface}>
-              {score}
-            </PixelText>
-          </Tap>
+            onPress={press}
+          />
         ))}
       </View>
     </View>

@@ -6,6 +6,18 @@ const PEG_HEIGHT = 48;
 // How far pegs and courts grow with the system's text size.
 const MOST_GROWTH = 1.5;
 
+// The headers and the system's bars, which a rail at the side cannot use.
+const TAKEN_HEIGHT = 170;
+
+// At the side of a tablet, twelve pegs fill the rail.
+function pegHeightFor(height, tablet, atSide) {
+  if (!atSide) {
+    return tablet ? 60 : PEG_HEIGHT;
+  }
+  const twelfth = Math.floor((height - TAKEN_HEIGHT) / 12);
+  return Math.max(PEG_HEIGHT, twelfth - PEG_GAP);
+}
+
 // Where the rail hangs in a space of this size: at the side of a wide one and
 // the foot of a tall one, with room for the pick window at the least.
 export function arrange({width, height, fontScale}) {
@@ -15,7 +27,7 @@ export function arrange({width, height, fontScale}) {
   const railWidth = atSide ? Math.max(232, Math.round(width * 0.26)) : width;
   const footColumns = tablet ? 3 : 2;
   const columns = atSide ? 1 : footColumns;
-  const pegHeight = Math.round((tablet && !atSide ? 60 : PEG_HEIGHT) * growth);
+  const pegHeight = Math.round(pegHeightFor(height, tablet, atSide) * growth);
   return {
     tablet,
     growth,

@@ -89,7 +89,7 @@ function Hall() {
 let client;
 
 beforeEach(() => {
-  jest.useFakeTimers();
+  jest.useFakeTimers({now: Date.parse('2027-03-02T19:30:00Z')});
   client = createClient();
   render(
     <LiveBoardProvider client={client}>

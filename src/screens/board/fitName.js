@@ -1,6 +1,6 @@
 export const LINE_HEIGHT = 1.15;
 
-const SMALLEST = 12;
+const SMALLEST = 11;
 
 // Bold system faces, in ems, erring on the wide side.
 const LETTER_WIDTHS = [
@@ -42,21 +42,29 @@ function largest(text, {width, height, size}) {
   return isWorthBreaking ? two : one;
 }
 
-// The end of a label is what tells namesakes apart, so a short ending is kept.
-function shortened(label) {
+const NAMESAKE_MARK = /^(\(\d+\)|\S\.?)$/;
+
+// Ever shorter forms: the surname becomes an initial, then the first name loses
+// letters. Whatever tells namesakes apart is kept.
+function shortForms(label) {
   const [first, ...rest] = label.split(' ');
-  const last = [...(rest.pop() ?? '')];
-  const ending = last.length > 4 ? `${last[0]}.` : last.join('');
-  return `${first} ${ending}`.trim();
+  const mark = NAMESAKE_MARK.test(rest.at(-1)) ? rest.pop() : undefined;
+  const surname = rest.pop();
+  const ending = [surname && `${[...surname][0]}.`, mark].filter(Boolean);
+  return [...first].map((_, lost, letters) => {
+    const start = lost ? `${letters.slice(0, -lost).join('')}…` : first;
+    return [start, ...ending].join(' ');
+  });
 }
 
 // The largest way to set a name in a box, up to `size`: {text, lines, fontSize, ems}.
-// Where the whole name would be too small to read, the surname becomes an initial.
+// A name that would be too small to read is shortened.
 export function fitName(label, box) {
   const whole = largest(label, box);
   if (whole.fontSize >= Math.max(SMALLEST, box.size * 0.55)) {
     return whole;
   }
-  const short = largest(shortened(label), box);
-  return {...short, fontSize: Math.max(short.fontSize, SMALLEST - 1)};
+  const forms = shortForms(label);
+  const readable = forms.find(form => largest(form, box).fontSize >= SMALLEST);
+  return largest(readable ?? forms[0] ?? label, box);
 }

@@ -28,5 +28,15 @@ test('what tells namesakes apart is never dropped', () => {
   const texts = ['(2)', '(12)', 'K.'].map(
     ending => fitName(`Wolfgang Featherstonehaugh ${ending}`, SMALL_BOX).text,
   );
-  expect(texts).toEqual(['Wolfgang (2)', 'Wolfgang (12)', 'Wolfgang K.']);
+  expect(texts).toEqual([
+    'Wolfgang F. (2)',
+    'Wolfgang F. (12)',
+    'Wolfgang F. K.',
+  ]);
+});
+
+test('a first name too long for its box loses its own end, not the initial', () => {
+  const {text, fontSize} = fitName('Oluwadamilolafunmilayo Adeyemi', SMALL_BOX);
+  expect(text).toMatch(/^Oluwadami\w*… A\.$/);
+  expect(fontSize).toBe(11);
 });

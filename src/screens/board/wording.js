@@ -4,7 +4,7 @@ const twoDigits = number => String(number).padStart(2, '0');
 
 // "7:05", in minutes and seconds.
 export function clockText(ms) {
-  const seconds = Math.max(0, Math.round(ms / 1000));
+  const seconds = Math.max(0, Math.floor(ms / 1000));
   return `${Math.floor(seconds / 60)}:${twoDigits(seconds % 60)}`;
 }
 

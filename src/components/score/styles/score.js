@@ -1,4 +1,4 @@
-import {CORNER, TOUCH, themedStyles} from '../../../theme';
+import {CORNER, PIXEL_FONT, TOUCH, themedStyles} from '../../../theme';
 
 const centred = {alignItems: 'center', justifyContent: 'center'};
 
@@ -25,10 +25,13 @@ export const useScoreStyles = themedStyles(colors => ({
   keys: {flexDirection: 'row', flexWrap: 'wrap', gap: 3},
   key: {
     ...centred,
-    width: TOUCH,
+    flexGrow: 1,
+    flexBasis: TOUCH,
     height: TOUCH,
     borderRadius: CORNER,
     backgroundColor: colors.surfaceVariant,
   },
   chosenKey: {backgroundColor: colors.primary},
+  keyText: {fontFamily: PIXEL_FONT, fontSize: 32, color: colors.onSurface},
+  chosenKeyText: {color: colors.onPrimary},
 }));

@@ -1,5 +1,5 @@
 import {useEffect, useRef} from 'react';
-import {Vibration} from 'react-native';
+import {AccessibilityInfo, Vibration} from 'react-native';
 import {useNavigation} from '@react-navigation/native';
 import i18next from 'i18next';
 import {showToast} from '../../../components/toast';
@@ -42,13 +42,15 @@ export default function useAnnouncer() {
         showToast(news.text);
       }
     }
-    if (speech && (news.isCall || isMine)) {
+    if (!speech) {
+      AccessibilityInfo.announceForAccessibility(news.text);
+      return;
+    }
+    if (news.isCall || isMine) {
       await playChime();
       await pause(CHIME_MS);
     }
-    if (speech) {
-      await speak(news.text, i18next.resolvedLanguage);
-    }
+    await speak(news.text, i18next.resolvedLanguage);
   }
 
   useBoardChanges((board, previous) => {

@@ -1,8 +1,9 @@
+import {memo} from 'react';
 import {Text, useWindowDimensions} from 'react-native';
 import {LINE_HEIGHT, fitName} from '../fitName';
 
 // A name as large as its box allows, up to `size` times the system's text size.
-export default function Name({label, width, height, size, color, align}) {
+function Name({label, width, height, size, color, align}) {
   const {fontScale} = useWindowDimensions();
   const {text, lines, fontSize, ems} = fitName(label, {
     width,
@@ -24,3 +25,5 @@ export default function Name({label, width, height, size, color, align}) {
     </Text>
   );
 }
+
+export default memo(Name);

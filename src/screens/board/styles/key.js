@@ -15,10 +15,10 @@ export const useKeyStyles = themedStyles(colors => ({
   brass: {backgroundColor: colors.brass},
   felt: {backgroundColor: colors.felt},
   off: {
-    opacity: 0.4,
+    opacity: 0.45,
     borderWidth: 2,
     borderColor: colors.wood,
-    backgroundColor: colors.brass,
+    backgroundColor: colors.peg,
   },
   words: {flexShrink: 1},
   label: {fontSize: 15, fontWeight: '700'},

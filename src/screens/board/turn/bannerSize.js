@@ -1,4 +1,4 @@
-const WIDE_FROM = 680;
+const WIDE_FROM = 720;
 
 export const isWide = width => width >= WIDE_FROM;
 

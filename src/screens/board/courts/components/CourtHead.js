@@ -2,6 +2,7 @@ import {View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import PixelText from '../../../../components/PixelText';
 import {useColors} from '../../../../theme';
+import {cropped} from '../../styles/cropped';
 import {useCourtStyles} from '../styles/court';
 import GameClock from './GameClock';
 
@@ -29,7 +30,7 @@ export default function CourtHead({number, face, size, lying}) {
         size={numberSize}
         color={numberInks[face.state] ?? colors.onFelt}
         allowFontScaling={false}
-        style={{lineHeight: Math.round(numberSize * 0.7)}}>
+        style={cropped(numberSize, numberSize * 0.7)}>
         {number}
       </PixelText>
       {face.state === 'playing' && (

@@ -2,6 +2,7 @@ import {View} from 'react-native';
 import PixelText from '../../../../components/PixelText';
 import {useColors} from '../../../../theme';
 import Name from '../../components/Name';
+import {cropped} from '../../styles/cropped';
 import {PLATE_PADDING, useSideStyles} from '../styles/side';
 
 // One end of a court. Its letter stands between the partners on a lying court,
@@ -10,9 +11,10 @@ export default function Side({side, names, started, lying, width, height}) {
   const styles = useSideStyles();
   const colors = useColors();
   const tag = Math.round(Math.max(20, lying ? width * 0.15 : height * 0.3));
+  const letterSize = Math.max(22, tag);
   const box = {
     width: width - 2 * PLATE_PADDING - (lying ? 16 : tag + 16),
-    height: (lying ? (height - tag - 14) / 2 : (height - 8) / names.length) - 4,
+    height: (lying ? (height - tag) * 0.4 : (height - 8) / names.length) - 4,
     size: Math.max(17, Math.min(width / (lying ? 6.4 : 10), height / 3)),
   };
 
@@ -41,10 +43,10 @@ export default function Side({side, names, started, lying, width, height}) {
   const letter = (
     <View style={[styles.tag, styles[side], {width: tag, height: tag}]}>
       <PixelText
-        size={Math.max(22, tag)}
+        size={letterSize}
         color={colors.onSide}
         allowFontScaling={false}
-        style={{lineHeight: tag - 2}}>
+        style={cropped(letterSize, tag - 2)}>
         {side}
       </PixelText>
     </View>

@@ -15,7 +15,8 @@ function Peg({place, side, inWindow, width, height, ...plate}) {
         place={place}
         side={side}
         inWindow={inWindow}
-        onMenu={plate.picks ? plate.onMenu : undefined}
+        picks={plate.picks}
+        onMenu={plate.onMenu}
       />
       <PegPlate {...plate} width={width - KNOB} height={height} />
     </View>

@@ -36,7 +36,7 @@ function PegPlate({width, height, onPick, onMenu, ...peg}) {
           label={label}
           width={width - (roomy ? 56 : 12) - (tier ? 20 : 0)}
           height={height - (marks.length ? 18 : 6)}
-          size={Math.max(18, Math.min(28, width / 7))}
+          size={Math.max(18, Math.min(height * 0.6, width / 7))}
           color={ink}
         />
         {marks.length > 0 && <PegMarks marks={marks} color={ink} />}

@@ -1,4 +1,5 @@
 import {CORNER, PIXEL_FONT, TOUCH, themedStyles} from '../../../../theme';
+import {cropped} from '../../styles/cropped';
 
 export const KNOB = TOUCH;
 
@@ -15,11 +16,18 @@ export const usePegStyles = themedStyles(colors => ({
   place: {
     fontFamily: PIXEL_FONT,
     fontSize: 34,
-    lineHeight: 30,
+    ...cropped(34, 24),
+    lineHeight: 36,
     color: colors.onWoodMuted,
   },
   litPlace: {color: colors.brass},
-  dots: {fontSize: 12, lineHeight: 10, color: colors.onWoodMuted},
+  dots: {
+    position: 'absolute',
+    bottom: 0,
+    fontSize: 12,
+    lineHeight: 12,
+    color: colors.onWoodMuted,
+  },
   plate: {
     flex: 1,
     flexDirection: 'row',
@@ -46,7 +54,6 @@ export const usePegStyles = themedStyles(colors => ({
     textAlign: 'center',
     fontFamily: PIXEL_FONT,
     fontSize: 22,
-    lineHeight: 22,
     color: colors.onWood,
     backgroundColor: colors.wood,
   },

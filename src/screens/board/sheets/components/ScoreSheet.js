@@ -1,11 +1,12 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {finishPayload, scoreRefusal} from '../../../../../rules/index.js';
-import Action from '../../../../components/Action';
+import Row from '../../../../components/Row';
 import ScoreEntry from '../../../../components/score/ScoreEntry';
 import {namesIn} from '../../../../components/score/sides';
 import Sheet from '../../../../components/Sheet';
 import {useBoard} from '../../../../sync';
+import Key from '../../components/Key';
 import useActing from '../../useActing';
 import useOpenSheet from '../../useOpenSheet';
 import usePlayingGame from '../usePlayingGame';
@@ -35,7 +36,9 @@ export default function ScoreSheet({gameId, onClose}) {
         onChange={scored ? setResult : finish}
       />
       {scored && (
-        <Action
+        <Key
+          large
+          tone="felt"
           label={
             result.winner
               ? t('board.score.save', {score: scores.join('–')})
@@ -46,10 +49,9 @@ export default function ScoreSheet({gameId, onClose}) {
         />
       )}
       {actor.role !== 'player' && (
-        <Action
-          kind="text"
+        <Row
           icon="dots-horizontal"
-          label={t('board.court.menu')}
+          title={t('board.court.menu')}
           onPress={() => openSheet('court', {courtNumber})}
         />
       )}

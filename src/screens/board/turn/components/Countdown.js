@@ -1,17 +1,17 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import PixelText from '../../../../components/PixelText';
-import useNow from '../../../../components/useNow';
-import {boardNow} from '../../../../sync';
 import {useColors} from '../../../../theme';
+import useSecond from '../../useSecond';
 import {clockText} from '../../wording';
 import {useBannerStyles} from '../styles/banner';
 
 // Stands at its full time until `from`.
-export default function Countdown({from, deadline, wide}) {
+function Countdown({from, deadline, wide}) {
   const {t} = useTranslation();
   const styles = useBannerStyles();
   const {onBrass} = useColors();
-  const time = clockText(deadline - Math.max(from, useNow(250, boardNow)));
+  const time = clockText(deadline - Math.max(from, useSecond()));
   return (
     <PixelText
       role="timer"
@@ -24,3 +24,5 @@ export default function Countdown({from, deadline, wide}) {
     </PixelText>
   );
 }
+
+export default memo(Countdown);

@@ -1,4 +1,4 @@
-import {Fragment} from 'react';
+import {Fragment, useCallback} from 'react';
 import {View} from 'react-native';
 import {labelOf, pickOptions} from '../../../../../rules/index.js';
 import PixelText from '../../../../components/PixelText';
@@ -21,8 +21,10 @@ export default function PickLine({board, picking, wide, width}) {
   const letter = wide ? 32 : 14;
   const count = 2 * turn.sideA.length;
   const placeWidth = (width - 2 * letter - (count + 1) * LINE_GAP) / count;
-  const press = (side, id) =>
-    id ? toggle(id) : useAim.setState({turnId: turn.id, side});
+  const press = useCallback(
+    (side, id) => (id ? toggle(id) : useAim.setState({turnId: turn.id, side})),
+    [toggle, turn.id],
+  );
 
   return (
     <View style={styles.line}>
@@ -39,6 +41,7 @@ export default function PickLine({board, picking, wide, width}) {
           {turn[`side${side}`].map((id, index, ids) => (
             <Place
               key={index}
+              id={id}
               side={side}
               label={id && labelOf(board, id)}
               isNext={
@@ -48,7 +51,7 @@ export default function PickLine({board, picking, wide, width}) {
               width={placeWidth}
               onPress={
                 picking && !fixed.some(option => option.id === id)
-                  ? () => press(side, id)
+                  ? press
                   : undefined
               }
             />

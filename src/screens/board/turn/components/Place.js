@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {Text} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import Tap from '../../../../components/Tap';
@@ -6,7 +7,7 @@ import Name from '../../components/Name';
 import {usePlaceStyles} from '../styles/place';
 
 // A tap empties a filled place, or makes an empty one the next to be filled.
-export default function Place({side, label, isNext, wide, width, onPress}) {
+function Place({id, side, label, isNext, wide, width, onPress}) {
   const {t} = useTranslation();
   const styles = usePlaceStyles();
   const colors = useColors();
@@ -23,7 +24,7 @@ export default function Place({side, label, isNext, wide, width, onPress}) {
         label ? styles[side] : [styles.empty, styles[`empty${side}`]],
         isNext && styles.next,
       ]}
-      onPress={onPress}>
+      onPress={() => onPress(side, id)}>
       {label ? (
         <Name
           label={label}
@@ -42,3 +43,5 @@ export default function Place({side, label, isNext, wide, width, onPress}) {
     </Tap>
   );
 }
+
+export default memo(Place);

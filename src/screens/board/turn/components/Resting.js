@@ -20,7 +20,7 @@ export default function Resting({board, width}) {
           <Headline
             {...words}
             wide={wide}
-            room={wide ? width / 2 : width - 24}
+            room={wide ? width / 2 : width - 88}
             inks={{kicker: colors.brass, text: colors.onWood}}
           />
         </View>
@@ -30,7 +30,7 @@ export default function Resting({board, width}) {
           </Text>
         ) : null}
       </View>
-      {wide && <SportArt sport={board.sport} size={112} />}
+      <SportArt sport={board.sport} size={wide ? 112 : 56} />
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import {CORNER, themedStyles} from '../../../../theme';
+import {cropped} from '../../styles/cropped';
 
 export const useBannerStyles = themedStyles(colors => ({
   banner: {flexGrow: 1, borderRadius: CORNER},
@@ -32,7 +33,7 @@ export const useBannerStyles = themedStyles(colors => ({
   last: {fontSize: 13, color: colors.onWoodMuted},
   wideLast: {fontSize: 18},
   countdown: {minWidth: 48, textAlign: 'center'},
-  wideCountdown: {minWidth: 140, lineHeight: 64, textAlign: 'center'},
+  wideCountdown: {minWidth: 140, ...cropped(72, 64), textAlign: 'center'},
   keys: {flexDirection: 'row', gap: 4},
   narrowKey: {flexGrow: 1, flexShrink: 1, paddingHorizontal: 4},
   start: {maxWidth: 96},
