@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {seeQueue} from '../board/moves.js';
-import {openNight} from '../board/night.js';
+import {PIN, openNight} from '../board/night.js';
 import {
   agree,
   button,
@@ -14,7 +14,6 @@ import {
 import {signInThrough} from '../support/signIn.js';
 import {useStage} from '../support/stage.js';
 import {
-  PIN,
   closeSheet,
   closed,
   givePin,
@@ -31,9 +30,7 @@ const stage = useStage();
 
 async function lockedTablet(options) {
   const night = await openNight(stage, {players: 2});
-  const tablet = await night.tablet(options);
-  await startBoardMode(tablet);
-  return {night, tablet};
+  return {night, tablet: await night.boardTablet(options)};
 }
 
 async function expectHome(page) {
@@ -64,13 +61,10 @@ test('board mode holds the app on its board across reloads and links, until the 
   await expectHome(tablet);
 });
 
-test('the PIN opens the tools, which lock again by themselves', async () => {
-  const night = await openNight(stage, {players: 2});
-  const tablet = await night.tablet();
+test('the PIN opens the tools, which lock and close again by themselves', async () => {
+  const {tablet} = await lockedTablet();
   await tablet.clock.install();
-  await tablet.goto(`/history/${night.id}`);
-  await tablet.goto(`/board/${night.id}`);
-  await startBoardMode(tablet);
+  await tablet.reload();
   await tap(await unlockTools(tablet), 'Participants');
   await tablet.clock.fastForward(40000);
   await tapRow(tablet, 'Ana');
@@ -80,6 +74,8 @@ test('the PIN opens the tools, which lock again by themselves', async () => {
   await tablet.clock.fastForward(60000);
   await seeNo(tablet, /Participants|Host tools are unlocked/);
   await see(await openTools(tablet), 'Unlock with the PIN');
+  await tablet.clock.fastForward(90000);
+  await closed(tablet, 'Host tools');
 });
 
 test('wrong PINs lock the keypad, and an e-mailed code sets a new one', async () => {
@@ -116,7 +112,7 @@ test('wrong PINs lock the keypad, and an e-mailed code sets a new one', async ()
 test('the PIN leaves a board whose session was deleted under an open sheet', async () => {
   const {night, tablet} = await lockedTablet();
   await openTools(tablet);
-  await night.host.delete(`/sessions/${night.id}`);
+  await night.host.delete(`/sessions/${night.id}?withResults=true`);
   await see(tablet, 'This device is still in board mode');
   await tap(tablet, 'Leave board mode');
   await givePin(tablet);
@@ -143,4 +139,42 @@ test('another account that signs in on a locked tablet gets its own app', async 
   await tablet.goto(`/board/${night.id}`);
   await seeQueue(tablet, ['Ana', 'Ben']);
   assert.equal(await button(tablet, 'Host tools').count(), 0);
+});
+
+test('starting board mode also locks a tab that was already open', async () => {
+  const night = await openNight(stage, {players: 2});
+  const tablet = await stage.open(night.host, `/session/${night.id}`);
+  const otherTab = await tablet.context().newPage();
+  await otherTab.goto('/settings');
+  await see(otherTab, 'Sign out');
+  await tablet.bringToFront();
+  await tapRow(tablet, 'Board');
+  await startBoardMode(tablet);
+  await seeQueue(otherTab, ['Ana', 'Ben']);
+  await seeNo(otherTab, 'Sign out');
+  await night.until(board => board.boardStatus === 'reachable');
+});
+
+// Loopback counts as secure, and Playwright's own calls count as a tap.
+function standInForBrowser() {
+  const fix = (owner, name, value) =>
+    Object.defineProperty(owner, name, {value});
+  fix(window, 'isSecureContext', false);
+  fix(navigator, 'userActivation', {hasBeenActive: false});
+  fix(navigator.wakeLock, 'request', async kind => {
+    window.keptAwake = kind;
+  });
+}
+
+test('a browser is told what HTTPS adds, asked for a tap, and kept awake', async () => {
+  const night = await openNight(stage, {players: 2});
+  const tablet = await night.tablet();
+  await tablet.addInitScript(standInForBrowser);
+  await tablet.reload();
+  await tapRow(await openTools(tablet), 'Start board mode');
+  await see(tablet, 'With HTTPS the board would stay awake');
+  await tablet.keyboard.type(PIN + PIN);
+  await tap(tablet, 'Turn sound on');
+  await seeNo(tablet, 'The browser needs a tap');
+  assert.equal(await tablet.evaluate(() => window.keptAwake), 'screen');
 });

@@ -16,7 +16,7 @@ import {
 
 const stage = useStage();
 
-test('a code and a name at the tablet put a player at the tail on every device', async () => {
+test('a code and a name at the tablet put a player at the tail on every device', async t => {
   const night = await openNight(stage, {
     players: ['Ana', 'Sam Lee'],
     phones: ['Ana', 'Zoë Müller'],
@@ -29,9 +29,11 @@ test('a code and a name at the tablet put a player at the tail on every device',
   const door = sheet(tablet, 'Check in');
 
   await checkInAtDoor(tablet, night.code, '  zoe  MULLER ');
+  const enteredAt = Date.now();
+  await seeQueue(phone, ['Ana', 'Sam Lee', 'Zoë Müller']);
+  t.diagnostic(`The phone showed it after ${Date.now() - enteredAt} ms`);
   await see(door, 'Zoë Müller is checked in');
   await see(door, 'Number 3 in the queue');
-  await seeQueue(phone, ['Ana', 'Sam Lee', 'Zoë Müller']);
   assert.equal((await night.board()).queue[2], night.idOf('Zoë Müller'));
 
   await tablet.keyboard.type(night.code);

@@ -1,6 +1,5 @@
-import {agree, button, field, see, tap} from '../support/actions.js';
-
-export const PIN = '2580';
+import {PIN} from '../board/night.js';
+import {button, field, see, tap} from '../support/actions.js';
 
 export const sheet = (page, name) =>
   page.getByRole('dialog', {name, exact: true});
@@ -30,12 +29,9 @@ export async function closeSheet(page, name) {
   await closed(page, name);
 }
 
-export async function startBoardMode(page, {takingOver = false} = {}) {
+export async function startBoardMode(page) {
   await tapRow(await openTools(page), 'Start board mode');
   await typeCode(sheet(page, 'Board mode'), PIN + PIN);
-  if (takingOver) {
-    await agree(page, 'Take over');
-  }
   await closed(page, 'Board mode');
   await button(page, 'Back').waitFor({state: 'detached'});
 }

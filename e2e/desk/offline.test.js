@@ -10,7 +10,6 @@ import {
   givePin,
   installed,
   scoresOn,
-  startBoardMode,
   tapRow,
 } from './moves.js';
 import {openWifi} from './wifi.js';
@@ -23,9 +22,8 @@ async function twoGames(t, options) {
   await night.startGame();
   await night.startGame();
   const wifi = await openWifi(t, stage);
-  const tablet = await night.tablet({...wifi.via, ...options});
+  const tablet = await night.boardTablet({...wifi.via, ...options});
   const phone = await night.phone(night.users.Ana);
-  await startBoardMode(tablet);
   return {night, wifi, tablet, phone};
 }
 
@@ -88,8 +86,7 @@ test('check-in, guests, timers, scores, undo and tiers all work with no network'
   });
   await night.send('join', {}, night.users.Zoe);
   const wifi = await openWifi(t, stage);
-  const tablet = await night.tablet(wifi.via);
-  await startBoardMode(tablet);
+  const tablet = await night.boardTablet(wifi.via);
   wifi.cut();
 
   await openPeg(tablet, 'Ana');
@@ -102,6 +99,7 @@ test('check-in, guests, timers, scores, undo and tiers all work with no network'
   await tap(tablet, 'Check in');
   await checkInAtDoor(tablet, night.code, 'zoe');
   await checkInAtDoor(tablet, night.code, 'Kofi');
+  await tap(tablet, 'New guest: Kofi');
   await closeSheet(tablet, 'Check in');
   await court(tablet, 1)
     .and(tablet.getByLabel(/playing/))

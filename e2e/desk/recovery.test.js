@@ -17,7 +17,6 @@ import {
   openTools,
   scoresOn,
   sheet,
-  startBoardMode,
   tapRow,
   typeCode,
   watchFor,
@@ -30,8 +29,7 @@ async function gameOnWifi(t, settings) {
   const night = await openNight(stage, {players: 6, ...settings});
   const game = await night.startGame();
   const wifi = await openWifi(t, stage);
-  const tablet = await night.tablet(wifi.via);
-  await startBoardMode(tablet);
+  const tablet = await night.boardTablet(wifi.via);
   return {night, game, wifi, tablet};
 }
 
@@ -78,7 +76,9 @@ test('two tabs share one outbox, and each result is stored once', async t => {
   await second.goto(`/board/${night.id}`);
   await court(second, 2).waitFor();
   wifi.cut();
+  await first.bringToFront();
   await score(first, 1, 'A', 17);
+  await second.bringToFront();
   await score(second, 2, 'B', 9);
   for (const tab of [first, second]) {
     await see(tab, 'Offline · 2 pending');

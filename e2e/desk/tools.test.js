@@ -2,25 +2,25 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {banner, court, seeQueue} from '../board/moves.js';
 import {openNight} from '../board/night.js';
-import {agree, checkbox, field, radio, see, tap} from '../support/actions.js';
-import {useStage} from '../support/stage.js';
 import {
-  closed,
-  openTools,
-  sheet,
-  startBoardMode,
-  tapRow,
-  unlockTools,
-} from './moves.js';
+  agree,
+  checkbox,
+  field,
+  radio,
+  see,
+  seeNo,
+  tap,
+} from '../support/actions.js';
+import {useStage} from '../support/stage.js';
+import {closed, openTools, sheet, tapRow, unlockTools} from './moves.js';
 
 const stage = useStage();
 
 test('the host changes the night from behind the PIN, and ends it on every phone', async () => {
   const night = await openNight(stage, {players: 4, phones: ['Ana']});
   await night.startGame();
-  const tablet = await night.tablet();
+  const tablet = await night.boardTablet();
   const phone = await night.phone(night.users.Ana);
-  await startBoardMode(tablet);
   const tools = await unlockTools(tablet);
   await see(tools, night.code);
 
@@ -50,6 +50,8 @@ test('the host changes the night from behind the PIN, and ends it on every phone
   await agree(tablet, 'End the night');
   await see(phone, 'The session has ended');
   await see(tablet, 'This device is still in board mode');
+  await tap(tablet, 'Leave board mode');
+  await seeNo(tablet, 'This device is still in board mode');
 });
 
 test('a guest is added with all their details, and told apart from a namesake', async () => {

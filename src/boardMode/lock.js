@@ -1,12 +1,12 @@
-import {AppState} from 'react-native';
 import {getAccount, useAccount} from '../api/account';
 import {storedState} from '../settings/storedState';
+import sharedByTabs from './sharedByTabs';
 
 const NO_LOCK = {sessionId: null, userId: null, pin: null};
 
 // While it is set, that account sees that board alone. The PIN is kept as typed:
 // four digits survive no hash, and the account's token lies in the same storage.
-export const useBoardLock = storedState('boardLock', NO_LOCK);
+export const useBoardLock = sharedByTabs(storedState('boardLock', NO_LOCK));
 
 export const lockTo = (sessionId, pin) =>
   useBoardLock.setState({sessionId, pin, userId: getAccount().user.id});
@@ -18,6 +18,3 @@ export function useLockedSession() {
   const userId = useAccount()?.user.id;
   return useBoardLock(lock => (lock.userId === userId ? lock.sessionId : null));
 }
-
-// A browser tab that was already open obeys a lock made in another.
-AppState.addEventListener('change', () => useBoardLock.persist.rehydrate());

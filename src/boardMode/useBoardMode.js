@@ -1,18 +1,20 @@
 import {useTranslation} from 'react-i18next';
 import {confirm} from '../components/confirm';
-import {useBoardControl, useSyncStatus, useViewer} from '../sync';
+import {useBoard, useBoardControl, useSyncStatus, useViewer} from '../sync';
 import {liftLock, lockTo} from './lock';
 import {closeTools} from './tools';
 import useHostRights from './useHostRights';
 import useSessionId from './useSessionId';
 
 // Into and out of board mode. Each step resolves to whether it happened.
+// `isOn` is whether there is still a night to run.
 export default function useBoardMode() {
   const {t} = useTranslation();
   const sessionId = useSessionId();
   const {isBoard, hasBoardDevice, readOnly} = useViewer();
   const {takeOver, handBack, resume} = useBoardControl();
   const online = useSyncStatus(status => status.connection === 'online');
+  const isOn = useBoard(board => Boolean(board) && board.state !== 'ended');
   const {unlock} = useHostRights();
 
   const ask = name =>
@@ -39,7 +41,7 @@ export default function useBoardMode() {
     if (!(await unlock())) {
       return false;
     }
-    const stillBoard = isBoard && !(online && (await handBack()));
+    const stillBoard = isBoard && isOn && !(online && (await handBack()));
     if (stillBoard && !(await ask('leaveOffline'))) {
       return false;
     }
@@ -52,6 +54,7 @@ export default function useBoardMode() {
   }
 
   return {
+    isOn,
     start,
     leave,
     becomeBoard,

@@ -1,12 +1,13 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {OPEN_LOCK, lockSecondsLeft, tryCode} from '../../../rules/index.js';
+import sharedByTabs from '../../boardMode/sharedByTabs';
 import {storedState} from '../../settings/storedState';
 import useNow from '../useNow';
 import Keypad from './Keypad';
 
 // Wrong tries by keypad name. They are stored, so a restart lifts no lockout.
-const useTries = storedState('keypadTries', {});
+const useTries = sharedByTabs(storedState('keypadTries', {}));
 
 export const forgetTries = name => useTries.setState({[name]: OPEN_LOCK});
 

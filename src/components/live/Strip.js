@@ -6,7 +6,7 @@ import {layout} from '../styles/layout';
 import useAnnouncement from '../useAnnouncement';
 import {stripStyles} from './styles/strip';
 
-// The ground, the words and the icon.
+// The ground, the detail, and the title with its icon.
 const TONES = {
   notice: ['woodRaised', 'onWood', 'brass'],
   good: ['primaryContainer', 'onPrimaryContainer', 'onPrimaryContainer'],
@@ -29,7 +29,7 @@ export default function Strip({tone = 'notice', icon, title, detail, action}) {
           <Text
             role="status"
             variant="titleMedium"
-            style={[stripStyles.title, {color}]}>
+            style={[stripStyles.title, {color: accent}]}>
             {title}
           </Text>
           {detail ? <Text style={{color}}>{detail}</Text> : null}

@@ -6,12 +6,14 @@ import PinSheet from './components/PinSheet';
 import SoundStrip from './components/SoundStrip';
 import ToolsOpenStrip from './components/ToolsOpenStrip';
 import WayOutStrip from './components/WayOutStrip';
+import useStayInApp from './useStayInApp';
 
 export default function BoardModeEffects() {
   const isLocked = Boolean(useLockedSession());
   const {isBoard} = useViewer();
   const {closesAt, answer} = useTools();
   useKeepAwake(isBoard || isLocked);
+  useStayInApp(isLocked);
   return (
     <>
       {isBoard && <SoundStrip />}

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {keepToolsOpen} from '../../../boardMode/tools';
 import useHostRights from '../../../boardMode/useHostRights';
+import useIdleClose from '../../../boardMode/useIdleClose';
 import TouchWatcher from '../../../components/live/TouchWatcher';
 import GuestForm from '../../../components/people/GuestForm';
 import Sheet from '../../../components/Sheet';
@@ -26,13 +27,20 @@ export default function HostTools({onClose}) {
   // The tools may lock again while the settings are showing.
   const page = asked === 'settings' && !canManage ? 'menu' : asked;
   const Page = PAGES[page];
+  const stir = useIdleClose(onClose);
+
+  function atWork() {
+    stir();
+    keepToolsOpen();
+  }
+
   return (
     <Sheet
       key={page}
       title={t(`desk.tools.pages.${page}`)}
       onBack={page === 'menu' ? undefined : () => setPage('menu')}
       onClose={onClose}>
-      <TouchWatcher style={layout.stack} onTouch={keepToolsOpen}>
+      <TouchWatcher style={layout.stack} onTouch={atWork}>
         <Page onOpen={setPage} onDone={onClose} />
       </TouchWatcher>
     </Sheet>

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useBoardLock} from '../../../../boardMode/lock';
+import useIdleClose from '../../../../boardMode/useIdleClose';
 import Action from '../../../../components/Action';
 import GuardedKeypad, {
   forgetTries,
@@ -14,6 +15,8 @@ export default function PinSheet({onAnswer}) {
   const {t} = useTranslation();
   const pin = useBoardLock(lock => lock.pin);
   const [step, setStep] = useState('ask');
+  // An e-mail may take a while, so only the first step gives up.
+  useIdleClose(() => step === 'ask' && onAnswer(false));
 
   function replace(newPin) {
     useBoardLock.setState({pin: newPin});

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import useBoardMode from '../../../../boardMode/useBoardMode';
 import Strip from '../../../../components/live/Strip';
 import useLasting from '../../../../components/live/useLasting';
-import {useBoard, useViewer} from '../../../../sync';
+import {useViewer} from '../../../../sync';
 
 const SETTLING_MS = 1500;
 
@@ -11,9 +11,8 @@ const SETTLING_MS = 1500;
 export default function WayOutStrip() {
   const {t} = useTranslation();
   const {isBoard, readOnly} = useViewer();
-  const isOn = useBoard(board => Boolean(board) && board.state !== 'ended');
+  const {isOn, leave} = useBoardMode();
   const isIdle = useLasting(!(isOn && (isBoard || readOnly)), SETTLING_MS);
-  const {leave} = useBoardMode();
   return (
     isIdle && (
       <Strip

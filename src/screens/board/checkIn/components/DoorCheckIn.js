@@ -2,30 +2,25 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {keepToolsOpen} from '../../../../boardMode/tools';
 import useHostRights from '../../../../boardMode/useHostRights';
+import useIdleClose from '../../../../boardMode/useIdleClose';
 import Action from '../../../../components/Action';
 import GuardedKeypad from '../../../../components/keypad/GuardedKeypad';
 import TouchWatcher from '../../../../components/live/TouchWatcher';
 import Sheet from '../../../../components/Sheet';
 import {layout} from '../../../../components/styles/layout';
-import {useBoard, useViewer} from '../../../../sync';
-import useIdle from '../useIdle';
+import {useBoard} from '../../../../sync';
 import NameStep from './NameStep';
 import Welcome from './Welcome';
-
-// Longer than a lockout, so that its countdown is seen to the end.
-const IDLE_MS = 90000;
 
 // Code, name, and back to the keypad for the next in line. A host may skip the
 // code and stay on the names.
 export default function DoorCheckIn({onClose}) {
   const {t} = useTranslation();
   const code = useBoard(board => board.checkInCode);
-  const {isBoard} = useViewer();
   const {canManage} = useHostRights();
   const [admittedBy, setAdmittedBy] = useState(null);
   const [lastIn, setLastIn] = useState(null);
-  // Left open, the sheet would hide the courts from the whole hall.
-  const stir = useIdle(IDLE_MS, () => isBoard && onClose());
+  const stir = useIdleClose(onClose);
   const byHost = admittedBy === 'host' && canManage;
 
   function onCheckedIn(attendanceId) {

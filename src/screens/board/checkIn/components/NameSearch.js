@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {View} from 'react-native';
 import {useTranslation} from 'react-i18next';
-import {searchNames} from '../../../../../rules/index.js';
+import {matchNames, searchNames} from '../../../../../rules/index.js';
 import {MAX_NAME_LENGTH} from '../../../../../rules/input/fields.js';
 import Action from '../../../../components/Action';
 import Note from '../../../../components/Note';
@@ -19,16 +19,18 @@ export default function NameSearch({onChoose}) {
   const {t} = useTranslation();
   const styles = useNameStyles();
   const [text, setText] = useState('');
-  const {matches, guestName} = searchNames(useBoard(), text);
+  const board = useBoard();
+  const {matches, guestName} = searchNames(board, text);
   // Those already here show only to someone who types their name.
   const offered = matches.filter(match => guestName || !isHere(match.status));
-  const addGuest = () => onChoose({name: guestName});
+  const expected = matches.filter(match => match.status === 'joined').length;
 
-  function chooseTheOnlyOne() {
-    if (offered.length === 1) {
-      onChoose(offered[0]);
-    } else if (offered.length === 0 && guestName) {
-      addGuest();
+  // The same key puts a keyboard away, so it never guesses from part of a name.
+  function chooseExactMatch() {
+    const [{id}] = matchNames(board, [text]);
+    const match = matches.find(each => each.id === id);
+    if (match) {
+      onChoose(match);
     }
   }
 
@@ -38,9 +40,9 @@ export default function NameSearch({onChoose}) {
         label={t('desk.checkIn.yourName')}
         value={text}
         maxLength={MAX_NAME_LENGTH}
-        autoFocus={offered.length === 0 || offered.length > MOST_SHOWN}
+        autoFocus={expected === 0 || expected > MOST_SHOWN}
         onChangeText={setText}
-        onSubmitEditing={chooseTheOnlyOne}
+        onSubmitEditing={chooseExactMatch}
         {...NAME_INPUT}
       />
       <View style={styles.results}>
@@ -54,7 +56,7 @@ export default function NameSearch({onChoose}) {
             kind={offered.length > 0 ? 'plain' : 'main'}
             icon="account-plus"
             label={t('desk.checkIn.asGuest', {name: guestName})}
-            onPress={addGuest}
+            onPress={() => onChoose({name: guestName})}
           />
         ) : (
           <Note>

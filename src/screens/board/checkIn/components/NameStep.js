@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {namesakesOf, statusOf} from '../../../../../rules/index.js';
+import {namesakesOf, playerOf} from '../../../../../rules/index.js';
 import {newId} from '../../../../device/ids';
 import {useGetBoard, useSend} from '../../../../sync';
 import ArrivalDetails from './ArrivalDetails';
@@ -28,8 +28,11 @@ export default function NameStep({onCheckedIn}) {
 
   function choose(person) {
     const board = getBoard();
-    const isNew = !person.id || statusOf(board, person.id) === 'absent';
-    const nickname = isNew && namesakesOf(board, person.name).length > 0;
+    const player = person.id ? playerOf(board, person.id) : undefined;
+    const nickname =
+      !player?.nickname &&
+      !player?.checkedInAt &&
+      namesakesOf(board, person.name, person.id).length > 0;
     const gender = !person.id && NEEDS_GENDER.includes(board.format);
     if (nickname || gender) {
       setAsked({person, nickname, gender});

@@ -3,16 +3,15 @@ import {useLockedSession} from '../../../../boardMode/lock';
 import useBoardMode from '../../../../boardMode/useBoardMode';
 import useHostRights from '../../../../boardMode/useHostRights';
 import Row from '../../../../components/Row';
-import {useBoard, useViewer} from '../../../../sync';
+import {useViewer} from '../../../../sync';
 
 // Which device runs the night: this one, another, or the server.
 export default function DeviceRows({onOpen, onDone}) {
   const {t} = useTranslation();
   const isLocked = Boolean(useLockedSession());
   const {isBoard, hasBoardDevice} = useViewer();
-  const isOver = useBoard(board => board.state === 'ended');
   const {unlock} = useHostRights();
-  const {leave, becomeBoard, giveToServer} = useBoardMode();
+  const {isOn, leave, becomeBoard, giveToServer} = useBoardMode();
 
   const row = (name, icon, onPress) => (
     <Row
@@ -29,16 +28,14 @@ export default function DeviceRows({onOpen, onDone}) {
     <>
       {isLocked &&
         row('leave', 'exit-to-app', async () => (await leave()) && onDone())}
-      {!isLocked &&
-        !isOver &&
-        row('start', 'tablet', () => onOpen('boardMode'))}
+      {!isLocked && isOn && row('start', 'tablet', () => onOpen('boardMode'))}
       {hasBoardDevice &&
         !isBoard &&
-        !isOver &&
+        isOn &&
         row('takeOver', 'swap-horizontal', thenClose(becomeBoard))}
       {hasBoardDevice &&
         !isLocked &&
-        !isOver &&
+        isOn &&
         row('handBack', 'cloud-outline', thenClose(giveToServer))}
     </>
   );
