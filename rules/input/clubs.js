@@ -11,7 +11,7 @@ export const newVenue = z.object({
   postcode: optionalLine(MAX_POSTCODE_LENGTH),
 });
 
-export const newClub = z.object({
+const club = z.object({
   name,
   sports: z
     .array(z.enum(SPORTS))
@@ -20,6 +20,8 @@ export const newClub = z.object({
   venueId: id,
 });
 
-export const clubChanges = newClub.extend({accepting: z.boolean()}).partial();
+export const newClub = club.extend({id: id.optional()});
+
+export const clubChanges = club.extend({accepting: z.boolean()}).partial();
 
 export const newOwner = z.object({userId: id});

@@ -87,6 +87,7 @@ export const levelRange = z
 
 export const newSession = z
   .object({
+    id: id.optional(),
     clubId: id.nullish(),
     ...settings,
     ...time,

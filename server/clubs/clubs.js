@@ -5,13 +5,17 @@ import {clubTarget, dropFollowers} from '../follows/follows.js';
 import {announceClub} from '../follows/reopenings.js';
 import {newId} from '../ids.js';
 import {deleteNights, stopComingNights} from '../sessions/cancel.js';
+import {isRepeat} from '../sessions/isRepeat.js';
 import {venueById} from '../venues/venues.js';
 import {addMember} from './members.js';
 
-export function createClub({db, clock}, ownerId, {name, sports, venueId}) {
-  const id = newId();
+export function createClub({db, clock}, ownerId, input) {
+  const {id = newId(), name, sports, venueId} = input;
   const createdAt = isoNow(clock);
   return db.transaction().execute(async transaction => {
+    if (await isRepeat(transaction, 'clubs', id, 'ownerId', ownerId)) {
+      return id;
+    }
     await venueById(transaction, venueId);
     await transaction
       .insertInto('clubs')

@@ -50,6 +50,18 @@ test('a new club is its maker’s, and only hosts change it or add to it', async
   assert.deepEqual(await ok(player.get('/me/clubs')), {clubs: []});
 });
 
+test('a retried create with the same id makes one club, and the id is nobody else’s', async t => {
+  const {addClub, host, player} = await openTown(t);
+  const club = await addClub({id: 'made-by-the-form'});
+  assert.deepEqual(await addClub({id: club.id}), club);
+  await refused(player.post('/clubs', club), 409, 'id_taken');
+  const {clubs} = await ok(host.get('/me/clubs'));
+  assert.deepEqual(
+    clubs.map(({id}) => id),
+    ['made-by-the-form'],
+  );
+});
+
 test('a closed club keeps newcomers out, and its members still join', async t => {
   const {api, addSession, host, player, url, clubId} = await withClub(t);
   const night = `/sessions/${(await addSession({clubId})).id}`;

@@ -30,6 +30,14 @@ export const newNight = (venue, columns) => ({
   ...columns,
 });
 
+export const hasNights = (db, seriesId) =>
+  db
+    .selectFrom('sessions')
+    .select('id')
+    .where('seriesId', '=', seriesId)
+    .limit(1)
+    .executeTakeFirst();
+
 // Makes the nights that are due, within the caller's transaction. Those that
 // passed while the server was off are skipped.
 export async function extendSeries(transaction, series, now) {

@@ -1,6 +1,7 @@
 import {Refusal} from '../../rules/refusals/index.js';
 import {toIso} from '../../rules/sessions/calendar.js';
 import {dropFollowers, sessionTarget} from '../follows/follows.js';
+import {hasNights} from '../series/nights.js';
 import {nightsInScope, reachesSeries} from '../series/scope.js';
 import {mayHoldResults} from './played.js';
 
@@ -12,13 +13,7 @@ async function deleteNight(transaction, night) {
     .where('targetType', '=', 'session')
     .where('targetId', '=', night.id)
     .execute();
-  const sibling = await transaction
-    .selectFrom('sessions')
-    .select('id')
-    .where('seriesId', '=', night.seriesId)
-    .limit(1)
-    .executeTakeFirst();
-  if (!sibling) {
+  if (!(await hasNights(transaction, night.seriesId))) {
     await dropFollowers(transaction, sessionTarget(night));
   }
 }

@@ -1,8 +1,10 @@
+import {Refusal} from '../../rules/refusals/index.js';
 import {addDays} from '../../rules/sessions/calendar.js';
 import {hostedClub} from '../clubs/find.js';
 import {newId} from '../ids.js';
-import {extendSeries, newNight} from '../series/nights.js';
+import {extendSeries, hasNights, newNight} from '../series/nights.js';
 import {venueById} from '../venues/venues.js';
+import {isRepeat} from './isRepeat.js';
 import {clockFromInput, columnsFromInput} from './localTime.js';
 import {settingColumns} from './settings.js';
 
@@ -20,16 +22,28 @@ async function startSeries(transaction, first, clock, now) {
   await extendSeries(transaction, series, now);
 }
 
+// Follows name a session or a series by one id, so this one would gain that series' followers.
+async function refuseSeriesId(db, id) {
+  if (await hasNights(db, id)) {
+    throw new Refusal('id_taken');
+  }
+}
+
 // Answers with the id of the session, or of a series' first night.
 export function createSession({db, clock}, hostId, input) {
   return db.transaction().execute(async transaction => {
-    const {clubId = null, repeat} = input;
+    const {id = newId(), clubId = null, repeat} = input;
+    if (await isRepeat(transaction, 'sessions', id, 'hostId', hostId)) {
+      return id;
+    }
+    await refuseSeriesId(transaction, id);
     if (clubId) {
       await hostedClub(transaction, clubId, hostId);
     }
     const venue = await venueById(transaction, input.venueId);
     const time = columnsFromInput(input, venue.timeZone);
     const night = newNight(venue, {
+      id,
       clubId,
       hostId,
       ...settingColumns(input),

@@ -71,6 +71,21 @@ test('a bad session is refused with its cause', async t => {
   assert.deepEqual((await search()).sessions, []);
 });
 
+test('a retried create with the same id makes one series, and the id is nobody else’s', async t => {
+  const {addSession, draft, player, search} = await openTown(t);
+  const fields = {id: 'made-by-the-form', repeat: 'weekly'};
+  const [first, again] = await Promise.all([
+    addSession(fields),
+    addSession(fields),
+  ]);
+  assert.equal(first.id, fields.id);
+  assert.deepEqual(again, first);
+  for (const id of [first.id, first.seriesId]) {
+    await refused(player.post('/sessions', draft({id})), 409, 'id_taken');
+  }
+  assert.equal((await search()).sessions.length, 1);
+});
+
 test('a session may run past midnight when that is said', async t => {
   const {addSession} = await openTown(t);
   const session = await addSession({end: '00:30', endsNextDay: true});
