@@ -128,6 +128,7 @@ test('a full disk on the server is no verdict: the ops wait, in order', async t 
 test('an action that the device cannot store is refused at once and not shown', async t => {
   const hall = await hallFor(t, {guests: 0});
   const tablet = await hall.tablet();
+  await hall.wait(1000);
   tablet.storage.isFull = true;
   assert.equal(tablet.send('addGuest', guest(1)), false);
   assert.deepEqual(
