@@ -156,6 +156,23 @@ test('Home and Discover open from their last results when the server is out of r
   await seeNo(page, /min ago/);
 });
 
+test('when the search for a newly chosen place fails, the old place’s results go', async () => {
+  const page = await openAsNewcomer('/discover', standingAt(TOWNS.edinburgh));
+  await seeListed(page, ['Leith Shuttlers', 'Currie School']);
+  await page.route(
+    url => url.pathname === '/sessions',
+    route => route.abort(),
+  );
+  await item(page, 'Change place').click();
+  await findPlace(page, 'LS12 3HB');
+  await see(page, 'Check your connection');
+  await seeNo(page, 'Leith Shuttlers');
+
+  await page.unrouteAll();
+  await tap(page, 'Retry');
+  await seeListed(page, ['Armley Centre']);
+});
+
 test('a late answer for an earlier place never replaces the newer one', async () => {
   let hold;
   const held = new Promise(resolve => (hold = resolve));

@@ -231,3 +231,30 @@ test('a club’s sport and venue carry over, so its session takes four taps', as
   );
   assert.notEqual(body.status, 'finished');
 });
+
+test('Retry after a lost answer does not create the session twice', async () => {
+  const town = await townAt(stage, TOWNS.norwich);
+  const club = await town.club('Yare Padel', await town.venue('Yare Courts'), [
+    'padel',
+  ]);
+  const page = await stage.open(
+    town.host,
+    `/session-form?clubId=${club.id}`,
+    IN_BRITAIN,
+  );
+  for (const step of ['Courts and players', 'How games run', 'All set?']) {
+    await next(page, step);
+  }
+  await page.route(
+    '**/sessions',
+    route => route.fetch().then(() => route.abort()),
+    {times: 1},
+  );
+  await tap(page, 'Create session');
+  await tap(page, 'Retry');
+  await page.waitForURL('**/session/*');
+  assert.equal(
+    (await town.host.get(`/clubs/${club.id}`)).body.sessions.length,
+    1,
+  );
+});

@@ -24,10 +24,16 @@ const countMove = by =>
   useWhereabouts.setState(({moves}) => ({moves: moves + by}));
 
 // Cancelled first, so that a slow answer for the old place is never shown.
-onPlaceChange(async () => {
+onPlaceChange(async ({byChoice}) => {
   const nearby = {predicate: query => query.queryKey[2] === NEARBY};
   countMove(1);
   await queryClient.cancelQueries(nearby);
   await queryClient.invalidateQueries(nearby);
+  if (byChoice) {
+    // Whatever could not be fetched again, as when offline, is about the old place.
+    await queryClient.resetQueries({
+      predicate: query => nearby.predicate(query) && query.state.isInvalidated,
+    });
+  }
   countMove(-1);
 });

@@ -27,13 +27,16 @@ export const getPlace = () =>
 export const usePlace = () => best(useWhereabouts(), useSaved());
 export const useSavedPostcode = () => useSaved(state => state.postcode);
 
+// The listener is told whether the user chose the new place.
 export function onPlaceChange(listener) {
   let last = getPlace();
-  function check() {
+  function check(state, before) {
     const place = getPlace();
     if (place?.lat !== last?.lat || place?.lon !== last?.lon) {
       last = place;
-      listener();
+      listener({
+        byChoice: 'postcode' in state || state.chosen !== before.chosen,
+      });
     }
   }
   useWhereabouts.subscribe(check);

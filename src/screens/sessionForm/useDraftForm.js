@@ -5,6 +5,7 @@ import {call} from '../../api/client';
 import useAction from '../../api/useAction';
 import {showToast} from '../../components/toast';
 import useLeaveGuard from '../../components/useLeaveGuard';
+import {newId} from '../../device/ids';
 import {deviceToday} from '../../i18n/dates';
 import {storedState} from '../../settings/storedState';
 import {
@@ -37,6 +38,8 @@ export default function useDraftForm({session, club}) {
   const navigation = useNavigation();
   const [initial] = useState(() => startingDraft(session, club));
   const [draft, setDraft] = useState(initial);
+  // Made here, so that Retry after a lost answer cannot create a second session.
+  const [id] = useState(newId);
   const changes = changesBetween(initial, draft);
   const markSaved = useLeaveGuard(Object.keys(changes).length > 0);
 
@@ -44,7 +47,7 @@ export default function useDraftForm({session, club}) {
     scope =>
       session
         ? call('patch', `/sessions/${session.id}`, {...changes, scope})
-        : call('post', '/sessions', bodyOf(draft)),
+        : call('post', '/sessions', {...bodyOf(draft), id}),
     {
       onSuccess({id: sessionId}) {
         markSaved();

@@ -13,11 +13,14 @@ import Screen from '../../../components/Screen';
 import Section from '../../../components/Section';
 import SportTiles from '../../../components/SportTiles';
 import useLeaveGuard from '../../../components/useLeaveGuard';
+import {newId} from '../../../device/ids';
 
 export default function ClubFields({club, goBackWhenSaved}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const [venue, setVenue] = useState(club?.venue ?? null);
+  // Made here, so that Retry after a lost answer cannot create a second club.
+  const [id] = useState(newId);
   const form = useSchemaForm(newClub, {
     name: club?.name ?? '',
     sports: club?.sports ?? [],
@@ -29,7 +32,7 @@ export default function ClubFields({club, goBackWhenSaved}) {
     input =>
       club
         ? call('patch', `/clubs/${club.id}`, input)
-        : call('post', '/clubs', input),
+        : call('post', '/clubs', {...input, id}),
     {
       onSuccess(saved) {
         markSaved();
