@@ -33,7 +33,7 @@ export {
   togglePick,
 } from './picking/pickList.js';
 export {suggestGame} from './picking/suggestGame.js';
-export {pickWindow, playersShort} from './picking/window.js';
+export {pickWindow, playersShort, windowOf} from './picking/window.js';
 export {pairRequestsFor, partnerOf} from './queue/pairs.js';
 export {waitEstimates} from './queue/waitEstimates.js';
 export {ratingChangesOf} from './ratings/elo.js';

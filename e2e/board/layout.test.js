@@ -129,6 +129,23 @@ test('a tablet shows 6 courts and 12 pegs large, and only the rail ever scrolls'
   assert.equal(await scrolls(pegs), true);
 });
 
+test('a phone shows an ordinary night of four courts without scrolling', async () => {
+  const night = await openNight(stage, {
+    players: 20,
+    courtCount: 4,
+    phones: ['Tom'],
+  });
+  for (let game = 0; game < 3; game++) {
+    await night.startGame();
+  }
+  for (const user of [night.host, night.users.Tom]) {
+    const page = await night.phone(user);
+    await court(page, 4).waitFor();
+    await settled(page);
+    assert.equal(await scrolls(court(page, 4)), false);
+  }
+});
+
 test('the layout check sees each kind of fault', async () => {
   const page = await stage.open(null, '/health');
   await page.setContent(`

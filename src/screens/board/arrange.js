@@ -19,7 +19,7 @@ function pegHeightFor(height, tablet, atSide) {
 }
 
 // Where the rail hangs in a space of this size: at the side of a wide one and
-// the foot of a tall one, with room for the pick window at the least.
+// the foot of a tall one.
 export function arrange({width, height, fontScale}) {
   const growth = Math.min(Math.max(fontScale, 1), MOST_GROWTH);
   const tablet = Math.min(width, height) >= TABLET_FROM;
@@ -33,7 +33,9 @@ export function arrange({width, height, fontScale}) {
     growth,
     atSide,
     railWidth,
-    footHeight: Math.min(4 * (pegHeight + PEG_GAP), height * 0.3),
+    // A small phone gives up a row, to show four courts whole.
+    footRows: height >= 860 * growth ? 4 : 3,
+    mostRows: Math.floor((height * 0.62) / (pegHeight + PEG_GAP)),
     pegWidth: Math.floor(
       (railWidth - 2 * GAP - (columns - 1) * PEG_GAP) / columns,
     ),

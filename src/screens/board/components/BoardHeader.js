@@ -1,9 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import useFetch from '../../../api/useFetch';
 import {useLockedSession} from '../../../boardMode/lock';
 import useSessionId from '../../../boardMode/useSessionId';
 import Header from '../../../components/Header';
 import HeaderAction from '../../../components/HeaderAction';
+import {titleOf} from '../../../components/sessions/sessionText';
 import {useBoard, useViewer} from '../../../sync';
 import useArrangement from '../useArrangement';
 import useOpenSheet from '../useOpenSheet';
@@ -21,7 +23,10 @@ export default function BoardHeader() {
   const sport = useBoard(board => board?.sport);
   const format = useBoard(board => board?.format);
 
+  const session = useFetch(`/sessions/${sessionId}`, {keep: true}).data;
+
   const title = [
+    ...(session && tablet ? [titleOf(session)] : []),
     sport ? t(`common.sports.${sport}`) : t('common.appName'),
     ...(format && tablet ? [t(`common.formats.${format}`)] : []),
   ].join(' · ');

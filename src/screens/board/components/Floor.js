@@ -9,12 +9,13 @@ import {bannerHeight} from '../turn/bannerSize';
 import CallStrip from './CallStrip';
 
 // The banner and the courts, which are sized to fit and scroll where they cannot.
-export default function Floor({arrangement}) {
+export default function Floor({arrangement, myPick}) {
   const styles = useBoardStyles();
   const scroller = useRef(null);
   const [space, setSpace] = useState(null);
-  const {userId} = useViewer();
-  const myPick = useBoard(board => board.turn?.pickerId === userId);
+  const {isOrganiser} = useViewer();
+  const isPegboard = useBoard(board => board.pickMode === 'pegboard');
+  const banner = bannerHeight(space?.width, isOrganiser && isPegboard);
 
   useEffect(() => {
     if (myPick) {
@@ -36,10 +37,10 @@ export default function Floor({arrangement}) {
     <View style={styles.fill} onLayout={measure}>
       {space && (
         <ScrollView ref={scroller} contentContainerStyle={styles.floor}>
-          <TurnBanner width={space.width} />
+          <TurnBanner width={space.width} height={banner} />
           <Courts
             width={space.width}
-            height={space.height - bannerHeight(space.width) - GAP}
+            height={space.height - banner - GAP}
             growth={arrangement.growth}
           />
         </ScrollView>

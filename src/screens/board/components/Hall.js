@@ -1,4 +1,5 @@
 import {View} from 'react-native';
+import {useBoard, useViewer} from '../../../sync';
 import useAnnouncer from '../announce/useAnnouncer';
 import MyPlace from '../myPlace';
 import Rail from '../rail';
@@ -10,15 +11,17 @@ import Floor from './Floor';
 export default function Hall() {
   const styles = useBoardStyles();
   const arrangement = useArrangement();
+  const {userId, isBoard} = useViewer();
+  const myPick = useBoard(board => !isBoard && board.turn?.pickerId === userId);
   useAnnouncer();
   return (
     <View style={[styles.fill, arrangement.atSide && styles.sideBySide]}>
       <View style={styles.pane}>
         <SyncBanner />
         <MyPlace />
-        <Floor arrangement={arrangement} />
+        <Floor arrangement={arrangement} myPick={myPick} />
       </View>
-      <Rail arrangement={arrangement} />
+      <Rail arrangement={arrangement} myPick={myPick} />
     </View>
   );
 }

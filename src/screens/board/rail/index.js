@@ -1,17 +1,22 @@
 import {useState} from 'react';
 import {ScrollView, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
+import {PEG_GAP} from '../arrange';
 import Pegs from './components/Pegs';
 import RailHead from './components/RailHead';
 import {useRailStyles} from './styles/rail';
 
-const RAISED = 2.2;
+// Two pegs a row hold the whole pick window in four.
+const PICKING_ROWS = 4;
 
-export default function Rail({arrangement}) {
+export default function Rail({arrangement, myPick}) {
   const {t} = useTranslation();
   const styles = useRailStyles();
   const [raised, setRaised] = useState(false);
-  const {atSide, tablet, railWidth, footHeight} = arrangement;
+  const {atSide, tablet, railWidth, pegHeight, footRows, mostRows} =
+    arrangement;
+  const foldedRows = myPick ? PICKING_ROWS : footRows;
+  const rows = raised ? mostRows : foldedRows;
   return (
     <View
       testID="rail"
@@ -25,7 +30,7 @@ export default function Rail({arrangement}) {
         onRaise={atSide ? undefined : () => setRaised(!raised)}
       />
       <ScrollView
-        style={atSide ? null : {height: footHeight * (raised ? RAISED : 1)}}>
+        style={atSide ? null : {height: rows * (pegHeight + PEG_GAP)}}>
         <Pegs arrangement={arrangement} />
       </ScrollView>
     </View>

@@ -2,8 +2,8 @@ import {
   labelOf,
   partnerOf,
   pickOptions,
-  pickWindow,
   playerOf,
+  windowOf,
 } from '../../../../rules/index.js';
 import {mayPick} from '../usePicking';
 
@@ -23,7 +23,8 @@ function lookOf(board, player, side) {
 // The rail's pegs, each as plain values so that an unchanged one is not drawn
 // again. `picks` means that a tap places or removes the peg.
 export function pegsOf(board, {actor, may}, showTiers) {
-  const inWindow = new Set(pickWindow(board));
+  const hasWindow = board.pickMode === 'pegboard' && board.state === 'live';
+  const inWindow = new Set(hasWindow ? windowOf(board) : []);
   const options = mayPick(board, may) ? pickOptions(board, actor) : [];
   const optionOf = new Map(options.map(option => [option.id, option]));
   let waiting = 0;

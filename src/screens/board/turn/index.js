@@ -4,14 +4,13 @@ import {matchReady} from '../../../../rules/index.js';
 import {boardNow, useBoard} from '../../../sync';
 import useActing from '../useActing';
 import useRenderAt from '../useRenderAt';
-import {bannerHeight} from './bannerSize';
 import MatchReady from './components/MatchReady';
 import Resting from './components/Resting';
 import Turn from './components/Turn';
 
 // The one place that says what happens next. Match ready shows here, and not
 // over the courts, so it never stands between a player and their score.
-function TurnBanner({width}) {
+function TurnBanner({width, height}) {
   const board = useBoard();
   const {act, may} = useActing();
   const [closedId, setClosedId] = useState(null);
@@ -29,7 +28,7 @@ function TurnBanner({width}) {
 
   const Usual = board.turn ? Turn : Resting;
   return (
-    <View testID="banner" style={{minHeight: bannerHeight(width)}}>
+    <View testID="banner" style={{minHeight: height}}>
       {card && card.game.id !== closedId ? (
         <MatchReady
           key={card.game.id}

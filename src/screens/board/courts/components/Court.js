@@ -19,7 +19,7 @@ function Court({number, width, height, lying, playerId, onPress, onMenu}) {
   const head = Math.round(
     lying
       ? Math.max(52, Math.min(width * 0.16, (height - 48) / 1.6))
-      : Math.max(30, height * 0.2),
+      : Math.max(28, height * 0.2),
   );
   return (
     <View testID={`court-${number}`} style={{width, height}}>

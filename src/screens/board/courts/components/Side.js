@@ -14,7 +14,7 @@ export default function Side({side, names, started, lying, width, height}) {
   const letterSize = Math.max(22, tag);
   const box = {
     width: width - 2 * PLATE_PADDING - (lying ? 16 : tag + 16),
-    height: (lying ? (height - tag) * 0.4 : (height - 8) / names.length) - 4,
+    height: (lying ? (height - tag) * 0.39 : (height - 8) / names.length) - 2,
     size: Math.max(17, Math.min(width / (lying ? 6.4 : 10), height / 3)),
   };
 

@@ -25,7 +25,7 @@ export const useSideStyles = themedStyles(colors => ({
   },
   plate: {
     paddingHorizontal: PLATE_PADDING,
-    paddingVertical: 2,
+    paddingVertical: 1,
     borderRadius: CORNER,
   },
   A: {backgroundColor: colors.sideA},

@@ -8,7 +8,7 @@ export const useRailStyles = themedStyles(colors => ({
     alignItems: 'center',
     gap: PEG_GAP,
     paddingHorizontal: GAP,
-    paddingVertical: 6,
+    paddingVertical: 4,
   },
   title: {
     flexGrow: 1,

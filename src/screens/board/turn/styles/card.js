@@ -14,7 +14,7 @@ export const useCardStyles = themedStyles(colors => ({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
-  game: {gap: 4},
+  game: {flexGrow: 1, gap: 4},
   wideGame: {flex: 1, alignSelf: 'stretch', gap: 4},
   sides: {flexGrow: 1, flexDirection: 'row', gap: 8},
   side: {
