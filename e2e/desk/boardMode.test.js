@@ -119,9 +119,16 @@ test('the PIN leaves a board whose session was deleted under an open sheet', asy
   await expectHome(tablet);
 });
 
-test('the PIN leaves board mode with no network', async t => {
+test('the PIN takes a replaced board back, and leaves board mode with no network', async t => {
   const wifi = await openWifi(t, stage);
-  const {tablet} = await lockedTablet(wifi.via);
+  const {night, tablet} = await lockedTablet(wifi.via);
+  await night.send('assignBoard', {deviceId: 'another-device'});
+  await tapRow(await openTools(tablet), 'Take over the board');
+  await givePin(tablet);
+  await agree(tablet, 'Take over');
+  await seeNo(tablet, 'Read-only');
+  await tap(tablet, 'Lock now');
+
   wifi.cut();
   await see(tablet, /^Offline/);
   await tapRow(await openTools(tablet), 'Leave board mode');

@@ -125,31 +125,7 @@ test('Participants checks in, sets tiers and adds players from other sessions', 
     phones: ['Ana', 'Ben', 'Cara'],
   });
   await night.send('join', {}, night.users.Ben);
-  const {body: card} = await night.host.get(`/sessions/${night.id}`);
-  const {
-    sport,
-    venueId,
-    startsAt,
-    endsAt,
-    format,
-    levelMin,
-    levelMax,
-    pickMode,
-    scoreMode,
-  } = card;
-  const {body: other} = await night.host.post('/sessions', {
-    sport,
-    venueId,
-    startsAt,
-    endsAt,
-    format,
-    levelMin,
-    levelMax,
-    pickMode,
-    scoreMode,
-    courtCount: 1,
-    capacity: 8,
-  });
+  const other = await openNight(stage, {host: night.host});
   await night.users.Cara.post(`/sessions/${other.id}/join`);
 
   const page = await stage.open(night.host, `/participants/${night.id}`);

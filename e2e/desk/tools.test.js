@@ -80,7 +80,7 @@ test('a guest is added with all their details, and told apart from a namesake', 
   );
 });
 
-test('a pasted list is previewed, and adds nobody twice', async () => {
+test('a pasted list is previewed, adds nobody twice, and can wait for arrivals', async () => {
   const night = await openNight(stage, {
     players: ['Ana'],
     phones: ['Zoë Müller'],
@@ -99,4 +99,14 @@ test('a pasted list is previewed, and adds nobody twice', async () => {
   await seeQueue(phone, ['Ana', 'Zoë Müller', 'Kofi']);
   const {queue} = await night.until(board => board.queue[2]);
   assert.equal(queue[1], night.idOf('Zoë Müller'));
+
+  await tap(await openTools(phone), 'Paste a list');
+  await field(phone, 'Names').fill('Mo, Nia');
+  await phone.getByRole('switch', {name: 'They are here now'}).click();
+  await tap(phone, 'Add 2 players');
+  await tap(phone, 'Check in');
+  await tap(phone, 'Check people in without the code');
+  await tap(phone, 'Nia, Expected');
+  await tap(phone, 'Mo, Expected');
+  await seeQueue(phone, ['Ana', 'Zoë Müller', 'Kofi', 'Nia', 'Mo']);
 });
