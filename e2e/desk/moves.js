@@ -1,3 +1,4 @@
+import {rail} from '../board/moves.js';
 import {PIN} from '../board/night.js';
 import {button, field, see, tap} from '../support/actions.js';
 
@@ -18,6 +19,13 @@ export async function typeCode(scope, code) {
 }
 
 export const otherThan = code => (code === '1111' ? '2222' : '1111');
+
+// The locked tablet, once it holds the board and so can lose the network.
+export async function tabletOn(wifi, night, options) {
+  const tablet = await night.boardTablet({...wifi.via, ...options});
+  await rail(tablet).waitFor();
+  return tablet;
+}
 
 export async function openTools(page) {
   await tap(page, 'Host tools');

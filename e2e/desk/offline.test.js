@@ -10,6 +10,7 @@ import {
   givePin,
   installed,
   scoresOn,
+  tabletOn,
   tapRow,
 } from './moves.js';
 import {openWifi} from './wifi.js';
@@ -22,7 +23,7 @@ async function twoGames(t, options) {
   await night.startGame();
   await night.startGame();
   const wifi = await openWifi(t, stage);
-  const tablet = await night.boardTablet({...wifi.via, ...options});
+  const tablet = await tabletOn(wifi, night, options);
   const phone = await night.phone(night.users.Ana);
   return {night, wifi, tablet, phone};
 }
@@ -86,7 +87,7 @@ test('check-in, guests, timers, scores, undo and tiers all work with no network'
   });
   await night.send('join', {}, night.users.Zoe);
   const wifi = await openWifi(t, stage);
-  const tablet = await night.boardTablet(wifi.via);
+  const tablet = await tabletOn(wifi, night);
   wifi.cut();
 
   await openPeg(tablet, 'Ana');

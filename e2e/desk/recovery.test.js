@@ -17,6 +17,7 @@ import {
   openTools,
   scoresOn,
   sheet,
+  tabletOn,
   tapRow,
   typeCode,
   watchFor,
@@ -29,7 +30,7 @@ async function gameOnWifi(t, settings) {
   const night = await openNight(stage, {players: 6, ...settings});
   const game = await night.startGame();
   const wifi = await openWifi(t, stage);
-  const tablet = await night.boardTablet(wifi.via);
+  const tablet = await tabletOn(wifi, night);
   return {night, game, wifi, tablet};
 }
 
@@ -71,7 +72,7 @@ test('two tabs share one outbox, and each result is stored once', async t => {
   await night.startGame();
   await night.startGame();
   const wifi = await openWifi(t, stage);
-  const first = await night.boardTablet(wifi.via);
+  const first = await tabletOn(wifi, night);
   const second = await first.context().newPage();
   await second.goto(`/board/${night.id}`);
   await court(second, 2).waitFor();
