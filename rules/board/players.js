@@ -62,15 +62,22 @@ export function addPerson(board, id, person) {
   return {...board, players: {...board.players, [id]: player}};
 }
 
+// Takes a registered player's tier and rating from their profile. A tier that an
+// organiser set for tonight stays.
+export function takeStanding(board, id, profile) {
+  const {tier, hasOwnTier} = board.players[id];
+  return changePlayer(
+    board,
+    id,
+    openingStanding(hasOwnTier ? {...profile, tier} : profile),
+  );
+}
+
 // People join days ahead and play elsewhere meanwhile, so their standing follows
-// their profile until they arrive. A tier set for tonight stays.
+// their profile until they arrive.
 export function refreshStanding(board, id, profile) {
-  const {checkedInAt, guest, tier} = board.players[id];
+  const {checkedInAt, guest} = board.players[id];
   return profile && !checkedInAt && !guest
-    ? changePlayer(
-        board,
-        id,
-        openingStanding({...profile, tier: tier ?? profile.tier}),
-      )
+    ? takeStanding(board, id, profile)
     : board;
 }

@@ -16,6 +16,7 @@ const publicPlayer = memoised(player =>
   without(player, [
     'gender',
     'tier',
+    'hasOwnTier',
     'rating',
     'ratedGames',
     'startRating',

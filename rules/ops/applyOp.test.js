@@ -118,7 +118,7 @@ test('the pending count leaves out automatic fills and half-made picks', () => {
 test('a stored op has no code or position, and can be made anonymous', () => {
   const checkIn = {
     type: 'checkIn',
-    payload: {code: '1234', position: {lat: 1, lon: 2}},
+    payload: {code: '1234', position: {lat: 1, lon: 2}, lat: 1, lon: 2},
   };
   const rename = {
     type: 'editPlayer',

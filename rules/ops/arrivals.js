@@ -77,13 +77,14 @@ export function join(board, op) {
   return markExpected(enrol(board, id, op), id);
 }
 
-// Someone who never came leaves no trace; someone who did stays in the attendance.
+// Someone who never came leaves no trace, unless a device may be holding their
+// check-in and games offline: those would name a player who no longer exists.
 export function unjoin(board, op) {
   const player = playerOf(board, op.actor.userId);
   if (!player) {
     return board;
   }
-  return player.checkedInAt
+  return player.checkedInAt || board.state === 'live' || board.boardDeviceId
     ? leave(board, {...op, payload: {attendanceId: player.id}})
     : {...board, players: without(board.players, [player.id])};
 }
@@ -99,7 +100,8 @@ export function checkIn(board, op) {
   if (isPlayer(actor) && !isHere(player)) {
     checkPresence(board, payload, op.at);
   }
-  if (isPlayer(actor) && !player) {
+  const gaveUpPlace = player?.state === 'left' && !player.checkedInAt;
+  if (isPlayer(actor) && (!player || gaveUpPlace)) {
     checkRoom(board, actor);
   }
   return pegOn(enrol(board, id, op), id, op);

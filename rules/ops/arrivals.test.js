@@ -134,10 +134,26 @@ test('capacity and closure stop newcomers, but not those who joined or a walk-in
   night.send('unjoin', {}, phoneOf('b'));
   assert.equal(placesTaken(night.board), 1);
   night.send('setContext', {accepting: false}, SERVER);
+  night.refuses('session_closed', 'checkIn', {code: '1234'}, phoneOf('b'));
   night.refuses('session_closed', 'join', {}, phoneOf('c'));
   night.arrive('gh');
   night.send('checkIn', {code: '1234'}, phoneOf('a'));
   assert.equal(night.queue, 'gha');
+});
+
+test('withdrawing leaves no trace before the night, unless a board is assigned', () => {
+  const stateAfterWithdrawing = settings => {
+    const night = createNight({state: 'scheduled', ...settings});
+    night.send('join', {}, phoneOf('a'));
+    night.send('unjoin', {}, phoneOf('a'));
+    return night.player('a')?.state;
+  };
+  assert.deepEqual(
+    [{}, {boardDeviceId: 'the-tablet'}, {state: 'live'}].map(
+      stateAfterWithdrawing,
+    ),
+    [undefined, 'left', 'left'],
+  );
 });
 
 test('an organiser can add a member or a vouched-for player, but no stranger', () => {

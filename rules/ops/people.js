@@ -27,11 +27,11 @@ export function editPlayer(board, {actor, payload}) {
 export function setTier(board, {payload: {attendanceId, tier}}) {
   const {ratedGames} = requirePlayer(board, attendanceId);
   const rating = openingRating(tier);
-  return changePlayer(
-    board,
-    attendanceId,
-    ratedGames ? {tier} : {tier, rating, startRating: rating},
-  );
+  return changePlayer(board, attendanceId, {
+    tier,
+    hasOwnTier: true,
+    ...(!ratedGames && {rating, startRating: rating}),
+  });
 }
 
 const FORMER_PLAYER = {

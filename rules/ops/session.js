@@ -1,6 +1,11 @@
 import {playingGames} from '../board/games.js';
 import {own, sameJson, withChanges} from '../board/plain.js';
-import {changePlayers, playerOf, refreshStanding} from '../board/players.js';
+import {
+  changePlayers,
+  playerOf,
+  refreshStanding,
+  takeStanding,
+} from '../board/players.js';
 import {abandonGame} from '../queue/offCourt.js';
 import {setCourtCount} from './courts.js';
 
@@ -51,8 +56,11 @@ export function editSettings(board, op) {
 }
 
 // A null profile takes someone off the roster. Tonight's tiers and ratings are the
-// board's own, so those who have arrived take only the name and gender.
-function mergeMembers(board, profiles) {
+// board's own, so those who have arrived take only the name and gender, unless
+// the sport changes before the first game: each sport has its own rating.
+function mergeMembers(board, {members: profiles, sport = board.sport}) {
+  const isNewSport = sport !== board.sport && board.games.length === 0;
+  const refresh = isNewSport ? takeStanding : refreshStanding;
   const changes = differences(board.members, profiles);
   const members = {...board.members, ...changes};
   Object.keys(changes)
@@ -63,7 +71,7 @@ function mergeMembers(board, profiles) {
     return profiles[id] && player && !player.guest && !player.former;
   });
   const next = present.reduce(
-    (refreshed, id) => refreshStanding(refreshed, id, profiles[id]),
+    (refreshed, id) => refresh(refreshed, id, profiles[id]),
     sameJson(members, board.members) ? board : {...board, members},
   );
   return changePlayers(next, present, ({id, name, gender}) => ({
@@ -83,7 +91,10 @@ function isPostponed(board, {at, payload: {startsAt}}) {
 }
 
 export function setContext(board, op) {
-  const {members} = op.payload;
-  const next = editSettings(members ? mergeMembers(board, members) : board, op);
+  const {payload} = op;
+  const next = editSettings(
+    payload.members ? mergeMembers(board, payload) : board,
+    op,
+  );
   return isPostponed(board, op) ? {...next, state: 'scheduled'} : next;
 }

@@ -1,4 +1,5 @@
 import {only, without} from '../board/plain.js';
+import {payloadSchemas} from '../input/ops.js';
 
 export function isPersonsAction({type, payload}) {
   return type === 'startGame'
@@ -15,10 +16,14 @@ const NEVER_STORED = [
   'keepApart',
 ];
 
-export const storableOp = op => ({
-  ...op,
-  payload: without(op.payload ?? {}, NEVER_STORED),
-});
+// Fields that the op does not have go too, as they could hold anything.
+export function storableOp(op) {
+  const fields = Object.keys(payloadSchemas[op.type].shape);
+  return {
+    ...op,
+    payload: without(only(op.payload ?? {}, fields), NEVER_STORED),
+  };
+}
 
 export function anonymiseOp(op, attendanceId) {
   const {payload} = op;
