@@ -9,11 +9,8 @@ test('a photo comes as its bytes, under a real media type', async () => {
   launchImageLibrary.mockResolvedValueOnce({
     assets: [{uri: 'file:///photo.jpg', type: 'image/jpg'}],
   });
-  jest
-    .spyOn(global, 'fetch')
-    .mockResolvedValue({
-      arrayBuffer: async () => Uint8Array.of(255, 216).buffer,
-    });
+  const arrayBuffer = async () => Uint8Array.of(255, 216).buffer;
+  jest.spyOn(global, 'fetch').mockResolvedValue({arrayBuffer});
   const {body, type} = await pickPhoto();
   expect(fetch).toHaveBeenCalledWith('file:///photo.jpg');
   expect([[...new Uint8Array(body)], type]).toEqual([[255, 216], 'image/jpeg']);
