@@ -2,6 +2,7 @@
 import {existsSync, mkdtempSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
+import {chosenFrom} from '../chosen.js';
 import {ensureInstalled} from '../install.js';
 import {stages} from './stages.js';
 
@@ -21,16 +22,7 @@ async function runStage(name, report) {
   };
 }
 
-const known = Object.keys(stages);
-const chosen = process.argv.length > 2 ? process.argv.slice(2) : known;
-const unknown = chosen.find(name => !known.includes(name));
-if (unknown) {
-  console.error(
-    `There is no stage "${unknown}". Choose from ${known.join(', ')}.`,
-  );
-  process.exit(2);
-}
-
+const chosen = chosenFrom(Object.keys(stages));
 await ensureInstalled();
 const reports = mkdtempSync(path.join(tmpdir(), 'pegboard-test-'));
 const results = [];
