@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import fs from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
@@ -97,3 +98,10 @@ export async function signInByCode(api, email) {
 
 // [status, refusal code], for one short assertion.
 export const verdictOf = ({status, body}) => [status, body.code];
+
+// The body of an answer that must succeed.
+export async function ok(answer) {
+  const {status, body} = await answer;
+  assert.ok(status < 300, `${status} ${JSON.stringify(body)}`);
+  return body;
+}

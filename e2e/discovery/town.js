@@ -1,7 +1,7 @@
-import assert from 'node:assert/strict';
 import {DateTime} from 'luxon';
 import {addDays, weekdayOf} from '../../rules/sessions/calendar.js';
-import {SETTINGS} from '../../testing/discovery/town.js';
+import {ok} from '../../testing/api.js';
+import {SETTINGS} from '../../testing/sessionSettings.js';
 
 const KM_A_DEGREE = 111.195;
 const MINUTE_MS = 60 * 1000;
@@ -51,11 +51,7 @@ export const startingIn = minutes => ({
 // A host who makes venues, clubs and sessions around `centre` through the API.
 export async function townAt(stage, centre, hostName = 'Helen Host') {
   const host = await stage.api.signUp(hostName);
-  async function make(url, input) {
-    const {status, body} = await host.post(url, input);
-    assert.ok(status < 300, body.message);
-    return body;
-  }
+  const make = (url, input) => ok(host.post(url, input));
   return {
     host,
     venue: (name, {north = 0, east = 0, postcode} = {}) =>

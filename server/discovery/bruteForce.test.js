@@ -4,7 +4,8 @@ import fc from 'fast-check';
 import {addDays} from '../../rules/sessions/calendar.js';
 import {LEVELS, WEEKDAYS} from '../../rules/vocabulary.js';
 import {bruteForce, everyNight} from '../../testing/discovery/bruteForce.js';
-import {ok, openTown, queryOf} from '../../testing/discovery/town.js';
+import {ok} from '../../testing/api.js';
+import {openTown, queryOf} from '../../testing/discovery/town.js';
 
 const CENTRES = [
   [51.48, 0], // London, across the meridian

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import test from 'node:test';
+import {ok} from '../../testing/api.js';
 import {
   LONDON,
   kmNorth,
-  ok,
   openTown,
   queryOf,
 } from '../../testing/discovery/town.js';

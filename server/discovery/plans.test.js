@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import test from 'node:test';
-import {LONDON, ok, openTown, queryOf} from '../../testing/discovery/town.js';
+import {ok} from '../../testing/api.js';
+import {LONDON, openTown, queryOf} from '../../testing/discovery/town.js';
 
 // A wrong index gives right answers, and is a hundred times slower in a full database.
 test('a search around a position never reads sessions by time, or a whole table', async t => {

@@ -2,10 +2,10 @@ import assert from 'node:assert/strict';
 import test from 'node:test';
 import {HOUR_MS} from '../../rules/sessions/calendar.js';
 import {WEEKDAYS} from '../../rules/vocabulary.js';
+import {ok} from '../../testing/api.js';
 import {
   LONDON,
   kmNorth,
-  ok,
   openTown,
   queryOf,
   refused,

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import {setImmediate as settled} from 'node:timers/promises';
 import test from 'node:test';
-import {ok, openTown, refused} from '../../testing/discovery/town.js';
+import {ok} from '../../testing/api.js';
+import {openTown, refused} from '../../testing/discovery/town.js';
 
 const targets = notices =>
   notices.map(({targetType, targetId}) => [targetType, targetId]);

@@ -3,10 +3,10 @@ import fs from 'node:fs/promises';
 import path from 'node:path';
 import test from 'node:test';
 import {distanceKm} from '../../rules/geo.js';
+import {ok} from '../../testing/api.js';
 import {
   LONDON,
   kmNorth,
-  ok,
   openTown,
   queryOf,
   refused,

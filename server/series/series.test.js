@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import test from 'node:test';
+import {ok} from '../../testing/api.js';
 import {
   LONDON,
-  ok,
   openTown,
   refused,
   startGame,

@@ -1,12 +1,8 @@
 import assert from 'node:assert/strict';
 import test from 'node:test';
 import {HOUR_MS} from '../../rules/sessions/calendar.js';
-import {
-  ok,
-  openTown,
-  refused,
-  startGame,
-} from '../../testing/discovery/town.js';
+import {ok} from '../../testing/api.js';
+import {openTown, refused, startGame} from '../../testing/discovery/town.js';
 
 const TONIGHT = {date: '2027-03-01', start: '09:00', end: '11:00'};
 

@@ -5,6 +5,7 @@ import {test} from 'node:test';
 import {
   apiFor,
   createTestApi,
+  ok,
   signInByCode,
   verdictOf,
 } from '../../testing/api.js';
@@ -14,7 +15,6 @@ import {
   NIGHT,
   sceneOptions,
   setScene,
-  succeed,
 } from '../../testing/guards/scene.js';
 import {uploadPhoto} from '../../testing/photo.js';
 import {tempFolder} from '../../testing/tempFolder.js';
@@ -41,29 +41,29 @@ async function busyPlayer(t) {
   const {users, send, sessionId, clubId, venueId} = scene;
   const zed = await signInByCode(api, EMAIL);
   const sports = [{sport: 'padel', selfLevel: 'beginner'}];
-  await succeed(
+  await ok(
     zed.patch('/me', {displayName: 'Zebedee Old', bio: 'Xylophone', sports}),
   );
-  await succeed(uploadPhoto(zed));
-  await succeed(uploadPhoto(zed, '/me/sports/padel/photo'));
-  await succeed(zed.post(`/clubs/${clubId}/follow`));
-  await succeed(zed.post(`/sessions/${sessionId}/join`));
-  await succeed(
+  await ok(uploadPhoto(zed));
+  await ok(uploadPhoto(zed, '/me/sports/padel/photo'));
+  await ok(zed.post(`/clubs/${clubId}/follow`));
+  await ok(zed.post(`/sessions/${sessionId}/join`));
+  await ok(
     zed.post(`/users/${users.member.id}/report`, {
       reason: 'I, Zebedee, object',
     }),
   );
-  await succeed(
+  await ok(
     users.member.post(`/users/${zed.id}/report`, {reason: 'Zebedee was rude'}),
   );
-  await succeed(users.member.put(`/users/${zed.id}/block`));
+  await ok(users.member.put(`/users/${zed.id}/block`));
   await send('addPlayer', {attendanceId: zed.id, name: 'Zebedee Old'});
   await send(
     'editPlayer',
     {attendanceId: zed.id, nickname: 'Zedster', sayAs: 'Zebedee'},
     zed,
   );
-  await succeed(zed.patch('/me', {displayName: 'Zebedee Quux'}));
+  await ok(zed.patch('/me', {displayName: 'Zebedee Quux'}));
   const game = lineup('game-of-zed', 2, [
     zed.id,
     users.player.id,
@@ -77,21 +77,21 @@ async function busyPlayer(t) {
   await send('finishGame', {...game, winner: 'A', scoreA: 21, scoreB: 5});
   await send('leave', {attendanceId: zed.id}, zed);
 
-  await succeed(users.host.put(`/clubs/${clubId}/hosts/${zed.id}`));
+  await ok(users.host.put(`/clubs/${clubId}/hosts/${zed.id}`));
   const nextWeek = {
     ...NIGHT,
     venueId,
     startsAt: '2027-01-19T19:00:00Z',
     endsAt: '2027-01-19T21:00:00Z',
   };
-  const clubNight = await succeed(zed.post('/sessions', {...nextWeek, clubId}));
-  const ownNight = await succeed(
+  const clubNight = await ok(zed.post('/sessions', {...nextWeek, clubId}));
+  const ownNight = await ok(
     zed.post('/sessions', {...nextWeek, repeat: 'weekly'}),
   );
-  const joined = await succeed(
+  const joined = await ok(
     users.otherHost.post('/sessions', {...nextWeek, clubId: scene.otherClubId}),
   );
-  await succeed(zed.post(`/sessions/${joined.id}/join`));
+  await ok(zed.post(`/sessions/${joined.id}/join`));
   return {...scene, dataDir, zed, clubNight, ownNight, joined};
 }
 
@@ -107,7 +107,7 @@ test("no file keeps a deleted account's name, address or photos", async t => {
 
 test('nor does the board of a night that they never came to', async t => {
   const {api, users, dataDir, zed, clubId, venueId} = await busyPlayer(t);
-  const missed = await succeed(
+  const missed = await ok(
     users.host.post('/sessions', {...NIGHT, clubId, venueId}),
   );
   await api.context.boards.submit(
@@ -152,9 +152,7 @@ test('an owner first hands over each club', async t => {
   const refused = await users.host.delete('/me');
   assert.deepEqual(verdictOf(refused), [409, 'account_owns_clubs']);
   assert.match(refused.body.message, /: Meadow\.$/);
-  await succeed(
-    users.host.put(`/clubs/${clubId}/owner`, {userId: users.member.id}),
-  );
+  await ok(users.host.put(`/clubs/${clubId}/owner`, {userId: users.member.id}));
   assert.equal((await users.host.delete('/me')).status, 204);
 });
 

@@ -1,23 +1,13 @@
 import assert from 'node:assert/strict';
 import {DAY_MS, HOUR_MS} from '../../rules/sessions/calendar.js';
-import {createTestApi} from '../api.js';
+import {createTestApi, ok} from '../api.js';
+import {SETTINGS} from '../sessionSettings.js';
 import {createFakeClock} from '../sync/fakeClock.js';
 
 export const LONDON = {lat: 51.5074, lon: -0.1278};
 
 // A Monday morning, four weeks before British clocks go forward.
 const NOW = '2027-03-01T09:00:00Z';
-
-export const SETTINGS = {
-  sport: 'badminton',
-  courtCount: 3,
-  format: 'doubles',
-  levelMin: 'beginner',
-  levelMax: 'advanced',
-  pickMode: 'pegboard',
-  scoreMode: 'full',
-  capacity: 20,
-};
 
 export const kmNorth = (km, {lat, lon} = LONDON) => ({
   lat: lat + km / 111.195,
@@ -26,13 +16,6 @@ export const kmNorth = (km, {lat, lon} = LONDON) => ({
 
 export const queryOf = (...parts) =>
   `?${new URLSearchParams(Object.assign({}, ...parts))}`;
-
-// The body of an answer that must succeed.
-export async function ok(answer) {
-  const {status, body} = await answer;
-  assert.ok(status < 300, `${status} ${JSON.stringify(body)}`);
-  return body;
-}
 
 export async function refused(answer, status, code) {
   const {status: actual, body} = await answer;

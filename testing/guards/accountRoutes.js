@@ -1,6 +1,6 @@
 import {ONE_PIXEL, uploadPhoto} from '../photo.js';
 import {ANYONE, HOST, SIGNED_IN} from './roles.js';
-import {succeed} from './scene.js';
+import {ok} from '../api.js';
 
 const PHOTO = {body: ONE_PIXEL, headers: {'content-type': 'image/gif'}};
 const DATES = {query: {from: '2027-01-01', to: '2027-01-31'}};
@@ -23,7 +23,7 @@ export const ACCOUNT_ROUTES = [
     'GET /photos/:name',
     ANYONE,
     async ({users}) => {
-      const {photoUrl} = await succeed(uploadPhoto(users.member));
+      const {photoUrl} = await ok(uploadPhoto(users.member));
       return {params: {name: photoUrl.split('/').at(-1)}};
     },
   ],

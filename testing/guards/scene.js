@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
-import {callerFor, createTestApi} from '../api.js';
+import {callerFor, createTestApi, ok} from '../api.js';
+import {SETTINGS} from '../sessionSettings.js';
 import {createFakeClock} from '../sync/fakeClock.js';
 import {EVENING} from '../sync/hall.js';
 
@@ -18,23 +19,11 @@ export const FINISHED = lineup('game-finished', 1, [0, 1, 2, 3].map(guest));
 export const PLAYING = lineup('game-playing', 1, [4, 5, 6, 7].map(guest));
 
 export const NIGHT = {
-  sport: 'badminton',
+  ...SETTINGS,
   startsAt: '2027-01-12T19:00:00Z',
   endsAt: '2027-01-12T22:00:00Z',
-  courtCount: 3,
-  format: 'doubles',
-  levelMin: 'beginner',
-  levelMax: 'advanced',
-  pickMode: 'pegboard',
-  scoreMode: 'full',
   capacity: 40,
 };
-
-export async function succeed(call) {
-  const {status, body} = await call;
-  assert.ok(status < 300, `${status} ${body.message}`);
-  return body;
-}
 
 async function addPeople(api) {
   const pro = {plan: 'pro'};
@@ -49,21 +38,19 @@ async function addPeople(api) {
 }
 
 async function addClubs({host, otherHost, deputy, member}) {
-  const {id: venueId} = await succeed(
-    host.post('/venues', {name: 'Hall', ...HALL}),
-  );
+  const {id: venueId} = await ok(host.post('/venues', {name: 'Hall', ...HALL}));
   const addClub = (owner, name) =>
-    succeed(owner.post('/clubs', {name, sports: ['badminton'], venueId}));
+    ok(owner.post('/clubs', {name, sports: ['badminton'], venueId}));
   const {id: clubId} = await addClub(host, 'Meadow');
   const {id: otherClubId} = await addClub(otherHost, 'Riverside');
-  const {id: sessionId, checkInCode} = await succeed(
+  const {id: sessionId, checkInCode} = await ok(
     host.post('/sessions', {...NIGHT, clubId, venueId}),
   );
   for (const user of [deputy, member]) {
-    await succeed(user.post(`/sessions/${sessionId}/join`));
+    await ok(user.post(`/sessions/${sessionId}/join`));
   }
-  await succeed(member.post(`/clubs/${clubId}/join`));
-  await succeed(host.put(`/sessions/${sessionId}/deputies/${deputy.id}`));
+  await ok(member.post(`/clubs/${clubId}/join`));
+  await ok(host.put(`/sessions/${sessionId}/deputies/${deputy.id}`));
   return {venueId, clubId, otherClubId, sessionId, checkInCode};
 }
 

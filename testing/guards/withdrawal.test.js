@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {nextEvent, opOf} from '../sync/sockets.js';
 import {joinBoard} from './roles.js';
-import {copyScene, guest, succeed} from './scene.js';
+import {ok} from '../api.js';
+import {copyScene, guest} from './scene.js';
 
 async function setUp(t, role) {
   const scene = await copyScene();
@@ -33,11 +34,11 @@ for (const [right, listOf] of Object.entries(RIGHTS)) {
         opOf('setTier', {attendanceId: guest(0), tier: 2}),
       );
 
-    await succeed(users.host.put(url));
+    await ok(users.host.put(url));
     assert.equal((await setTier()).ok, true);
     assert.match(JSON.stringify(heard.splice(0)), /"tier"/);
 
-    await succeed(users.host.delete(url));
+    await ok(users.host.delete(url));
     await scene.send('setTier', {attendanceId: guest(1), tier: 4});
     assert.equal((await setTier()).code, 'forbidden');
     const [lastState] = heard
@@ -53,6 +54,6 @@ for (const [right, listOf] of Object.entries(RIGHTS)) {
 test("deleting an account closes that account's sockets", async t => {
   const {users, socket} = await setUp(t, 'deputy');
   const closed = nextEvent(socket, 'disconnect');
-  await succeed(users.deputy.delete('/me'));
+  await ok(users.deputy.delete('/me'));
   assert.equal(await closed, 'io server disconnect');
 });
