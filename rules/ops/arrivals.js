@@ -11,6 +11,7 @@ import {checkCode, checkPresence} from '../checkIn/presence.js';
 import {toTail} from '../queue/queue.js';
 import {Refusal} from '../refusals/index.js';
 import {leave} from './pegs.js';
+import {FORMER_PLAYER} from './people.js';
 import {checkOwnAction, isPlayer} from './rights.js';
 
 const isHere = player =>
@@ -38,7 +39,8 @@ function enrol(board, id, {actor, payload}) {
   if (!id || (!profile && id !== actor.userId && !board.view)) {
     throw new Refusal('player_not_known');
   }
-  return addPerson(board, id, profile ?? {name: payload.name});
+  const added = addPerson(board, id, profile ?? {name: payload.name});
+  return profile?.former ? changePlayer(added, id, FORMER_PLAYER) : added;
 }
 
 // A late arrival counts as attendance, but there is no queue left for it to join.

@@ -156,6 +156,15 @@ test('withdrawing leaves no trace before the night, unless a board is assigned',
   );
 });
 
+test('a deleted account arrives from a backlog as a former player, and takes no name', () => {
+  const night = createNight();
+  const vouched = {role: 'board', profile: {former: true}};
+  night.send('addPlayer', {attendanceId: idOf('z'), name: 'Zoe'}, vouched);
+  night.send('editPlayer', {attendanceId: idOf('z'), nickname: 'Zo'});
+  const {name, nickname, former} = night.player('z');
+  assert.deepEqual([name, nickname, former], ['Former player', null, true]);
+});
+
 test('an organiser can add a member or a vouched-for player, but no stranger', () => {
   const night = createNight({members: {[idOf('m')]: {name: 'Mia', tier: 1}}});
   night.refuses('player_not_known', 'addPlayer', {

@@ -14,6 +14,9 @@ export function editPlayer(board, {actor, payload}) {
   const player = requirePlayer(board, payload.attendanceId);
   const changes = only(payload, ['name', 'nickname', 'sayAs', 'gender']);
   checkOwnAction(actor, player.id);
+  if (player.former) {
+    return board;
+  }
   if (!player.guest && (changes.name || changes.gender)) {
     throw new Refusal('only_guests_renamed');
   }
@@ -34,7 +37,7 @@ export function setTier(board, {payload: {attendanceId, tier}}) {
   });
 }
 
-const FORMER_PLAYER = {
+export const FORMER_PLAYER = {
   former: true,
   name: 'Former player',
   nickname: null,
