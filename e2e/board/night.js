@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {setTimeout} from 'node:timers/promises';
 import {suggestGame} from '../../rules/index.js';
+import {ok} from '../../testing/api.js';
+import {SETTINGS} from '../../testing/sessionSettings.js';
 import {PATIENCE_MS, PHONE, TABLET} from '../support/browser.js';
 
 const HOUR_MS = 60 * 60 * 1000;
@@ -15,33 +17,20 @@ export const NAMES = (
   'Kemi Liam Mei Noor Omar Pia Quinn Rui Sara Tom'
 ).split(' ');
 
-async function created(caller, url, body) {
-  const answer = await caller.post(url, body);
-  assert.ok(answer.status < 300, JSON.stringify(answer.body));
-  return answer.body;
-}
-
 async function createSession(host, now, settings) {
-  const venue = await created(host, '/venues', {
-    name: 'Riverside Hall',
-    lat: 51.5,
-    lon: -0.12,
-  });
+  const hall = {name: 'Riverside Hall', lat: 51.5, lon: -0.12};
+  const venue = await ok(host.post('/venues', hall));
   const thisHour = now - (now % HOUR_MS);
-  return created(host, '/sessions', {
+  const session = {
+    ...SETTINGS,
     venueId: venue.id,
     startsAt: new Date(thisHour).toISOString(),
     endsAt: new Date(thisHour + 4 * HOUR_MS).toISOString(),
-    sport: 'badminton',
     courtCount: 2,
-    format: 'doubles',
-    levelMin: 'beginner',
-    levelMax: 'advanced',
-    pickMode: 'pegboard',
-    scoreMode: 'full',
     capacity: 100,
     ...settings,
-  });
+  };
+  return ok(host.post('/sessions', session));
 }
 
 // A live session with `players` (a count, or names and {name, tier, gender})

@@ -1,4 +1,4 @@
-import {memo, useCallback} from 'react';
+import {memo, useCallback, useDeferredValue, useMemo} from 'react';
 import {Text, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import useHostRights from '../../../../boardMode/useHostRights';
@@ -10,6 +10,14 @@ import {pegsOf} from '../pegsOf';
 import {useRailStyles} from '../styles/rail';
 import Peg from './Peg';
 
+// A start or a result moves every peg, so the rail follows just after the court
+// has been painted. A pick moves none, and shows at once.
+function useRailBoard() {
+  const board = useBoard();
+  const earlier = useDeferredValue(board);
+  return earlier.queue === board.queue ? board : earlier;
+}
+
 function Pegs({arrangement}) {
   const {t} = useTranslation();
   const styles = useRailStyles();
@@ -17,7 +25,11 @@ function Pegs({arrangement}) {
   const acting = useActing({asHost: true});
   const {canManage} = useHostRights();
   const toggle = usePicking();
-  const pegs = pegsOf(useBoard(), acting, canManage);
+  const board = useRailBoard();
+  const pegs = useMemo(
+    () => pegsOf(board, acting, canManage),
+    [acting, board, canManage],
+  );
   const openMenu = useCallback(id => openSheet('peg', {id}), [openSheet]);
 
   if (pegs.length === 0) {
