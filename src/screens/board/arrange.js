@@ -3,6 +3,8 @@ export const PEG_GAP = 4;
 
 const TABLET_FROM = 600;
 const PEG_HEIGHT = 48;
+// The heights that have room for a third and a fourth row of pegs at the foot.
+const ROWS_FROM = [700, 860];
 // How far pegs and courts grow with the system's text size.
 const MOST_GROWTH = 1.5;
 
@@ -33,8 +35,8 @@ export function arrange({width, height, fontScale}) {
     growth,
     atSide,
     railWidth,
-    // A small phone gives up a row, to show four courts whole.
-    footRows: height >= 860 * growth ? 4 : 3,
+    // A smaller phone gives up rows of pegs to keep its courts in view.
+    footRows: 2 + ROWS_FROM.filter(least => height >= least * growth).length,
     mostRows: Math.floor((height * 0.62) / (pegHeight + PEG_GAP)),
     pegWidth: Math.floor(
       (railWidth - 2 * GAP - (columns - 1) * PEG_GAP) / columns,

@@ -5,7 +5,7 @@ import {GAP} from '../arrange';
 import Courts from '../courts';
 import {useBoardStyles} from '../styles/board';
 import TurnBanner from '../turn';
-import {bannerHeight} from '../turn/bannerSize';
+import {bannerSize} from '../turn/bannerSize';
 import CallStrip from './CallStrip';
 
 // The banner and the courts, which are sized to fit and scroll where they cannot.
@@ -15,7 +15,7 @@ export default function Floor({arrangement, myPick}) {
   const [space, setSpace] = useState(null);
   const {isOrganiser} = useViewer();
   const isPegboard = useBoard(board => board.pickMode === 'pegboard');
-  const banner = bannerHeight(space?.width, isOrganiser && isPegboard);
+  const banner = space && bannerSize(space, isOrganiser && isPegboard);
 
   useEffect(() => {
     if (myPick) {
@@ -37,10 +37,13 @@ export default function Floor({arrangement, myPick}) {
     <View style={styles.fill} onLayout={measure}>
       {space && (
         <ScrollView ref={scroller} contentContainerStyle={styles.floor}>
-          <TurnBanner width={space.width} height={banner} />
+          <TurnBanner
+            width={space.width}
+            height={banner.steady ? banner.height : 0}
+          />
           <Courts
             width={space.width}
-            height={space.height - banner - GAP}
+            height={space.height - banner.height - GAP}
             growth={arrangement.growth}
           />
         </ScrollView>
