@@ -258,3 +258,21 @@ test('Retry after a lost answer does not create the session twice', async () => 
     1,
   );
 });
+
+test('the browser’s Back from a new session does not reopen its emptied steps', async () => {
+  const town = await townAt(stage, TOWNS.norwich);
+  await town.club('Bure Padel', await town.venue('Bure Courts'), ['padel']);
+  const page = await stage.open(town.host, '/', IN_BRITAIN);
+  await tap(page, 'New session');
+  await radio(page, 'Padel').click();
+  await page.getByRole('radio', {name: /^Bure Padel/}).click();
+  await heading(page, 'When?').waitFor();
+  for (const step of ['Courts and players', 'How games run', 'All set?']) {
+    await next(page, step);
+  }
+  await create(page);
+
+  await page.goBack();
+  await button(page, 'New session').waitFor();
+  await page.waitForURL(`${stage.url}/`);
+});
