@@ -12,10 +12,15 @@ import {Portal, Text} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import IconAction from './IconAction';
 import {InSheet} from './inSheet';
+import SheetHandle from './SheetHandle';
+import {controlStyles} from './styles/controls';
 import {useOverlayStyles} from './styles/overlay';
 
 const WIDEST = 600;
 const SLIDE = {duration: 160};
+
+// The library's own ground and handle are read out as sliders, in English.
+const Ground = ({style}) => <View style={[style, controlStyles.untouchable]} />;
 
 // Open while it is mounted. It draws in the nearest Portal.Host (each Screen
 // has one), so its content sees only the contexts above that host.
@@ -36,7 +41,12 @@ export default function Sheet({title, onBack, onClose, children}) {
 
   return (
     <Portal>
-      <View role="dialog" aria-modal aria-label={title} style={styles.layer}>
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        style={styles.layer}
+        onAccessibilityEscape={onClose}>
         <Pressable
           accessible={false}
           tabIndex={-1}
@@ -56,7 +66,8 @@ export default function Sheet({title, onBack, onClose, children}) {
           maxDynamicContentSize={height - insets.top - 16}
           style={{marginHorizontal: Math.max(0, (width - WIDEST) / 2)}}
           backgroundStyle={styles.sheet}
-          handleIndicatorStyle={styles.handle}
+          backgroundComponent={Ground}
+          handleComponent={SheetHandle}
           onClose={onClose}>
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
             <View

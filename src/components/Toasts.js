@@ -3,14 +3,22 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useOverlayStyles} from './styles/overlay';
 import {MOST_TOASTS_SHOWN, useToasts} from './toast';
 import Toast from './Toast';
+import useWide from './useWide';
 
-// At the top, clear of the keyboard, sheets and each screen's main button.
+// At the top, clear of the keyboard, sheets and each screen's main button. A wide
+// header has room to spare, which keeps them off the board's pick keys too.
 export default function Toasts() {
   const styles = useOverlayStyles();
   const {top} = useSafeAreaInsets();
+  const wide = useWide();
   const toasts = useToasts(state => state.toasts);
   return (
-    <View style={[styles.toasts, {marginTop: top}]}>
+    <View
+      style={[
+        styles.toasts,
+        wide && styles.toastsOverHeader,
+        {marginTop: top},
+      ]}>
       {toasts.slice(-MOST_TOASTS_SHOWN).map(toast => (
         <Toast key={toast.id} {...toast} />
       ))}

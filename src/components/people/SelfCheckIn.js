@@ -1,3 +1,4 @@
+import {AccessibilityInfo} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {lacksHttps} from '../../device/secureContext';
 import offerNotifications from '../../notifications/offerNotifications';
@@ -5,7 +6,6 @@ import Action from '../Action';
 import Keypad from '../keypad/Keypad';
 import Note from '../Note';
 import Sheet from '../Sheet';
-import {showToast} from '../toast';
 import useOwnCheckIn from './useOwnCheckIn';
 
 // `onOffline(payload)` may queue a check-in that could not reach the server.
@@ -18,7 +18,8 @@ export default function SelfCheckIn({
   const {t} = useTranslation();
 
   function onDone() {
-    showToast(t('desk.checkIn.youAreIn'));
+    // A toast would cover the card that shows their place in the queue.
+    AccessibilityInfo.announceForAccessibility(t('desk.checkIn.youAreIn'));
     onCheckedIn?.();
     onClose();
     offerNotifications();

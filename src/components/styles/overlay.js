@@ -4,7 +4,13 @@ export const useOverlayStyles = themedStyles(colors => ({
   layer: {flex: 1},
   backdrop: {flex: 1, backgroundColor: colors.backdrop},
   sheet: {backgroundColor: colors.surface, borderRadius: CORNER},
-  handle: {backgroundColor: colors.outline, borderRadius: 0},
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    margin: 10,
+    backgroundColor: colors.outline,
+  },
   sheetContent: {paddingHorizontal: 16, gap: 8},
   sheetHeader: {flexDirection: 'row', alignItems: 'center'},
   sheetTitle: {flex: 1, fontWeight: '700'},
@@ -24,6 +30,7 @@ export const useOverlayStyles = themedStyles(colors => ({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  toastsOverHeader: {top: 0},
   toast: {
     flexDirection: 'row',
     alignItems: 'center',

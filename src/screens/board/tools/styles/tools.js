@@ -10,7 +10,7 @@ export const useToolStyles = themedStyles(colors => ({
     alignItems: 'center',
     gap: 8,
     minHeight: 52,
-    paddingHorizontal: 12,
+    paddingHorizontal: 8,
     borderRadius: CORNER,
     backgroundColor: colors.surfaceVariant,
   },
