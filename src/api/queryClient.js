@@ -5,8 +5,10 @@ import {
   focusManager,
   hydrate,
 } from '@tanstack/react-query';
+import {onReconnectHint} from '../device/network';
 import {storage} from '../device/storage';
 import {onAccountChange} from './account';
+import {isWorthRetrying} from './errorText';
 
 const STORAGE_KEY = 'lastResults';
 // Few and small, since they share a browser's storage with the outbox.
@@ -96,4 +98,15 @@ onAccountChange((account, before) => {
 
 AppState.addEventListener('change', state =>
   focusManager.setFocused(state === 'active'),
+);
+
+// A screen that could not load tries again by itself when the network returns.
+onReconnectHint(() =>
+  queryClient.refetchQueries(
+    {
+      type: 'active',
+      predicate: ({state: {error}}) => Boolean(error && isWorthRetrying(error)),
+    },
+    {cancelRefetch: false},
+  ),
 );
