@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import sharp from 'sharp';
+import {finishPayload} from '../../rules/index.js';
 import {listReports} from '../../server/moderation/listReports.js';
 import {openNight} from '../board/night.js';
 import {agree, field, radio, see, seeNo, tab, tap} from '../support/actions.js';
@@ -141,4 +142,44 @@ test('Settings says when there is no voice, in the language of the device', asyn
   await page.addInitScript(() => (window.speechSynthesis.getVoices = () => []));
   await page.reload();
   await see(page, 'Este dispositivo não tem voz.');
+});
+
+test('a screen that could not load does so by itself when the network returns', async () => {
+  const page = await stage.open(await stage.api.signUp('Ana'), '/settings');
+  await see(page, 'Theme');
+  await page.context().setOffline(true);
+  await tab(page, 'Profile').click();
+  await see(page, "Can't reach the server");
+  await page.context().setOffline(false);
+  await see(page, 'No games yet.');
+});
+
+test('a deleted account’s games name it in the reader’s language', async () => {
+  const night = await openNight(stage, {
+    players: ['Ana', 'Ben'],
+    phones: ['Ana'],
+    format: 'singles',
+    scoreMode: 'winnerOnly',
+  });
+  await night.startGame();
+  const [game] = (await night.board()).games;
+  await night.send('finishGame', finishPayload(game, {winner: 'A'}));
+  await night.users.Ana.delete('/me');
+
+  const page = await stage.open(night.host, `/history/${night.id}`, {
+    locale: 'pt-PT',
+  });
+  await see(page, 'Antigo jogador');
+  await seeNo(page, 'Former player');
+});
+
+test('a sheet offers a screen reader no slider of its own', async () => {
+  const ben = await stage.api.signUp('Ben');
+  const page = await stage.open(
+    await stage.api.signUp('Ana'),
+    `/profile/${ben.id}`,
+  );
+  await tap(page, 'Report');
+  await field(page, 'What happened?').waitFor();
+  assert.equal(await page.getByRole('slider').count(), 0);
 });

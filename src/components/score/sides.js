@@ -1,10 +1,11 @@
 import i18next from 'i18next';
 import {labelOf} from '../../../rules/index.js';
+import {personName} from '../../i18n/personName';
 
 // The labels in a game's or a turn's places; an empty place stays null.
 export const namesIn = (board, {sideA, sideB}) => ({
-  A: sideA.map(id => id && labelOf(board, id)),
-  B: sideB.map(id => id && labelOf(board, id)),
+  A: sideA.map(id => id && personName(labelOf(board, id))),
+  B: sideB.map(id => id && personName(labelOf(board, id))),
 });
 
 export const sideText = names =>

@@ -1,6 +1,6 @@
 import {View} from 'react-native';
-import {useTranslation} from 'react-i18next';
 import {Text} from 'react-native-paper';
+import {personName} from '../../i18n/personName';
 import Note from '../Note';
 import {useCardStyles} from './styles/card';
 
@@ -8,7 +8,6 @@ const PEGS = 3;
 
 // Who is coming, as a short rail of first names.
 export default function Coming({session: {coming, attendeeCount}}) {
-  const {t} = useTranslation();
   const styles = useCardStyles();
   const names = coming.slice(0, PEGS);
   return (
@@ -19,7 +18,7 @@ export default function Coming({session: {coming, attendeeCount}}) {
           variant="labelMedium"
           numberOfLines={1}
           style={styles.peg}>
-          {name ? name.split(' ')[0] : t('common.formerPlayer')}
+          {personName(name).split(' ')[0]}
         </Text>
       ))}
       {attendeeCount > names.length && (

@@ -3,6 +3,7 @@ import {getTimeZone} from 'react-native-localize';
 import {addDays} from '../../../rules/sessions/calendar.js';
 import {LEVELS} from '../../../rules/vocabulary.js';
 import {dateText} from '../../i18n/dates';
+import {personName} from '../../i18n/personName';
 import {distanceText} from '../../place/distanceText';
 
 export const joined = (...parts) => parts.filter(Boolean).join(' · ');
@@ -62,9 +63,7 @@ export const whereText = ({clubName, venue, distanceKm}) =>
   );
 
 export function comingText({coming, attendeeCount}) {
-  const names = coming
-    .map(name => name || i18next.t('common.formerPlayer'))
-    .join(', ');
+  const names = coming.map(personName).join(', ');
   const count = attendeeCount - coming.length;
   return count > 0 ? i18next.t('session.andMore', {names, count}) : names;
 }

@@ -7,6 +7,7 @@ import Row from '../../../components/Row';
 import Tabs from '../../../components/Tabs';
 import {dateText} from '../../../i18n/dates';
 import {optionsOf} from '../../../i18n/options';
+import {personName} from '../../../i18n/personName';
 
 const PAGE = 50;
 
@@ -20,7 +21,7 @@ export default function Report({report: {nights, members}}) {
   const nightRow = ({sessionId, localDate, sport, attendees}) => ({
     id: sessionId,
     title: `${dateText(localDate)} · ${t(`common.sports.${sport}`)} · ${t('attendance.came', {count: attendees.length})}`,
-    detail: attendees.map(person => person.name).join(', '),
+    detail: attendees.map(person => personName(person.name)).join(', '),
   });
   const memberRow = member => ({
     id: member.userId,

@@ -6,13 +6,18 @@ import Action from '../../../components/Action';
 import Panel from '../../../components/Panel';
 import PixelText from '../../../components/PixelText';
 import {layout} from '../../../components/styles/layout';
+import {sideText} from '../../../components/score/sides';
+import {personName} from '../../../i18n/personName';
 
 export default function LiveCourts({night: {session, waiting, courts}}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const describe = ({state, sideA, sideB}) =>
     state === 'playing'
-      ? t('club.versus', {sideA: sideA.join(' & '), sideB: sideB.join(' & ')})
+      ? t('club.versus', {
+          sideA: sideText(sideA.map(personName)),
+          sideB: sideText(sideB.map(personName)),
+        })
       : t(`club.courtStates.${state}`);
   return (
     <Panel>

@@ -5,6 +5,7 @@ import {labelOf, playersIn, searchNames} from '../../../../rules/index.js';
 import Choices from '../../../components/Choices';
 import Note from '../../../components/Note';
 import {layout} from '../../../components/styles/layout';
+import {personName} from '../../../i18n/personName';
 import exchanged from '../exchanged';
 import SidePlaces from './SidePlaces';
 
@@ -42,7 +43,9 @@ export default function Positions({board, sides, onChange}) {
       </View>
       {liftedId && others.length > 0 && (
         <Choices
-          label={t('history.replaceWith', {name: labelOf(board, liftedId)})}
+          label={t('history.replaceWith', {
+            name: personName(labelOf(board, liftedId)),
+          })}
           options={others}
           onChange={choose}
         />

@@ -6,6 +6,7 @@ import PixelText from '../../../components/PixelText';
 import {layout} from '../../../components/styles/layout';
 import Tap from '../../../components/Tap';
 import {useColors} from '../../../theme';
+import {personName} from '../../../i18n/personName';
 import {useHistoryStyles} from '../styles/history';
 
 export default function SidePlaces({board, side, ids, liftedId, onPress}) {
@@ -20,12 +21,15 @@ export default function SidePlaces({board, side, ids, liftedId, onPress}) {
       {ids.map(id => (
         <Tap
           key={id}
-          label={t('board.court.side', {side, names: labelOf(board, id)})}
+          label={t('board.court.side', {
+            side,
+            names: personName(labelOf(board, id)),
+          })}
           aria-selected={id === liftedId}
           style={[styles.place, id === liftedId && styles.liftedPlace]}
           onPress={() => onPress(id)}>
           <Text variant="titleMedium" style={styles.placeName}>
-            {labelOf(board, id)}
+            {personName(labelOf(board, id))}
           </Text>
         </Tap>
       ))}
