@@ -2,6 +2,7 @@ import './src/i18n';
 import {QueryClientProvider} from '@tanstack/react-query';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
+import TurnAlerts from './src/announcements/TurnAlerts';
 import AccountRefresh from './src/api/AccountRefresh';
 import {queryClient} from './src/api/queryClient';
 import ConfirmDialog from './src/components/ConfirmDialog';
@@ -22,6 +23,7 @@ export default function App() {
             <Toasts />
             <AccountRefresh />
             <NotificationAlerts />
+            <TurnAlerts />
             <SyncRoot />
           </ThemeProvider>
         </QueryClientProvider>

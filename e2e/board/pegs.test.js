@@ -1,7 +1,15 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {typeCode} from '../desk/moves.js';
-import {agree, button, field, radio, see, tap} from '../support/actions.js';
+import {
+  agree,
+  button,
+  field,
+  radio,
+  see,
+  tab,
+  tap,
+} from '../support/actions.js';
 import {useStage} from '../support/stage.js';
 import {
   hear,
@@ -103,4 +111,29 @@ test('on the locked board, tiers and moves wait for the PIN', async () => {
   await typeCode(sheet(tablet).last(), PIN);
   await radio(tablet, '1').click();
   await night.until(board => board.players[night.idOf('Eve')].tier === 1);
+});
+
+test('a call reaches a player on any screen, and is said once', async () => {
+  const night = await busyNight(['Hugo']);
+  const page = await stage.open(night.users.Hugo, '/settings');
+  await page.waitForFunction(() =>
+    Object.keys(localStorage).some(key => key.startsWith('pegboard:board:')),
+  );
+  const sentence = 'Hugo, please come to the board.';
+  await night.send('call', {attendanceId: night.idOf('Hugo')});
+  await see(page, sentence);
+  await hear(page, sentence);
+
+  await tab(page, 'Home').click();
+  await tap(page, 'Open the board');
+  await see(myPlace(page), 'Number 4 in the queue');
+  await night.send('call', {attendanceId: night.idOf('Hugo')});
+  await page.waitForFunction(() => window.spoken.length >= 2);
+  await night.send('setCourtCount', {courtCount: 2});
+  await night.startGame();
+  await page.waitForFunction(() => window.spoken.at(-1).startsWith('Court 2'));
+  assert.deepEqual((await page.evaluate(() => window.spoken)).slice(0, -1), [
+    sentence,
+    sentence,
+  ]);
 });

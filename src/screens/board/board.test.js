@@ -3,7 +3,7 @@ import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {applyOp, createBoard} from '../../../rules/index.js';
 import {speak} from '../../device/speech';
 import {LiveBoardProvider} from '../../sync';
-import useAnnouncer from './announce/useAnnouncer';
+import useBoardAnnouncer from '../../announcements/useBoardAnnouncer';
 import {arrange} from './arrange';
 import Name from './components/Name';
 import Courts from './courts';
@@ -77,7 +77,7 @@ function createClient() {
 }
 
 function Hall() {
-  useAnnouncer();
+  useBoardAnnouncer();
   return (
     <>
       <Courts width={930} height={570} growth={1} />

@@ -1,6 +1,6 @@
 import {View} from 'react-native';
+import useBoardAnnouncer from '../../../announcements/useBoardAnnouncer';
 import {useBoard, useViewer} from '../../../sync';
-import useAnnouncer from '../announce/useAnnouncer';
 import MyPlace from '../myPlace';
 import Rail from '../rail';
 import {useBoardStyles} from '../styles/board';
@@ -13,7 +13,7 @@ export default function Hall() {
   const arrangement = useArrangement();
   const {userId, isBoard} = useViewer();
   const myPick = useBoard(board => !isBoard && board.turn?.pickerId === userId);
-  useAnnouncer();
+  useBoardAnnouncer();
   return (
     <View style={[styles.fill, arrangement.atSide && styles.sideBySide]}>
       <View style={styles.pane}>

@@ -1,0 +1,6 @@
+import useAnnouncer from './useAnnouncer';
+
+export default function OwnNews() {
+  useAnnouncer();
+  return null;
+}
