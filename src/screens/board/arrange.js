@@ -3,8 +3,8 @@ export const PEG_GAP = 4;
 
 const TABLET_FROM = 600;
 const PEG_HEIGHT = 48;
-// The heights that have room for a third and a fourth row of pegs at the foot.
-const ROWS_FROM = [700, 860];
+// The heights that have room for each row of pegs at the foot past the second.
+const ROWS_FROM = [700, 860, 1100, 1200];
 // How far pegs and courts grow with the system's text size.
 const MOST_GROWTH = 1.5;
 
