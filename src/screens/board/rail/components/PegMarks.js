@@ -2,8 +2,8 @@ import {Text, View} from 'react-native';
 import {Icon} from 'react-native-paper';
 import {usePegStyles} from '../styles/peg';
 
-// Every mark's icon, and the first one's words.
-export default function PegMarks({marks, color}) {
+// Every mark's icon, and the first one's words. When `cramped`, those words need their icon's room.
+export default function PegMarks({marks, color, cramped}) {
   const styles = usePegStyles();
   const [first, ...others] = marks;
   const iconOf = ({icon}) => (
@@ -11,7 +11,7 @@ export default function PegMarks({marks, color}) {
   );
   return (
     <View style={styles.marks}>
-      {iconOf(first)}
+      {!cramped && iconOf(first)}
       <Text
         numberOfLines={1}
         maxFontSizeMultiplier={1.3}

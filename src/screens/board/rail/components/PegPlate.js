@@ -39,7 +39,13 @@ function PegPlate({width, height, onPick, onMenu, ...peg}) {
           size={Math.max(18, Math.min(height * 0.6, width / 7))}
           color={ink}
         />
-        {marks.length > 0 && <PegMarks marks={marks} color={ink} />}
+        {marks.length > 0 && (
+          <PegMarks
+            marks={marks}
+            color={ink}
+            cramped={!roomy && Boolean(tier)}
+          />
+        )}
       </View>
       {tier && (
         <Text allowFontScaling={false} style={styles.tier}>
