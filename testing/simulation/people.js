@@ -92,6 +92,7 @@ const NEXT_STEP = {
 };
 
 export const PLAYER = [
+  [1, ({random}) => [random.pick(['join', 'unjoin']), {}]],
   [
     3,
     ({board, me, random}) => {

@@ -1,7 +1,7 @@
 import {roleOf} from '../room/viewers.js';
 import {hasConsented} from '../store/consent.js';
 import {isClubClosedTo} from '../store/memberships.js';
-import {loadProfiles} from '../store/profiles.js';
+import {isDeleted, loadProfiles} from '../store/profiles.js';
 
 const ARRIVALS = ['join', 'checkIn', 'addPlayer'];
 
@@ -27,7 +27,7 @@ function standingOf(room, op, caller) {
 
 // The user whom this op brings to the board, if it is that kind of op.
 export function arrivalOf(op, {userId}) {
-  const id = op.payload?.attendanceId ?? userId;
+  const id = op.type === 'join' ? userId : (op.payload?.attendanceId ?? userId);
   return ARRIVALS.includes(op.type) && typeof id === 'string' ? id : undefined;
 }
 
@@ -47,6 +47,10 @@ export async function actorFor(room, op, caller) {
     );
     actor.profile = profile;
     actor.clubClosed = await isClubClosedTo(context.db, session, id);
+  }
+  // The others' games with someone who has since deleted their account must stand.
+  if (id && !actor.profile && (await isDeleted(context.db, id))) {
+    actor.profile = {former: true};
   }
   return actor;
 }

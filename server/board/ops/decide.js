@@ -1,8 +1,10 @@
 import {
   OPEN_LOCK,
   afterWrongCode,
+  anonymiseOp,
   applyOp,
   lockSecondsLeft,
+  playerOf,
 } from '../../../rules/index.js';
 import {Refusal} from '../../../rules/refusals/index.js';
 import {MAX_OP_BYTES} from '../limits.js';
@@ -58,6 +60,13 @@ function attempt({board, context}, op, actor, lock) {
   }
 }
 
+// A backlog may still name someone who has since deleted their account.
+function withoutFormerName(board, op) {
+  const id = op.payload.attendanceId;
+  const isFormer = typeof id === 'string' && playerOf(board, id)?.former;
+  return isFormer ? anonymiseOp(op, id) : op;
+}
+
 // Judges a new op and stores it with its verdict and its changes. Resolves to
 // the refusal, if there is one; rejects only if nothing could be stored.
 export async function decide(room, sent, caller) {
@@ -75,7 +84,7 @@ export async function decide(room, sent, caller) {
   const arrival = arrivalOf(op, caller);
   const isKnown = !arrival || knows(room, arrival);
   await commit(room, next, op, async (trx, newRev) => {
-    await saveAccepted(trx, key, op, newRev);
+    await saveAccepted(trx, key, withoutFormerName(next, op), newRev);
     if (arrival && arrival === userId) {
       await saveOwnChoice(trx, sessionId, userId);
     }

@@ -35,3 +35,12 @@ export async function loadProfiles(db, session, userIds) {
     ]),
   );
 }
+
+export async function isDeleted(db, userId) {
+  const user = await db
+    .selectFrom('users')
+    .select('deletedAt')
+    .where('id', '=', userId)
+    .executeTakeFirst();
+  return Boolean(user?.deletedAt);
+}
