@@ -141,6 +141,16 @@ test('an action that the device cannot store is refused at once and not shown', 
   assert.deepEqual(tablet.toasts, ['op_not_stored', 'board_not_stored']);
 });
 
+test('delivered ops stay on a device that cannot save the board that holds them', async t => {
+  const hall = await hallFor(t);
+  const tablet = await hall.tablet();
+  playOn(tablet);
+  tablet.storage.isFull = true;
+  await hall.wait(1000);
+  tablet.line.cut();
+  assert.equal(finishedIn(tablet.restart().board()).length, 1);
+});
+
 test('two tabs share one outbox, and each op arrives once', async t => {
   const hall = await hallFor(t, {guests: 0});
   const first = await hall.tablet();

@@ -61,6 +61,8 @@ export function createOutbox({storage, userId, sessionId}) {
       return entry.op;
     },
 
+    deliveredCount: () => delivered.size,
+
     eraseDelivered() {
       delivered.forEach(opId => storage.remove(prefix + opId));
       delivered.clear();

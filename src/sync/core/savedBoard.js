@@ -4,6 +4,8 @@ import {keysUnder, readStored, writeStored} from './stored.js';
 
 const SAVE_DELAY_MS = 300;
 const BOARDS_KEPT = 8;
+// So many delivered ops may be what fills the storage, and the server has them.
+const WORTH_ERASING = 50;
 
 // The last confirmed board: {board, viewer, heardAt, takeover}. Saving it is
 // what lets delivered ops be erased, so a restart at any moment finds each op
@@ -19,10 +21,11 @@ export function createSavedBoard(options, {outbox, current, onFailure}) {
     clock.save();
     const value = current();
     const save = () => !value.board || writeStored(storage, key, value);
-    const isSaved = save();
-    // The server has these, and erasing them may make room for the board.
-    outbox.eraseDelivered();
-    const failed = !isSaved && !save();
+    let failed = !save();
+    if (!failed || outbox.deliveredCount() >= WORTH_ERASING) {
+      outbox.eraseDelivered();
+      failed &&= !save();
+    }
     if (failed && !hasFailed) {
       onFailure();
     }
