@@ -9,7 +9,7 @@ export {
 } from './board/games.js';
 export {placesTaken, playerOf, statusOf} from './board/players.js';
 export {dueOp, nextDeadline} from './board/timers.js';
-export {viewBoard} from './board/viewBoard.js';
+export {viewBoard, viewKindFor} from './board/viewBoard.js';
 export {
   CODE_DIGITS,
   OPEN_LOCK,

@@ -34,28 +34,32 @@ const publicPlayers = memoised(players => {
 });
 const publicGames = memoised(games => games.map(publicGame));
 
-// A picker's phone needs to know who fits the women's places: as far back as
-// the pick reaches, and only while a pick is open.
+const playerView = memoised(board => ({
+  ...without(board, NOT_FOR_PLAYERS),
+  view: 'player',
+  players: publicPlayers(board.players),
+  games: publicGames(board.games),
+}));
+
+const isGenderedPick = board =>
+  isGendered(board.format) && board.turn?.kind === 'pick';
+
+// A picker's phone needs to know who fits the women's places, as far back as
+// the pick reaches.
 function womenToPickFrom(board) {
   const reach = board.queue.indexOf(poolWith(board, board.turn).at(-1));
   return board.queue.slice(0, reach + 1).filter(id => isWoman(board, id));
 }
 
-function playerView(board) {
-  const view = {
-    ...without(board, NOT_FOR_PLAYERS),
-    view: 'player',
-    players: publicPlayers(board.players),
-    games: publicGames(board.games),
-  };
-  if (isGendered(board.format) && board.turn?.kind === 'pick') {
-    view.women = womenToPickFrom(board);
-  }
-  return view;
-}
+const pickerView = board => ({
+  ...playerView(board),
+  view: 'picker',
+  women: isGenderedPick(board) ? womenToPickFrom(board) : [],
+});
 
 const VIEWS = {
-  player: memoised(playerView),
+  player: playerView,
+  picker: memoised(pickerView),
   organiser: memoised(board => ({
     ...without(board, ['keepApart']),
     view: 'organiser',
@@ -64,3 +68,15 @@ const VIEWS = {
 };
 
 export const viewBoard = (board, kind) => VIEWS[kind](board);
+
+// Which view this user gets while they act in this role.
+export function viewKindFor(board, {role, userId}) {
+  if (
+    role === 'player' &&
+    isGenderedPick(board) &&
+    board.turn.pickerId === userId
+  ) {
+    return 'picker';
+  }
+  return role === 'host' || role === 'deputy' ? 'organiser' : role;
+}

@@ -12,6 +12,7 @@ import {
   statusOf,
   undoable,
   viewBoard,
+  viewKindFor,
   waitEstimates,
 } from '../index.js';
 import {replayRatings} from '../ratings/rate.js';
@@ -177,11 +178,10 @@ test('an automatic fill uses the head of the queue whenever it could', () => {
 });
 
 test('a device’s view accepts what the server accepts, and its selectors work', () => {
-  const KINDS = {player: 'player', host: 'organiser', board: 'board'};
   forAllNights((board, before, op) => {
-    if (KINDS[op.actor.role] && !op.actor.replaced) {
+    if (op.actor.role !== 'server' && !op.actor.replaced) {
       const view = applyOp(
-        viewBoard(before, KINDS[op.actor.role]),
+        viewBoard(before, viewKindFor(before, op.actor)),
         op,
         op.actor,
       );

@@ -1,3 +1,4 @@
+import {isPlayersView} from '../board/isPlayersView.js';
 import {isIn} from '../board/games.js';
 import {changePlayer, changePlayers, requirePlayer} from '../board/players.js';
 import {nameParams} from '../names/labels.js';
@@ -22,7 +23,7 @@ function checkPair(board, ids) {
       throw new Refusal('already_paired', nameParams(board, id));
     }
   }
-  if (board.view !== 'player' && !sideFitsFormat(board, ids)) {
+  if (!isPlayersView(board) && !sideFitsFormat(board, ids)) {
     throw new Refusal(`side_not_${board.format}`);
   }
 }

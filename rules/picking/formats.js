@@ -6,7 +6,7 @@ const WOMEN_A_SIDE = {mixed: 1, ladies: 2};
 
 export const isGendered = format => format in WOMEN_A_SIDE;
 
-// A player's view has no genders, only the women of the open pick.
+// A picker's view has no genders, only the women within reach of the pick.
 export const isWoman = (board, id) =>
   board.women
     ? board.women.includes(id)

@@ -58,7 +58,7 @@ test('a phone with no genders picks a mixed game as the server would', () => {
     women: 'cjl',
   });
   for (const letter of 'bcj') {
-    const phone = viewBoard(night.board, 'player');
+    const phone = viewBoard(night.board, 'picker');
     assert.deepEqual(
       pickOptions(phone, phoneOf('a')),
       pickOptions(night.board, phoneOf('a')),
@@ -66,7 +66,7 @@ test('a phone with no genders picks a mixed game as the server would', () => {
     assert.equal(lettersOf(phone.women), 'cj');
     night.send('setPick', togglePick(phone, idOf(letter)), phoneOf('a'));
   }
-  const phone = viewBoard(night.board, 'player');
+  const phone = viewBoard(night.board, 'picker');
   const start = {
     type: 'startGame',
     payload: {gameId: 'mixed-game', ...startPayload(phone)},

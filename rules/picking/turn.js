@@ -1,3 +1,4 @@
+import {isPlayersView} from '../board/isPlayersView.js';
 import {lowestFreeCourt} from '../board/courts.js';
 import {hasSameSides, playersIn} from '../board/games.js';
 import {sameJson} from '../board/plain.js';
@@ -92,7 +93,7 @@ function turnFor(board, op) {
     return manualTurn(board, op);
   }
   if (
-    board.view === 'player' &&
+    isPlayersView(board) &&
     (board.pickMode === 'skill' || isGendered(board.format))
   ) {
     return guessedTurn(board);

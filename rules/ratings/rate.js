@@ -1,3 +1,4 @@
+import {isPlayersView} from '../board/isPlayersView.js';
 import {
   changeGame,
   gameById,
@@ -50,7 +51,7 @@ export function replayRatings(board) {
 // Rates a game that has just finished. That is the same as a replay, unless one
 // of its players already has a result from a game that started later.
 export function rateGame(board, gameId) {
-  if (board.view === 'player') {
+  if (isPlayersView(board)) {
     return board;
   }
   const game = gameById(board, gameId);

@@ -3,10 +3,6 @@ import {Refusal} from '../refusals/index.js';
 // The most op ids that a `board:join` may ask about.
 export const MAX_JOIN_OP_IDS = 20_000;
 
-// Which view of the board a role gets.
-export const kindOf = role =>
-  role === 'host' || role === 'deputy' ? 'organiser' : role;
-
 // A verdict is the ack of an op: {ok: true, rev}, or this.
 export function refusedVerdict({code, params}) {
   return {ok: false, reason: new Refusal(code, params).message, code, params};

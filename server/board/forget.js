@@ -64,7 +64,12 @@ export async function forgetEverywhere({db}, rooms, userId) {
   }
   await db.transaction().execute(async trx => {
     await anonymiseOps(trx, userId);
-    for (const table of ['results', 'startingRatings', 'codeLocks']) {
+    for (const table of [
+      'results',
+      'startingRatings',
+      'codeLocks',
+      'consents',
+    ]) {
       await trx.deleteFrom(table).where('userId', '=', userId).execute();
     }
   });

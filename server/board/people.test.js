@@ -130,6 +130,18 @@ test('five wrong codes lock an account for 60 s, across a restart', async t => {
   await type(CODE);
 });
 
+test('a right code at another session does not wipe out the wrong ones', async t => {
+  const hall = await hallFor(t);
+  const zoe = await hall.addUser('Zoe');
+  const guess = () => hall.submit('checkIn', {code: '0000'}, zoe);
+  for (let count = 0; count < 4; count++) {
+    await assert.rejects(guess(), {code: 'wrong_code'});
+  }
+  const other = await nextWeek(hall);
+  await hall.submit('checkIn', {code: CODE}, zoe, other);
+  await assert.rejects(guess(), {code: 'keypad_locked'});
+});
+
 test('no stored op holds a code or a position', async t => {
   const hall = await hallFor(t, {guests: 0});
   await arrive(hall, 'Zoe');
@@ -184,6 +196,41 @@ test('a new name and a block reach an open board, and only the board device gets
   assert.equal(tablet.board().players[zoe.id].name, 'Zoë');
   assert.deepEqual(tablet.board().keepApart, [[yan.id, zoe.id]]);
   assert.equal((await hall.board()).keepApart, undefined);
+});
+
+test('in a mixed game only the picker’s phone is told who the women are, and only during the pick', async t => {
+  const hall = await hallFor(t, {
+    guests: 0,
+    format: 'mixed',
+    pickMode: 'pegboard',
+  });
+  const [zoe, yan] = [
+    await hall.addUser('Zoe', {gender: 'female'}),
+    await hall.addUser('Yan'),
+  ];
+  const [picker, other] = [
+    await hall.device(zoe, 'zoes-phone'),
+    await hall.device(yan, 'yans-phone'),
+  ];
+  await hall.submit('checkIn', {code: CODE}, zoe);
+  await hall.submit('checkIn', {code: CODE}, yan);
+  await hall.submit('addGuest', {
+    attendanceId: 'guest-ana',
+    name: 'Ana',
+    gender: 'female',
+  });
+  await hall.submit('addGuest', {attendanceId: 'guest-ben', name: 'Ben'});
+  await hall.wait();
+  assert.deepEqual(picker.board().women, [zoe.id, 'guest-ana']);
+  assert.doesNotMatch(JSON.stringify(other.board()), /women|female/);
+
+  const sides = {sideA: [zoe.id, yan.id], sideB: ['guest-ana', 'guest-ben']};
+  assert.ok(
+    picker.send('startGame', {gameId: 'mixed-game', courtNumber: 1, ...sides}),
+  );
+  await hall.wait();
+  assert.equal(other.board().games[0].state, 'playing');
+  assert.deepEqual(picker.board(), other.board());
 });
 
 test('a forgotten user leaves no name in any board, op or open device', async t => {

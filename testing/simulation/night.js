@@ -12,7 +12,7 @@ const HEALING_MS = 45_000;
 async function setUp(random) {
   const hall = await openHall({
     pickMode: random.pick(['pegboard', 'skill', 'manual']),
-    format: random.pick(['doubles', 'doubles', 'singles']),
+    format: random.pick(['doubles', 'doubles', 'singles', 'mixed']),
     courtCount: 3,
   });
   const deputy = await hall.addUser('Deputy');
@@ -22,7 +22,11 @@ async function setUp(random) {
   });
   const users = [];
   for (let count = 0; count < PHONES; count++) {
-    users.push(await hall.addUser(`Player ${count}`));
+    users.push(
+      await hall.addUser(`Player ${count}`, {
+        gender: count % 2 ? 'female' : 'male',
+      }),
+    );
     await hall.submit('join', {}, users[count]);
     if (count % 3) {
       await hall.submit('checkIn', {attendanceId: users[count].id});
@@ -32,6 +36,7 @@ async function setUp(random) {
     await hall.submit('addGuest', {
       attendanceId: `guest-000${count}`,
       name: `Guest ${count}`,
+      gender: count % 2 ? 'female' : 'male',
     });
   }
   const tablet = await hall.tablet();

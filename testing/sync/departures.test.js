@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {ratingsOf} from '../../server/board/ratings.js';
+import {DAY_MS} from '../../server/clock.js';
 import {finishedIn, goOffline, goOnline, hallFor, playOn} from './night.js';
 import {CODE, addSession} from './rows.js';
 
@@ -44,4 +45,25 @@ test('a game stands when its player deletes their account before the tablet has 
   assert.equal(board.players[zoe.id].name, 'Former player');
   assert.doesNotMatch(JSON.stringify(await hall.rows('ops')), /Quin/);
   assert.deepEqual(await hall.rows('results'), []);
+});
+
+test('a game stands when its player withdraws from the only session that let the host add them', async t => {
+  const hall = await hallFor(t, {guests: 3});
+  const zoe = await hall.addUser('Zoe');
+  const startsAt = hall.clock.now() + 7 * DAY_MS;
+  const other = await addSession(hall.context, hall.club, {
+    id: 'next-week',
+    startsAt,
+  });
+  await hall.submit('join', {}, zoe, other);
+  const tablet = await hall.tablet();
+  await goOffline(hall, tablet);
+  tablet.send('checkIn', {attendanceId: zoe.id});
+  playOn(tablet);
+  await hall.submit('unjoin', {}, zoe, other);
+  await hall.restartServer();
+
+  await goOnline(hall, tablet);
+  assert.equal(finishedIn(await hall.board()).length, 1);
+  assert.deepEqual(tablet.status().needsAttention, []);
 });

@@ -11,6 +11,7 @@ import {MAX_OP_BYTES} from '../limits.js';
 import {commit} from '../room/commit.js';
 import {knows} from '../room/refresh.js';
 import {loadLock, saveLock} from '../store/codeLocks.js';
+import {saveConsent} from '../store/consent.js';
 import {saveOwnChoice} from '../store/parts.js';
 import {saveAccepted, saveRejected} from '../store/verdicts.js';
 import {actorFor, arrivalOf} from './actor.js';
@@ -33,7 +34,7 @@ async function reject(room, key, cause, lock) {
   await room.context.db.transaction().execute(async trx => {
     await saveRejected(trx, key, refusal);
     if (nextLock) {
-      await saveLock(trx, key.userId, nextLock);
+      await saveLock(trx, key, nextLock);
     }
   });
   return refusal;
@@ -76,7 +77,7 @@ export async function decide(room, sent, caller) {
   const {opId, type, payload, rev} = sent;
   const op = {opId, type, payload, rev, at: timeOf(room, sent, actor)};
   const key = {sessionId, opId, userId: userId ?? 'server'};
-  const lock = typesCode(op, actor) && (await loadLock(context.db, userId));
+  const lock = typesCode(op, actor) && (await loadLock(context.db, key));
   const {next, refusal} = attempt(room, op, actor, lock);
   if (refusal) {
     return reject(room, key, refusal, lock);
@@ -87,9 +88,10 @@ export async function decide(room, sent, caller) {
     await saveAccepted(trx, key, withoutFormerName(next, op), newRev);
     if (arrival && arrival === userId) {
       await saveOwnChoice(trx, sessionId, userId);
+      await saveConsent(trx, room.session, userId);
     }
     if (lock) {
-      await saveLock(trx, userId, OPEN_LOCK);
+      await saveLock(trx, key, OPEN_LOCK);
     }
   });
   room.lastOpAt = Math.max(room.lastOpAt, op.at);

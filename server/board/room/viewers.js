@@ -1,5 +1,4 @@
-import {viewBoard} from '../../../rules/index.js';
-import {kindOf} from '../../../rules/sync/protocol.js';
+import {viewBoard, viewKindFor} from '../../../rules/index.js';
 
 // A caller is {userId, deviceId, accountRole}.
 
@@ -14,7 +13,7 @@ export function roleOf(board, {accountRole, deviceId}) {
 export function stateFor({board, context}, caller) {
   const role = roleOf(board, caller);
   return {
-    ...viewBoard(board, kindOf(role)),
+    ...viewBoard(board, viewKindFor(board, {role, userId: caller.userId})),
     viewer: {userId: caller.userId, role, accountRole: caller.accountRole},
     serverTime: context.clock.now(),
   };

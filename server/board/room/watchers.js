@@ -1,6 +1,5 @@
-import {viewBoard} from '../../../rules/index.js';
+import {viewBoard, viewKindFor} from '../../../rules/index.js';
 import {patchBetween} from '../../../rules/sync/boardPatch.js';
-import {kindOf} from '../../../rules/sync/protocol.js';
 import {roleIn} from '../../sessions/roleIn.js';
 import {roleOf, stateFor} from './viewers.js';
 
@@ -15,14 +14,16 @@ export function showState(room, watcher, extras) {
   const state = stateFor(room, watcher);
   watcher.role = state.viewer.role;
   watcher.accountRoleShown = watcher.accountRole;
-  watcher.onState(Object.assign(state, extras), kindOf(watcher.role));
+  watcher.kind = state.view;
+  watcher.onState(Object.assign(state, extras), watcher.kind);
 }
 
-function showChangedRoles(room) {
+function showChangedViews(room) {
   for (const watcher of room.watchers) {
     if (
       watcher.role !== roleOf(room.board, watcher) ||
-      watcher.accountRole !== watcher.accountRoleShown
+      watcher.accountRole !== watcher.accountRoleShown ||
+      watcher.kind !== viewKindFor(room.board, watcher)
     ) {
       showState(room, watcher);
     }
@@ -34,7 +35,7 @@ export async function refreshRights(room) {
   for (const watcher of room.watchers) {
     watcher.accountRole = await roleIn(context.db, session, watcher.userId);
   }
-  showChangedRoles(room);
+  showChangedViews(room);
 }
 
 // One patch for each kind of viewer who is there.
@@ -42,7 +43,7 @@ export function publishChange(room, before, {opId, at}) {
   const {board, context, events} = room;
   const now = context.clock.now();
   const kinds = new Set();
-  room.watchers.forEach(watcher => kinds.add(kindOf(watcher.role)));
+  room.watchers.forEach(watcher => kinds.add(watcher.kind));
   for (const kind of kinds) {
     const patch = patchBetween(
       viewBoard(before, kind),
@@ -52,7 +53,5 @@ export function publishChange(room, before, {opId, at}) {
     const old = at < now - OLD_NEWS_MS || undefined;
     events.emit('patch', room.sessionId, {...patch, kind, now, old});
   }
-  if (board.boardDeviceId !== before.boardDeviceId) {
-    showChangedRoles(room);
-  }
+  showChangedViews(room);
 }

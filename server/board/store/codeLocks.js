@@ -1,19 +1,20 @@
 import {OPEN_LOCK} from '../../../rules/index.js';
 import {preparedUpsert} from './prepared.js';
 
+// Wrong codes count for each session, or a right one elsewhere would wipe them out.
 const writeLock = preparedUpsert('codeLocks', {
-  key: ['userId'],
+  key: ['userId', 'sessionId'],
   updated: ['data'],
 });
 
-export async function loadLock(db, userId) {
+export async function loadLock(db, {userId, sessionId}) {
   const row = await db
     .selectFrom('codeLocks')
     .select('data')
-    .where('userId', '=', userId)
+    .where(eb => eb.and({userId, sessionId}))
     .executeTakeFirst();
   return row ? JSON.parse(row.data) : OPEN_LOCK;
 }
 
-export const saveLock = (trx, userId, lock) =>
-  writeLock(trx, {userId, data: JSON.stringify(lock)});
+export const saveLock = (trx, {userId, sessionId}, lock) =>
+  writeLock(trx, {userId, sessionId, data: JSON.stringify(lock)});

@@ -1,3 +1,5 @@
+const organisersOf = ({hostId, clubId}) => [hostId, clubId].filter(Boolean);
+
 // Nobody may put a stranger on a board, where a result would move their rating.
 // The condition holds for a `users` row whom this session's organisers may add:
 // someone who came to the club or to the host's sessions by their own choice.
@@ -14,17 +16,10 @@ export const mayBeAdded = session => eb =>
     ),
     eb.exists(
       eb
-        .selectFrom('attendance as own')
-        .innerJoin('sessions as past', 'past.id', 'own.sessionId')
-        .select('own.id')
-        .whereRef('own.userId', '=', 'users.id')
-        .where('own.ownChoice', '=', 1)
-        .where(({or, eb: is}) =>
-          or([
-            is('past.hostId', '=', session.hostId),
-            is('past.clubId', '=', session.clubId),
-          ]),
-        ),
+        .selectFrom('consents')
+        .select('toId')
+        .whereRef('consents.userId', '=', 'users.id')
+        .where('toId', 'in', organisersOf(session)),
     ),
   ]);
 
@@ -37,3 +32,12 @@ export async function hasConsented(db, session, userId) {
     .executeTakeFirst();
   return Boolean(user);
 }
+
+// It outlasts the user's place in that session, because an offline board may
+// have checked them in since.
+export const saveConsent = (trx, session, userId) =>
+  trx
+    .insertInto('consents')
+    .values(organisersOf(session).map(toId => ({userId, toId})))
+    .onConflict(conflict => conflict.doNothing())
+    .execute();

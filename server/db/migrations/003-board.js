@@ -64,10 +64,17 @@ export async function up(db) {
     .addPrimaryKeyConstraint('startingRatings_key', ['userId', 'sport'])
     .execute();
 
+  // `toId` is a host or a club, one of whose sessions the user joined by choice.
   await db.schema
-    .createTable('codeLocks')
+    .createTable('consents')
+    .addColumn('userId', 'text', belongsTo('users.id'))
+    .addColumn('toId', 'text', required)
+    .addPrimaryKeyConstraint('consents_key', ['userId', 'toId'])
+    .execute();
+
+  await tableOfSession(db, 'codeLocks')
     .addColumn('userId', 'text', belongsTo('users.id'))
     .addColumn('data', 'text', required)
-    .addPrimaryKeyConstraint('codeLocks_key', ['userId'])
+    .addPrimaryKeyConstraint('codeLocks_key', ['userId', 'sessionId'])
     .execute();
 }

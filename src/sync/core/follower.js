@@ -1,5 +1,5 @@
 import {withPatch} from '../../../rules/sync/boardPatch.js';
-import {kindOf, refusalOf} from '../../../rules/sync/protocol.js';
+import {refusalOf} from '../../../rules/sync/protocol.js';
 import {isResult, takeoverAfter} from './takeover.js';
 
 const LONGEST_DELAY_MS = 30_000;
@@ -79,11 +79,11 @@ export function createFollower({clock, fetchBoard}, parts) {
 
     onPatch(patch) {
       const {kind, rev, opId, now, old} = patch;
-      const {confirmed, viewer} = replica;
+      const {confirmed} = replica;
       if (rev <= confirmed.rev) {
         return;
       }
-      if (rev > confirmed.rev + 1 || kind !== kindOf(viewer.role)) {
+      if (rev > confirmed.rev + 1 || kind !== confirmed.view) {
         parts.link.refetch();
         return;
       }
