@@ -1,11 +1,11 @@
 import Fastify from 'fastify';
+import {MINUTE_MS} from '../rules/time.js';
 import {attendanceRoutes} from './attendance/index.js';
 import {authRoutes} from './auth/index.js';
 import {oauthRoutes} from './auth/oauth/index.js';
 import {PUBLIC, requireSignIn} from './auth/requireSignIn.js';
 import {billingRoutes} from './billing/index.js';
 import {boardRoutes} from './board/index.js';
-import {MINUTE_MS} from './clock.js';
 import {clubRoutes} from './clubs/routes.js';
 import {createContext} from './context.js';
 import {discoveryRoutes} from './discovery/routes.js';

@@ -2,11 +2,10 @@ import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {setTimeout} from 'node:timers/promises';
 import {suggestGame} from '../../rules/index.js';
+import {HOUR_MS} from '../../rules/time.js';
 import {ok} from '../../testing/api.js';
 import {SETTINGS} from '../../testing/sessionSettings.js';
 import {PATIENCE_MS, PHONE, TABLET} from '../support/browser.js';
-
-const HOUR_MS = 60 * 60 * 1000;
 
 const BOARD_DEVICE = 'courtside-tablet';
 

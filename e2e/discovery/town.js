@@ -1,10 +1,10 @@
 import {DateTime} from 'luxon';
 import {addDays, weekdayOf} from '../../rules/sessions/calendar.js';
+import {MINUTE_MS} from '../../rules/time.js';
 import {ok} from '../../testing/api.js';
 import {SETTINGS} from '../../testing/sessionSettings.js';
 
 const KM_A_DEGREE = 111.195;
-const MINUTE_MS = 60 * 1000;
 
 // More than 50 km from one another, so that tests can share a server.
 export const TOWNS = {

@@ -1,9 +1,7 @@
 import assert from 'node:assert/strict';
-import fs from 'node:fs/promises';
-import os from 'node:os';
-import path from 'node:path';
 import {after, afterEach, before} from 'node:test';
 import {createTestApi} from '../../testing/api.js';
+import {tempFolder} from '../../testing/tempFolder.js';
 import {accountOf, launchBrowser, openDevice} from './browser.js';
 
 // The real server, on a database file, and a browser, for one test file.
@@ -12,7 +10,7 @@ export function useStage({port: firstPort, ...apiOptions} = {}) {
   const pages = [];
   const pageErrors = [];
   let browser;
-  let dataDir;
+  const dataDir = tempFolder();
 
   async function startServer(port) {
     const env = {WEB_DIR: process.env.WEB_DIR, ...apiOptions.env};
@@ -43,7 +41,6 @@ export function useStage({port: firstPort, ...apiOptions} = {}) {
   };
 
   before(async () => {
-    dataDir = await fs.mkdtemp(path.join(os.tmpdir(), 'pegboard-e2e-'));
     await startServer(firstPort);
     browser = await launchBrowser();
   });
@@ -54,7 +51,6 @@ export function useStage({port: firstPort, ...apiOptions} = {}) {
   after(async () => {
     await browser.close();
     await stage.api.close();
-    await fs.rm(dataDir, {recursive: true});
   });
   return stage;
 }

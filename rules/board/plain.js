@@ -27,11 +27,18 @@ export function withChanges(object, changes) {
   return next;
 }
 
+// Built key by key, because `delete` leaves an object slow to read and copy.
 export function without(object, keys) {
-  return withChanges(
-    object,
-    Object.fromEntries(keys.map(key => [key, undefined])),
-  );
+  if (!keys.some(key => Object.hasOwn(object, key))) {
+    return object;
+  }
+  const rest = {};
+  for (const key in object) {
+    if (!keys.includes(key)) {
+      rest[key] = object[key];
+    }
+  }
+  return rest;
 }
 
 export function only(object, keys) {

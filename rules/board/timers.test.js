@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {SERVER, START, createNight} from '../../testing/rules/night.js';
-import {HOUR, MINUTE} from './time.js';
 import {dueOp, nextDeadline} from '../index.js';
+import {HOUR_MS, MINUTE_MS} from '../time.js';
 
 const TIMES = {
   state: 'scheduled',
@@ -20,7 +20,7 @@ test('a session goes live at its start and ends three hours after its end', () =
   night.runTimer();
   assert.deepEqual(
     [night.board.state, night.now],
-    ['ended', Date.parse(TIMES.endsAt) + 3 * HOUR],
+    ['ended', Date.parse(TIMES.endsAt) + 3 * HOUR_MS],
   );
   assert.equal(nextDeadline(night.board, 'server'), null);
 });
@@ -34,14 +34,14 @@ test('an empty session that is put off is upcoming again', () => {
 
 test('a server that wakes after the end starts no game', () => {
   const {board} = createNight({...TIMES, guests: 'abcd'});
-  assert.equal(dueOp(board, START + 24 * HOUR, 'server').type, 'endSession');
+  assert.equal(dueOp(board, START + 24 * HOUR_MS, 'server').type, 'endSession');
 });
 
 test('fills are the board device’s while one is assigned, and a handover restarts the turn', () => {
   const night = createNight({guests: 'abcd', boardDeviceId: 'the-tablet'});
   assert.equal(nextDeadline(night.board, 'server'), null);
-  assert.equal(nextDeadline(night.board, 'board'), START + 3 * MINUTE);
-  night.wait(HOUR);
+  assert.equal(nextDeadline(night.board, 'board'), START + 3 * MINUTE_MS);
+  night.wait(HOUR_MS);
   night.send('assignBoard', {deviceId: null});
-  assert.equal(nextDeadline(night.board, 'server'), night.now + 3 * MINUTE);
+  assert.equal(nextDeadline(night.board, 'server'), night.now + 3 * MINUTE_MS);
 });

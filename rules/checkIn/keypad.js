@@ -1,10 +1,10 @@
-import {SECOND} from '../board/time.js';
+import {SECOND_MS} from '../time.js';
 
 export const CODE_DIGITS = 4;
 
 const MAX_TRIES = 5;
-const LOCK_TIME = 60 * SECOND;
-const CLOCK_SLACK = 2 * SECOND;
+const LOCK_TIME = 60 * SECOND_MS;
+const CLOCK_SLACK = 2 * SECOND_MS;
 
 // A lock is {wrong, until}: wrong codes in a row, and when it opens, in ms.
 export const OPEN_LOCK = {wrong: 0, until: 0};
@@ -13,7 +13,7 @@ export const OPEN_LOCK = {wrong: 0, until: 0};
 export function lockSecondsLeft({until}, now) {
   const left = until - now;
   return left > 0 && left <= LOCK_TIME + CLOCK_SLACK
-    ? Math.ceil(Math.min(left, LOCK_TIME) / SECOND)
+    ? Math.ceil(Math.min(left, LOCK_TIME) / SECOND_MS)
     : 0;
 }
 

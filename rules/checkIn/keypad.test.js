@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {START} from '../../testing/rules/night.js';
-import {HOUR, MINUTE} from '../board/time.js';
 import {OPEN_LOCK, lockSecondsLeft, tryCode} from '../index.js';
+import {HOUR_MS, MINUTE_MS} from '../time.js';
 
 function afterWrongCodes(count) {
   let attempt = {lock: OPEN_LOCK};
@@ -15,8 +15,8 @@ function afterWrongCodes(count) {
 test('five wrong codes lock the keypad for sixty seconds, even against the right code', () => {
   const {lock, triesLeft} = afterWrongCodes(5);
   assert.deepEqual([lockSecondsLeft(lock, START), triesLeft], [60, 0]);
-  assert.equal(tryCode(lock, '0420', '0420', START + MINUTE - 1).ok, false);
-  assert.equal(tryCode(lock, '0420', '0420', START + MINUTE).ok, true);
+  assert.equal(tryCode(lock, '0420', '0420', START + MINUTE_MS - 1).ok, false);
+  assert.equal(tryCode(lock, '0420', '0420', START + MINUTE_MS).ok, true);
 });
 
 test('the right code clears the count', () => {
@@ -26,5 +26,5 @@ test('the right code clears the count', () => {
 });
 
 test('a clock that is put back does not lock the keypad for hours', () => {
-  assert.equal(lockSecondsLeft(afterWrongCodes(5).lock, START - HOUR), 0);
+  assert.equal(lockSecondsLeft(afterWrongCodes(5).lock, START - HOUR_MS), 0);
 });

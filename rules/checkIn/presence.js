@@ -1,7 +1,7 @@
-import {HOUR} from '../board/time.js';
 import {distanceKm} from '../geo.js';
 import {Refusal} from '../refusals/index.js';
 import {isSameCode} from './keypad.js';
+import {HOUR_MS} from '../time.js';
 
 const NEAR_METRES = 300;
 const WORST_ACCURACY_METRES = 1000;
@@ -15,7 +15,7 @@ export function isAtVenue(venue, position) {
 }
 
 export const checkInOpensAt = ({state, startsAt}) =>
-  state === 'scheduled' && startsAt ? Date.parse(startsAt) - HOUR : null;
+  state === 'scheduled' && startsAt ? Date.parse(startsAt) - HOUR_MS : null;
 
 // A player's view has no code, so there a typed code passes until the server answers.
 export function checkCode({checkInCode}, code) {

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import {HOUR_MS, minutesOnClock} from '../sessions/calendar.js';
+import {minutesOnClock} from '../sessions/calendar.js';
 import {
   MAX_CAPACITY,
   MAX_SESSION_HOURS,
@@ -14,6 +14,7 @@ import {
   SPORTS,
 } from '../vocabulary.js';
 import {id} from './fields.js';
+import {HOUR_MS} from '../time.js';
 
 const isPlausible = text => text >= '2000' && text < '2100';
 const instant = z.iso.datetime({offset: true}).refine(isPlausible);

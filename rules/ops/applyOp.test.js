@@ -8,7 +8,6 @@ import {
   idOf,
   phoneOf,
 } from '../../testing/rules/night.js';
-import {HOUR} from '../board/time.js';
 import {
   anonymiseOp,
   dueOp,
@@ -18,6 +17,7 @@ import {
   suggestGame,
 } from '../index.js';
 import {payloadSchemas} from '../input/ops.js';
+import {HOUR_MS} from '../time.js';
 
 test('a malformed op is refused with the field at fault', () => {
   const night = createNight({guests: 'abcd'});
@@ -107,7 +107,7 @@ test('what an op does not touch keeps its identity', () => {
 
 test('the pending count leaves out automatic fills and half-made picks', () => {
   const {board} = createNight({guests: 'abcd'});
-  assert.equal(isPersonsAction(dueOp(board, START + HOUR, 'board')), false);
+  assert.equal(isPersonsAction(dueOp(board, START + HOUR_MS, 'board')), false);
   assert.equal(isPersonsAction({type: 'setPick', payload: {}}), false);
   assert.equal(
     isPersonsAction({type: 'startGame', payload: suggestGame(board)}),

@@ -6,13 +6,13 @@ import {
   playerOf,
   refreshStanding,
 } from '../board/players.js';
-import {isoTime} from '../board/time.js';
 import {checkCode, checkPresence} from '../checkIn/presence.js';
 import {toTail} from '../queue/queue.js';
 import {Refusal} from '../refusals/index.js';
 import {leave} from './pegs.js';
 import {FORMER_PLAYER} from './people.js';
 import {checkOwnAction, isPlayer} from './rights.js';
+import {toIso} from '../time.js';
 
 const isHere = player =>
   player?.state === 'checkedIn' || player?.state === 'away';
@@ -51,7 +51,7 @@ function pegOn(board, id, {actor, at, isLate}) {
       ? changePlayer(board, id, {after: undefined})
       : board;
   }
-  const checkedInAt = player.checkedInAt ?? isoTime(at);
+  const checkedInAt = player.checkedInAt ?? toIso(at);
   if (isLate) {
     return changePlayer(board, id, {checkedInAt});
   }

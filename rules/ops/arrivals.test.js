@@ -11,7 +11,6 @@ import {
   phoneOf,
   textOf,
 } from '../../testing/rules/night.js';
-import {HOUR, MINUTE} from '../board/time.js';
 import {
   labelOf,
   placesTaken,
@@ -20,6 +19,7 @@ import {
   statusOf,
   suggestGame,
 } from '../index.js';
+import {HOUR_MS, MINUTE_MS} from '../time.js';
 
 const VENUE = {lat: 51.5, lon: -0.1};
 const metresNorth = metres => ({
@@ -40,7 +40,7 @@ test('checking in joins the session and pegs on at the tail, once', () => {
 
 test('the order of the queue does not depend on any clock', () => {
   const night = createNight({guests: 'a'});
-  night.wait(-5 * HOUR);
+  night.wait(-5 * HOUR_MS);
   night.arrive('b');
   assert.equal(night.queue, 'ab');
   assert.ok(night.player('b').queuePos > night.player('a').queuePos);
@@ -118,7 +118,7 @@ test('check-in opens an hour before the start, and the first one makes the sessi
   night.refuses('check_in_not_open', 'checkIn', {code: '1234'}, phoneOf('a'));
   night.send('addGuest', {...about('g'), name: 'g', arrived: false});
   assert.equal(night.board.state, 'scheduled');
-  night.wait(MINUTE);
+  night.wait(MINUTE_MS);
   night.send('checkIn', {code: '1234'}, phoneOf('a'));
   assert.equal(night.board.state, 'live');
   assert.equal(night.queue, 'a');

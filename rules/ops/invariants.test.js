@@ -3,7 +3,6 @@ import {test} from 'node:test';
 import fc from 'fast-check';
 import {moveFor} from '../../testing/rules/moves.js';
 import {HOST, createNight, idsOf} from '../../testing/rules/night.js';
-import {MINUTE} from '../board/time.js';
 import {
   applyOp,
   partnerOf,
@@ -18,6 +17,7 @@ import {
 import {replayRatings} from '../ratings/rate.js';
 import {Refusal} from '../refusals/index.js';
 import {FORMATS, PICK_MODES} from '../vocabulary.js';
+import {MINUTE_MS} from '../time.js';
 
 const RUNS = {
   seed: Number(process.env.SEED ?? 7),
@@ -52,7 +52,7 @@ function forAllNights(check) {
         step,
         `new-game-${index}`,
       );
-      night.now = Math.max(night.now + MINUTE, at ?? 0);
+      night.now = Math.max(night.now + MINUTE_MS, at ?? 0);
       let opId;
       try {
         opId = night.send(type, payload, actor, {rev});

@@ -1,15 +1,15 @@
 import {addGame, playersIn} from '../board/games.js';
 import {changePlayers} from '../board/players.js';
-import {MINUTE, isoTime} from '../board/time.js';
 import {rateGame} from '../ratings/rate.js';
 import {agreesWith, facing} from '../scoring/results.js';
+import {MINUTE_MS, toIso} from '../time.js';
 
 // How long a game is taken to have lasted when its finish does not say.
-const ASSUMED_LENGTH = 5 * MINUTE;
+const ASSUMED_LENGTH = 5 * MINUTE_MS;
 
 export const markAttended = (board, result, at) =>
   changePlayers(board, playersIn(result), player => ({
-    checkedInAt: player.checkedInAt ?? isoTime(at),
+    checkedInAt: player.checkedInAt ?? toIso(at),
   }));
 
 export function keepUncounted(board, kind, clash, result, {opId, at, payload}) {
@@ -28,7 +28,7 @@ export function keepUncounted(board, kind, clash, result, {opId, at, payload}) {
     clashId: clash.id,
     courtNumber,
     ...result,
-    endedAt: isoTime(at),
+    endedAt: toIso(at),
   };
   return {...board, disputes: [...board.disputes, dispute]};
 }
@@ -72,8 +72,8 @@ export function storeWithoutStart(board, result, op) {
   return addLateGame(board, result, {
     id: payload.gameId,
     courtNumber: payload.courtNumber,
-    startedAt: isoTime(startedAt ?? at),
-    endedAt: isoTime(at),
+    startedAt: toIso(startedAt ?? at),
+    endedAt: toIso(at),
     clientOpId: opId,
     finishOpId: opId,
   });

@@ -9,8 +9,8 @@ import {
   phoneOf,
   textOf,
 } from '../../testing/rules/night.js';
-import {MINUTE} from '../board/time.js';
 import {finishPayload} from '../index.js';
+import {MINUTE_MS} from '../time.js';
 
 const counted = night =>
   night.board.games.filter(game => game.state === 'finished').map(textOf);
@@ -163,14 +163,14 @@ test('a result for a voided game is kept uncounted', () => {
 test('a finish with no start is kept uncounted only if its sides and time match a stored game', () => {
   const night = createNight({guests: 'abcd'});
   night.play('ab cd');
-  night.wait(MINUTE);
+  night.wait(MINUTE_MS);
   night.send('finishGame', {...night.lineup('dc ba'), winner: 'B'}, OLD_BOARD);
   assert.deepEqual(
     [disputeKinds(night), counted(night).length],
     [['duplicate'], 1],
   );
   settle(night, 'separate');
-  night.wait(15 * MINUTE);
+  night.wait(15 * MINUTE_MS);
   night.send('finishGame', {...night.lineup('ab cd'), winner: 'A'}, OLD_BOARD);
   assert.deepEqual([disputeKinds(night), counted(night).length], [[], 3]);
 });

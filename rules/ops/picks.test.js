@@ -11,7 +11,6 @@ import {
   phoneOf,
   textOf,
 } from '../../testing/rules/night.js';
-import {HOUR, MINUTE, SECOND} from '../board/time.js';
 import {
   calledAt,
   dueOp,
@@ -24,6 +23,7 @@ import {
   suggestGame,
   togglePick,
 } from '../index.js';
+import {HOUR_MS, MINUTE_MS, SECOND_MS} from '../time.js';
 
 const pick = (night, letters, actor = BOARD) =>
   [...letters].forEach(letter =>
@@ -108,17 +108,17 @@ test('a place reopens when its player leaves, and the court is not stuck', () =>
 test('after three minutes the chosen places stay and the rest come from the head', () => {
   const night = createNight({guests: 'abcdefgh'});
   pick(night, 'g');
-  assert.equal(dueOp(night.board, START + 3 * MINUTE - 1, 'server'), null);
+  assert.equal(dueOp(night.board, START + 3 * MINUTE_MS - 1, 'server'), null);
   const game = night.runTimer();
   assert.deepEqual(
     [textOf(game), game.pick, night.now],
-    ['ag bc', 'auto', START + 3 * MINUTE],
+    ['ag bc', 'auto', START + 3 * MINUTE_MS],
   );
 });
 
 test('a late timer cannot fill a later turn', () => {
   const night = createNight({guests: 'abcdefgh'});
-  const {payload} = dueOp(night.board, START + HOUR, 'server');
+  const {payload} = dueOp(night.board, START + HOUR_MS, 'server');
   skip(night);
   night.refuses(
     'turn_over',
@@ -131,14 +131,14 @@ test('a late timer cannot fill a later turn', () => {
 test('the next picker’s time starts when the Match ready card closes', () => {
   const night = createNight({guests: 'abcdefgh'});
   const gameId = night.start('ab cd');
-  assert.equal(calledAt(night.board.turn), START + 8 * SECOND);
-  assert.equal(matchReady(night.board, START + 8 * SECOND), null);
-  night.wait(2 * SECOND);
+  assert.equal(calledAt(night.board.turn), START + 8 * SECOND_MS);
+  assert.equal(matchReady(night.board, START + 8 * SECOND_MS), null);
+  night.wait(2 * SECOND_MS);
   night.send('closeCard', {gameId}, phoneOf('h'));
   assert.equal(matchReady(night.board, night.now).game.id, gameId);
   night.send('closeCard', {gameId}, BOARD);
   assert.equal(matchReady(night.board, night.now), null);
-  assert.equal(night.board.turn.deadline, night.now + 3 * MINUTE);
+  assert.equal(night.board.turn.deadline, night.now + 3 * MINUTE_MS);
 });
 
 test('skip swaps with the next waiting player, once a person for each opening', () => {

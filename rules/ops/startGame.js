@@ -8,7 +8,6 @@ import {
   playingGames,
 } from '../board/games.js';
 import {keeping, withChanges} from '../board/plain.js';
-import {isoTime} from '../board/time.js';
 import {nameParams} from '../names/labels.js';
 import {fitsFormat} from '../picking/formats.js';
 import {passedOver} from '../picking/passes.js';
@@ -20,6 +19,7 @@ import {checkSides} from '../scoring/results.js';
 import {checkFairPick, checkPicker, checkSideSizes} from './picks.js';
 import {isOrganiser, isPlayer} from './rights.js';
 import {remember} from './undoRecords.js';
+import {toIso} from '../time.js';
 
 // Frees the court and the players for a game. Only the board device may displace
 // another, and only one that it had not heard of when it made the op.
@@ -119,7 +119,7 @@ export function startGame(board, op) {
       sideB,
       ...whosePick(board, op),
       state: 'playing',
-      startedAt: isoTime(at),
+      startedAt: toIso(at),
       clientOpId: opId,
     },
     {

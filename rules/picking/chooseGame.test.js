@@ -7,8 +7,8 @@ import {
   idsOf,
   textOf,
 } from '../../testing/rules/night.js';
-import {SECOND} from '../board/time.js';
 import {nextDeadline, playersIn, strengthOf, suggestGame} from '../index.js';
+import {SECOND_MS} from '../time.js';
 
 const skillNight = settings =>
   createNight({pickMode: 'skill', courtCount: 1, ...settings});
@@ -72,7 +72,7 @@ for (const pickMode of ['skill', 'pegboard']) {
 
 test('the four are shown for ten seconds, during which the court is still free', () => {
   const night = skillNight({guests: 'abcd'});
-  assert.equal(nextDeadline(night.board, 'server'), START + 10 * SECOND);
+  assert.equal(nextDeadline(night.board, 'server'), START + 10 * SECOND_MS);
   night.send('setCourt', {courtNumber: 1, enabled: false});
   assert.equal(nextDeadline(night.board, 'server'), null);
 });

@@ -1,11 +1,11 @@
-import {MINUTE} from '../board/time.js';
+import {MINUTE_MS} from '../time.js';
 
 const TIER_STEP = 250;
 
 // What a fresh partnership may cost against the most even split of the same players.
 const MAX_GAP_FOR_VARIETY = 500;
 
-const LONG_WAIT = 15 * MINUTE;
+const LONG_WAIT = 15 * MINUTE_MS;
 
 // Tuned on the four halls with targets in bench/fairness.bench.js, on other seeds.
 const WEIGHTS = {

@@ -1,8 +1,8 @@
-import {MINUTE, SECOND} from '../board/time.js';
+import {MINUTE_MS, SECOND_MS} from '../time.js';
 
-export const PICK_TIME = 3 * MINUTE;
-export const PROPOSAL_TIME = 10 * SECOND;
-const CARD_TIME = 8 * SECOND;
+export const PICK_TIME = 3 * MINUTE_MS;
+export const PROPOSAL_TIME = 10 * SECOND_MS;
+const CARD_TIME = 8 * SECOND_MS;
 
 export function matchReady(board, now) {
   const game = board.games.at(-1);

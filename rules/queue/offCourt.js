@@ -1,8 +1,8 @@
 import {vacateCourt} from '../board/courts.js';
 import {changeGame, playersIn} from '../board/games.js';
 import {changePlayers} from '../board/players.js';
-import {isoTime} from '../board/time.js';
 import {FOR_ONE_WAIT, markLeft, toOwnPlaces, toTail} from './queue.js';
+import {toIso} from '../time.js';
 
 // An Away or Has left that was tapped during the game takes effect here.
 function stepOff(board, ids, changes, rejoin) {
@@ -22,7 +22,7 @@ export const offCourtToOwnPlaces = (board, ids) =>
   stepOff(board, ids, {after: undefined}, toOwnPlaces);
 
 export const endTimeOf = (game, at) =>
-  isoTime(Math.max(at, Date.parse(game.startedAt)));
+  toIso(Math.max(at, Date.parse(game.startedAt)));
 
 // Ends a game in progress without a result.
 export function abandonGame(board, game, voidReason, at) {

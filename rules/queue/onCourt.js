@@ -1,6 +1,6 @@
 import {changePlayers} from '../board/players.js';
-import {isoTime} from '../board/time.js';
 import {dequeue, toTail} from './queue.js';
+import {toIso} from '../time.js';
 
 // An organiser's word that someone is on court stands, even if their phone said
 // Away or Has left meanwhile. That then holds again once the game is over.
@@ -9,7 +9,7 @@ export function sendOnCourt(board, ids, at) {
   const placed = placeless.length ? toTail(board, placeless) : board;
   return changePlayers(dequeue(placed, ids), ids, ({state, checkedInAt}) => ({
     state: 'checkedIn',
-    checkedInAt: checkedInAt ?? isoTime(at),
+    checkedInAt: checkedInAt ?? toIso(at),
     after: state === 'away' || state === 'left' ? state : undefined,
   }));
 }

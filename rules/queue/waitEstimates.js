@@ -1,7 +1,7 @@
 import {playersIn, playingGames} from '../board/games.js';
-import {MINUTE} from '../board/time.js';
 import {gameSize} from '../picking/formats.js';
 import {waitingIds} from './queue.js';
+import {MINUTE_MS} from '../time.js';
 
 const USUAL_MINUTES = {
   badminton: 15,
@@ -16,7 +16,7 @@ const USUAL_WEIGHT = 2;
 const RECENT_GAMES = 24;
 
 // A game that has run over is always about to end.
-const LEAST_LEFT = MINUTE;
+const LEAST_LEFT = MINUTE_MS;
 
 // A median, so that a game that nobody remembered to score does not stretch it.
 function gameLength(board) {
@@ -24,7 +24,9 @@ function gameLength(board) {
     .slice(-RECENT_GAMES)
     .filter(game => game.state === 'finished' && !game.late)
     .map(game => Date.parse(game.endedAt) - Date.parse(game.startedAt))
-    .concat(new Array(USUAL_WEIGHT).fill(USUAL_MINUTES[board.sport] * MINUTE))
+    .concat(
+      new Array(USUAL_WEIGHT).fill(USUAL_MINUTES[board.sport] * MINUTE_MS),
+    )
     .sort((first, second) => first - second);
   const middle = (lengths.length - 1) / 2;
   return (lengths[Math.floor(middle)] + lengths[Math.ceil(middle)]) / 2;
@@ -78,7 +80,7 @@ export function waitEstimates(board, now) {
         id,
         {
           place: index + 1,
-          minutes: start === undefined ? null : Math.ceil(start / MINUTE),
+          minutes: start === undefined ? null : Math.ceil(start / MINUTE_MS),
         },
       ];
     }),

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {about, createNight, idOf, idsOf} from '../../testing/rules/night.js';
-import {HOUR, MINUTE} from '../board/time.js';
 import {viewBoard, waitEstimates} from '../index.js';
+import {HOUR_MS, MINUTE_MS} from '../time.js';
 
 const minutesOf = (night, letters) => {
   const estimates = waitEstimates(viewBoard(night.board, 'player'), night.now);
@@ -12,7 +12,7 @@ const minutesOf = (night, letters) => {
 test('each group waits for the next court to free', () => {
   const night = createNight({guests: 'abcdefghijklmnopq'});
   night.start('ab cd');
-  night.wait(5 * MINUTE);
+  night.wait(5 * MINUTE_MS);
   night.start('ef gh', 2);
   assert.deepEqual(minutesOf(night, 'ilmq'), [10, 10, 15, 25]);
   night.send('away', about('i'));
@@ -26,12 +26,12 @@ test('tonight’s game lengths take over from the sport’s usual length', () =>
   const night = createNight({guests: 'abcde', courtCount: 1});
   for (const minutes of [8, 8, 90, 8, 8]) {
     night.start('ab cd');
-    night.wait(minutes * MINUTE);
+    night.wait(minutes * MINUTE_MS);
     night.finish();
   }
   night.start('ab cd');
   assert.deepEqual(minutesOf(night, 'e'), [8]);
-  night.wait(HOUR);
+  night.wait(HOUR_MS);
   assert.deepEqual(minutesOf(night, 'e'), [1]);
 });
 

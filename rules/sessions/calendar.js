@@ -1,10 +1,7 @@
 import {WEEKDAYS} from '../vocabulary.js';
+import {DAY_MS, toIso} from '../time.js';
 
 // Arithmetic on calendar dates such as '2027-03-30', which have no zone.
-export const HOUR_MS = 60 * 60 * 1000;
-export const DAY_MS = 24 * HOUR_MS;
-
-export const toIso = ms => new Date(ms).toISOString();
 
 export const utcDateOf = ms => toIso(ms).slice(0, 10);
 

@@ -6,15 +6,14 @@
 //   {splice: [[at, count, …items]]}  items leave or enter an array, in this order
 // An array's item changes are numbered as after its splices.
 
+import {own} from '../board/plain.js';
+
 const isNested = value => typeof value === 'object' && value !== null;
 
 const areAlike = (before, after) =>
   isNested(before) &&
   isNested(after) &&
   Array.isArray(before) === Array.isArray(after);
-
-const own = (object, key) =>
-  Object.hasOwn(object, key) ? object[key] : undefined;
 
 function diffObjects(before, after) {
   let change;

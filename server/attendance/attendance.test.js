@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {DAY_MS} from '../../rules/time.js';
 import {apiFor, verdictOf} from '../../testing/api.js';
 import {NIGHT, sceneOptions, setScene} from '../../testing/guards/scene.js';
 import {addClub, addSession, insert} from '../../testing/sync/rows.js';
-import {DAY_MS, systemClock} from '../clock.js';
+import {systemClock} from '../clock.js';
 
 const RECEIPT = {receipt: 'local-test-pro'};
 const JANUARY = 'from=2027-01-01&to=2027-01-31';

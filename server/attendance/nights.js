@@ -1,4 +1,4 @@
-import {DAY_MS} from '../clock.js';
+import {DAY_MS} from '../../rules/time.js';
 
 const LAST_FOUR_DIGIT_YEAR_MS = Date.UTC(9999, 11, 31);
 

@@ -1,7 +1,8 @@
 import {randomInt} from 'node:crypto';
 import {CODE_LENGTH} from '../../rules/input/accounts.js';
 import {Refusal} from '../../rules/refusals/index.js';
-import {isoNow, MINUTE_MS} from '../clock.js';
+import {MINUTE_MS} from '../../rules/time.js';
+import {isoNow} from '../clock.js';
 import {newId} from '../ids.js';
 import {hashSecret} from './tokens.js';
 

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {DAY_MS, MINUTE_MS} from '../../rules/time.js';
 import {apiFor, signInByCode, verdictOf} from '../../testing/api.js';
 import {createFakeClock} from '../../testing/sync/fakeClock.js';
-import {DAY_MS, MINUTE_MS, systemClock} from '../clock.js';
+import {systemClock} from '../clock.js';
 
 const EMAIL = 'ana@example.test';
 

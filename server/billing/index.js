@@ -1,7 +1,8 @@
 import {receiptInput} from '../../rules/input/accounts.js';
 import {parseInput} from '../../rules/input/parse.js';
 import {Refusal} from '../../rules/refusals/index.js';
-import {DAY_MS, isoNow} from '../clock.js';
+import {DAY_MS} from '../../rules/time.js';
+import {isoNow} from '../clock.js';
 import {ownProfile} from '../users/profiles.js';
 
 const TEST_RECEIPT = 'local-test-pro';

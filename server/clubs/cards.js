@@ -1,6 +1,7 @@
 import {sql} from 'kysely';
-import {toIso, weekdayOf} from '../../rules/sessions/calendar.js';
+import {weekdayOf} from '../../rules/sessions/calendar.js';
 import {WEEKDAYS} from '../../rules/vocabulary.js';
+import {toIso} from '../../rules/time.js';
 import {shownDistance} from '../discovery/area.js';
 import {listedSpan} from '../discovery/matching.js';
 import {inOrderOf} from '../discovery/viewer.js';

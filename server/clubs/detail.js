@@ -1,6 +1,6 @@
 import {gameOnCourt, labelOf, statusOf} from '../../rules/index.js';
 import {Refusal} from '../../rules/refusals/index.js';
-import {DAY_MS, toIso} from '../../rules/sessions/calendar.js';
+import {DAY_MS, toIso} from '../../rules/time.js';
 import {sessionCards} from '../sessions/cards.js';
 import {peopleFor, personIn} from '../sessions/people.js';
 import {clubCards} from './cards.js';

@@ -1,28 +1,22 @@
 import assert from 'node:assert/strict';
-import fs from 'node:fs/promises';
-import os from 'node:os';
-import path from 'node:path';
 import {test} from 'node:test';
 import {WEEKDAYS} from '../../rules/vocabulary.js';
 import {createTestApi, signInByCode} from '../../testing/api.js';
 import {createFakeClock} from '../../testing/sync/fakeClock.js';
+import {tempFolder} from '../../testing/tempFolder.js';
 import {readConfig} from '../config.js';
 import {seedDemo} from './index.js';
 
 // The second moment is just after midnight, on the night that the clocks go forward.
 for (const moment of ['2027-01-06T19:52:00Z', '2027-03-28T00:10:00Z']) {
   test(`a demo started at ${moment} has a night in progress and play on every weekday`, async t => {
-    const folder = await fs.mkdtemp(path.join(os.tmpdir(), 'pegboard-demo-'));
-    const config = readConfig({DATA_DIR: folder}, 'demo');
+    const config = readConfig({DATA_DIR: tempFolder()}, 'demo');
     const lines = await seedDemo(config, Date.parse(moment));
     const api = await createTestApi({
       dataDir: config.dataDir,
       clock: createFakeClock(Date.parse(moment)),
     });
-    t.after(async () => {
-      await api.close();
-      await fs.rm(folder, {recursive: true});
-    });
+    t.after(api.close);
 
     const [host, player] = config.demoAccounts;
     const asHost = await signInByCode(api, host.email);

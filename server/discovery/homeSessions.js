@@ -1,6 +1,6 @@
 import {sql} from 'kysely';
-import {DAY_MS, toIso} from '../../rules/sessions/calendar.js';
 import {sessionStatus} from '../../rules/sessions/status.js';
+import {DAY_MS, toIso} from '../../rules/time.js';
 import {todayIn} from '../sessions/localTime.js';
 import {reachFrom, withinKm} from './area.js';
 import {datesDuring, listedSpan} from './matching.js';

@@ -1,14 +1,9 @@
 import {sql} from 'kysely';
 import {LRUCache} from 'lru-cache';
-import {
-  DAY_MS,
-  HOUR_MS,
-  toIso,
-  utcDateOf,
-  weekdayOf,
-} from '../../rules/sessions/calendar.js';
+import {utcDateOf, weekdayOf} from '../../rules/sessions/calendar.js';
 import {DAYS_AHEAD, MAX_SESSION_HOURS} from '../../rules/sessions/limits.js';
 import {LEVELS} from '../../rules/vocabulary.js';
+import {DAY_MS, HOUR_MS, toIso} from '../../rules/time.js';
 import {reachFrom, reachOf, withinKm} from './area.js';
 
 // A search is {origin, km, day, sport, level, venueId, now}.

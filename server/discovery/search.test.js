@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import test from 'node:test';
-import {HOUR_MS} from '../../rules/sessions/calendar.js';
 import {WEEKDAYS} from '../../rules/vocabulary.js';
+import {HOUR_MS} from '../../rules/time.js';
 import {ok} from '../../testing/api.js';
 import {
   LONDON,

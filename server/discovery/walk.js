@@ -1,5 +1,5 @@
 import {sql} from 'kysely';
-import {HOUR_MS} from '../../rules/sessions/calendar.js';
+import {HOUR_MS} from '../../rules/time.js';
 import {kmOf, reachOf} from './area.js';
 
 // Both walks read one slice after another and stop once they have enough rows,

@@ -1,4 +1,4 @@
-import {toIso} from '../../rules/sessions/calendar.js';
+import {toIso} from '../../rules/time.js';
 import {notify} from '../notifications/notify.js';
 import {sessionCards} from '../sessions/cards.js';
 import {clubTarget, followersOf, sessionTarget} from './follows.js';

@@ -1,6 +1,6 @@
 import fastifyRateLimit from '@fastify/rate-limit';
 import {Refusal} from '../../rules/refusals/index.js';
-import {MINUTE_MS} from '../clock.js';
+import {MINUTE_MS} from '../../rules/time.js';
 
 const byAccount = {keyGenerator: request => request.userId};
 

@@ -1,5 +1,5 @@
 import {setImmediate as nextTurn} from 'node:timers/promises';
-import {HOUR_MS} from '../../rules/sessions/calendar.js';
+import {HOUR_MS} from '../../rules/time.js';
 import {extendSeries, lastDateToMake} from './nights.js';
 
 // Small, because the boards wait while a batch is written.

@@ -1,5 +1,5 @@
 import {Refusal} from '../../rules/refusals/index.js';
-import {toIso} from '../../rules/sessions/calendar.js';
+import {toIso} from '../../rules/time.js';
 import {dropFollowers, sessionTarget} from '../follows/follows.js';
 import {hasNights} from '../series/nights.js';
 import {nightsInScope, reachesSeries} from '../series/scope.js';

@@ -1,5 +1,5 @@
 import {checkInOpensAt} from '../../rules/index.js';
-import {toIso} from '../../rules/sessions/calendar.js';
+import {toIso} from '../../rules/time.js';
 import {sessionCards} from './cards.js';
 import {sessionById} from './find.js';
 import {peopleFor, personColumns, personIn} from './people.js';

@@ -1,12 +1,7 @@
 import {DateTime} from 'luxon';
 import {LRUCache} from 'lru-cache';
-import {
-  minutesOnClock,
-  toIso,
-  weekdayOf,
-} from '../../rules/sessions/calendar.js';
-
-const MINUTE_MS = 60 * 1000;
+import {minutesOnClock, weekdayOf} from '../../rules/sessions/calendar.js';
+import {MINUTE_MS, toIso} from '../../rules/time.js';
 
 // A night's time has two forms:
 //   on the venue's clock  {date, start, minutes}

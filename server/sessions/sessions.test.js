@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import test from 'node:test';
-import {HOUR_MS} from '../../rules/sessions/calendar.js';
+import {HOUR_MS} from '../../rules/time.js';
 import {ok} from '../../testing/api.js';
 import {openTown, refused, startGame} from '../../testing/discovery/town.js';
 

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {DAY_MS} from '../../rules/time.js';
 import {apiFor} from '../../testing/api.js';
 import {
   guest,
@@ -8,7 +9,6 @@ import {
   setScene,
 } from '../../testing/guards/scene.js';
 import {addClub, addSession, insert} from '../../testing/sync/rows.js';
-import {DAY_MS} from '../clock.js';
 
 test('stats follow a result, its correction and its voiding', async t => {
   const {users, send, sessionId} = await setScene(

@@ -1,25 +1,10 @@
 import i18next from 'i18next';
-import {WEEKDAYS} from '../../rules/vocabulary.js';
-
-const MINUTE_MS = 60 * 1000;
-
-// A "date" here is a calendar day, '2027-01-06', with no zone to convert.
-const atUtcMidnight = date => new Date(`${date}T00:00:00Z`);
-
-export const weekdayOf = date =>
-  WEEKDAYS[(atUtcMidnight(date).getUTCDay() + 6) % 7];
-
-export function addDays(date, days) {
-  const moved = atUtcMidnight(date);
-  moved.setUTCDate(moved.getUTCDate() + days);
-  return moved.toISOString().slice(0, 10);
-}
+import {utcDateOf, weekdayOf} from '../../rules/sessions/calendar.js';
+import {MINUTE_MS} from '../../rules/time.js';
 
 export function deviceToday() {
   const now = new Date();
-  return new Date(now.getTime() - now.getTimezoneOffset() * MINUTE_MS)
-    .toISOString()
-    .slice(0, 10);
+  return utcDateOf(now.getTime() - now.getTimezoneOffset() * MINUTE_MS);
 }
 
 // "Wed 6 Jan", with the year when it is not this one.

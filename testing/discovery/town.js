@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import {DAY_MS, HOUR_MS} from '../../rules/sessions/calendar.js';
+import {DAY_MS, HOUR_MS} from '../../rules/time.js';
 import {createTestApi, ok} from '../api.js';
 import {SETTINGS} from '../sessionSettings.js';
 import {createFakeClock} from '../sync/fakeClock.js';

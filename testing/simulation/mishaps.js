@@ -1,8 +1,7 @@
+import {HOUR_MS} from '../../rules/time.js';
 import {findToken, issueToken} from '../../server/auth/tokens.js';
 
 // What goes wrong. Each mishap takes the night, and `night.later` ends it.
-
-const HOUR_MS = 60 * 60 * 1000;
 
 // Organisers' devices hold the results, so they suffer most.
 const victim = ({random, organisers, devices}) =>

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {DAY_MS} from '../../rules/time.js';
 import {ratingsOf} from '../../server/board/ratings.js';
-import {DAY_MS} from '../../server/clock.js';
 import {finishedIn, goOffline, goOnline, hallFor, playOn} from './night.js';
 import {CODE, addSession} from './rows.js';
 

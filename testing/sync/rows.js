@@ -1,6 +1,5 @@
+import {HOUR_MS} from '../../rules/time.js';
 import {issueToken} from '../../server/auth/tokens.js';
-
-const HOUR_MS = 60 * 60 * 1000;
 
 const iso = ms => new Date(ms).toISOString();
 

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {MINUTE_MS} from '../../../rules/time.js';
 import {apiFor, callerFor, verdictOf} from '../../../testing/api.js';
 import {startOauthProvider} from '../../../testing/oauthProvider.js';
 import {createFakeClock} from '../../../testing/sync/fakeClock.js';
-import {MINUTE_MS} from '../../clock.js';
 
 const PUBLIC_URL = 'https://club.example.test';
 const ANA = {sub: 'ana', email: 'Ana@Example.test', email_verified: true};

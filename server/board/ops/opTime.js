@@ -1,4 +1,4 @@
-const DAY_MS = 24 * 60 * 60 * 1000;
+import {DAY_MS} from '../../../rules/time.js';
 
 // When an op happened, on the server's clock. The app corrects its own clock
 // and names its role; an organiser's backlog then keeps its times. So does

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {MINUTE} from '../../../rules/board/time.js';
+import {MINUTE_MS} from '../../../rules/time.js';
 import {
   WIN_FOR_A,
   finishedIn,
@@ -22,7 +22,7 @@ test('results sent after the end keep their times, so a rematch is no duplicate'
   const hall = await hallFor(t, {guests: 4});
   const began = hall.clock.now();
   const game = {...nextGame(await hall.board()), ...WIN_FOR_A};
-  await hall.wait(60 * MINUTE);
+  await hall.wait(60 * MINUTE_MS);
   await hall.submit('endSession');
   const watcher = {userId: hall.host.id, onState() {}};
   const {send} = await hall.context.boards.watch(hall.sessionId, watcher, []);
@@ -31,7 +31,7 @@ test('results sent after the end keep their times, so a rematch is no duplicate'
       opId: `finish-${minutes}`,
       type: 'finishGame',
       payload: {...game, gameId: `game-at-${minutes}`},
-      at: began + minutes * MINUTE,
+      at: began + minutes * MINUTE_MS,
     });
   }
   assert.deepEqual(

@@ -1,11 +1,12 @@
 import {useState} from 'react';
 import {useRoute} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import {addDays} from '../../../rules/sessions/calendar.js';
 import {refusalIn} from '../../api/errorText';
 import useFetch from '../../api/useFetch';
 import Fetched from '../../components/Fetched';
 import Screen from '../../components/Screen';
-import {addDays, deviceToday} from '../../i18n/dates';
+import {deviceToday} from '../../i18n/dates';
 import RangeForm from './components/RangeForm';
 import Report from './components/Report';
 import UpgradePrompt from './components/UpgradePrompt';

@@ -1,6 +1,7 @@
 import {View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {Icon} from 'react-native-paper';
+import {MINUTE_MS} from '../../../../rules/time.js';
 import Badge from '../../../components/Badge';
 import Note from '../../../components/Note';
 import Panel from '../../../components/Panel';
@@ -8,8 +9,6 @@ import {gameText} from '../../../components/score/sides';
 import {layout} from '../../../components/styles/layout';
 import {useHistoryStyles} from '../styles/history';
 import Result from './Result';
-
-const MINUTE_MS = 60000;
 
 const marksOf = game =>
   [
