@@ -23,6 +23,13 @@ export function requireCourt(board, number) {
   return court;
 }
 
+export const addCourt = (board, number) => ({
+  ...board,
+  courts: [...board.courts, freeCourtNumbered(number, board.sessionId)].sort(
+    (first, second) => first.number - second.number,
+  ),
+});
+
 export function changeCourt(board, number, changes) {
   const before = courtOf(board, number);
   const after = withChanges(before, changes);

@@ -1,9 +1,4 @@
-import {
-  changeCourt,
-  courtOf,
-  freeCourtNumbered,
-  requireCourt,
-} from '../board/courts.js';
+import {addCourt, changeCourt, courtOf, requireCourt} from '../board/courts.js';
 import {Refusal} from '../refusals/index.js';
 
 export function setCourt(board, {payload: {courtNumber, enabled}}) {
@@ -21,16 +16,11 @@ export function setCourt(board, {payload: {courtNumber, enabled}}) {
 }
 
 function withMoreCourts(board, count) {
-  const courts = [...board.courts];
-  for (let number = 1; courts.length < count; number++) {
-    if (!courtOf(board, number)) {
-      courts.push(freeCourtNumbered(number, board.sessionId));
-    }
+  let next = board;
+  for (let number = 1; next.courts.length < count; number++) {
+    next = courtOf(next, number) ? next : addCourt(next, number);
   }
-  return {
-    ...board,
-    courts: courts.sort((first, second) => first.number - second.number),
-  };
+  return next;
 }
 
 function withFewerCourts(board, count) {

@@ -66,6 +66,27 @@ test('the board’s start displaces a game that it had not heard of, and no othe
   });
 });
 
+test('the board’s game stands on a court whose removal it missed', () => {
+  const night = createNight({guests: 'abcd', courtCount: 3});
+  const {rev} = night.board;
+  night.send('setCourtCount', {courtCount: 1});
+  night.refuses(
+    'court_not_found',
+    'startGame',
+    night.lineup('ab cd', 3),
+    BOARD,
+    {rev: night.board.rev},
+  );
+  night.start('ab cd', 3, BOARD, {rev});
+  assert.deepEqual(
+    night.board.courts.map(court => [court.number, court.state]),
+    [
+      [1, 'free'],
+      [3, 'playing'],
+    ],
+  );
+});
+
 test('the board’s game stands over a pause, a closed court and a leave that it missed', () => {
   const night = createNight({guests: 'abcd'});
   night.send('setFlow', {flow: 'paused'});

@@ -1,4 +1,4 @@
-import {occupyCourt, requireCourt} from '../board/courts.js';
+import {addCourt, courtOf, occupyCourt, requireCourt} from '../board/courts.js';
 import {
   addGame,
   gameById,
@@ -97,7 +97,15 @@ function whosePick({turn, pickMode}, {actor, payload}) {
       };
 }
 
-export function startGame(board, op) {
+// A court that was removed while the board device played on it comes back.
+function withCourtOf(board, {actor, rev, payload: {courtNumber}}) {
+  const missedRemoval =
+    actor.role === 'board' && rev < board.rev && !courtOf(board, courtNumber);
+  return missedRemoval ? addCourt(board, courtNumber) : board;
+}
+
+export function startGame(before, op) {
+  const board = withCourtOf(before, op);
   const {opId, at, actor, payload} = op;
   const {gameId, courtNumber, sideA, sideB} = payload;
   const ids = playersIn(payload);
