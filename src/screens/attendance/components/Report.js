@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import Action from '../../../components/Action';
 import EmptyState from '../../../components/EmptyState';
+import LongList from '../../../components/LongList';
 import Panel from '../../../components/Panel';
 import Row from '../../../components/Row';
 import Tabs from '../../../components/Tabs';
@@ -14,7 +14,6 @@ const PAGE = 50;
 export default function Report({report: {nights, members}}) {
   const {t} = useTranslation();
   const [tab, setTab] = useState('nights');
-  const [shown, setShown] = useState(PAGE);
   if (nights.length === 0) {
     return <EmptyState icon="calendar-blank" text={t('attendance.noNights')} />;
   }
@@ -38,19 +37,12 @@ export default function Report({report: {nights, members}}) {
         onChange={setTab}
       />
       <Panel>
-        {entries
-          .slice(0, shown)
-          .map(toRow)
-          .map(({id, title, detail}) => (
-            <Row key={id} title={title} detail={detail} />
-          ))}
-        {entries.length > shown && (
-          <Action
-            kind="text"
-            label={t('common.showMore')}
-            onPress={() => setShown(shown + PAGE)}
-          />
-        )}
+        <LongList items={entries} atATime={PAGE}>
+          {entry => {
+            const {id, ...row} = toRow(entry);
+            return <Row key={id} {...row} />;
+          }}
+        </LongList>
       </Panel>
     </>
   );

@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import Action from '../../../components/Action';
 import IconAction from '../../../components/IconAction';
+import LongList from '../../../components/LongList';
 import Panel from '../../../components/Panel';
 import Photo from '../../../components/Photo';
 import Row from '../../../components/Row';
@@ -14,40 +14,34 @@ export default function MembersTab({club}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const [managed, setManaged] = useState(null);
-  const [shown, setShown] = useState(PAGE);
   const canManage = member =>
     club.myRole === 'owner' && member.role !== 'owner' && member.userId;
   return (
     <Panel>
-      {club.members.slice(0, shown).map((member, index) => (
-        <Row
-          key={member.userId ?? index}
-          start={<Photo url={member.photoUrl} name={member.name} />}
-          title={member.name}
-          detail={t(`club.roles.${member.role}`)}
-          onPress={
-            member.userId
-              ? () => navigation.push('Profile', {userId: member.userId})
-              : undefined
-          }
-          end={
-            canManage(member) && (
-              <IconAction
-                icon="dots-vertical"
-                label={t('club.manageMember', {name: member.name})}
-                onPress={() => setManaged(member)}
-              />
-            )
-          }
-        />
-      ))}
-      {club.members.length > shown && (
-        <Action
-          kind="text"
-          label={t('common.showMore')}
-          onPress={() => setShown(shown + PAGE)}
-        />
-      )}
+      <LongList items={club.members} atATime={PAGE}>
+        {(member, index) => (
+          <Row
+            key={member.userId ?? index}
+            start={<Photo url={member.photoUrl} name={member.name} />}
+            title={member.name}
+            detail={t(`club.roles.${member.role}`)}
+            onPress={
+              member.userId
+                ? () => navigation.push('Profile', {userId: member.userId})
+                : undefined
+            }
+            end={
+              canManage(member) && (
+                <IconAction
+                  icon="dots-vertical"
+                  label={t('club.manageMember', {name: member.name})}
+                  onPress={() => setManaged(member)}
+                />
+              )
+            }
+          />
+        )}
+      </LongList>
       {managed && (
         <MemberSheet
           club={club}

@@ -1,6 +1,5 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import Action from '../../../components/Action';
+import LongList from '../../../components/LongList';
 import Note from '../../../components/Note';
 import Panel from '../../../components/Panel';
 import PixelText from '../../../components/PixelText';
@@ -11,7 +10,6 @@ const AT_A_TIME = 30;
 
 export default function Attendees({session}) {
   const {t} = useTranslation();
-  const [shown, setShown] = useState(AT_A_TIME);
   const {attendeeCount: count, capacity, host, deputies} = session;
   const attendees = [...session.attendees].sort((a, b) =>
     a.name.localeCompare(b.name),
@@ -28,25 +26,20 @@ export default function Attendees({session}) {
           </PixelText>
         }>
         <Panel>
-          {attendees.slice(0, shown).map(person => (
-            <Person
-              key={person.id}
-              person={person}
-              detail={
-                person.state === 'joined'
-                  ? null
-                  : t(`session.states.${person.state}`)
-              }
-            />
-          ))}
+          <LongList items={attendees} atATime={AT_A_TIME}>
+            {person => (
+              <Person
+                key={person.id}
+                person={person}
+                detail={
+                  person.state === 'joined'
+                    ? null
+                    : t(`session.states.${person.state}`)
+                }
+              />
+            )}
+          </LongList>
           {attendees.length === 0 && <Note>{t('session.nobody')}</Note>}
-          {shown < attendees.length && (
-            <Action
-              kind="text"
-              label={t('common.showMore')}
-              onPress={() => setShown(shown + AT_A_TIME)}
-            />
-          )}
         </Panel>
       </Section>
       <Section title={t('session.runBy')}>
