@@ -6,6 +6,7 @@ import {
   hydrate,
 } from '@tanstack/react-query';
 import {onReconnectHint} from '../device/network';
+import {DAY_MS} from '../../rules/time.js';
 import {storage} from '../device/storage';
 import {onAccountChange} from './account';
 import {isWorthRetrying} from './errorText';
@@ -23,7 +24,7 @@ export const queryClient = new QueryClient({
       networkMode: 'always',
       retry: false,
       staleTime: 2000,
-      gcTime: 24 * 60 * 60 * 1000,
+      gcTime: DAY_MS,
     },
     mutations: {networkMode: 'always'},
   },

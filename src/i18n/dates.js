@@ -27,3 +27,5 @@ export function ageText(ageMs) {
     ? i18next.t('common.age.hours', {count: hours})
     : i18next.t('common.age.days', {count: Math.floor(hours / 24)});
 }
+
+export const twoDigits = number => String(number).padStart(2, '0');

@@ -1,9 +1,10 @@
 import {id} from '../../../rules/input/fields.js';
 import {Refusal} from '../../../rules/refusals/index.js';
+import {DAY_MS} from '../../../rules/time.js';
 import {findToken} from '../../auth/tokens.js';
 import {MAX_SOCKETS_PER_ACCOUNT} from '../limits.js';
 
-const LONGEST_WAIT_MS = 24 * 60 * 60 * 1000;
+const LONGEST_WAIT_MS = DAY_MS;
 
 // Lets in sockets with a good token, and closes them when it ends.
 export function guardSignIns(io, context) {

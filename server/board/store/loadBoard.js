@@ -1,4 +1,5 @@
 import {createBoard} from '../../../rules/index.js';
+import {toIso} from '../../../rules/time.js';
 import {contextOf} from './session.js';
 
 async function loadParts(db, table, sessionId) {
@@ -45,7 +46,7 @@ export async function findBoardsDueBy(db, time) {
   const rows = await db
     .selectFrom('boards')
     .select('sessionId')
-    .where('dueAt', '<=', new Date(time).toISOString())
+    .where('dueAt', '<=', toIso(time))
     .execute();
   return rows.map(row => row.sessionId);
 }

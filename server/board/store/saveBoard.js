@@ -1,4 +1,5 @@
 import {nextDeadline} from '../../../rules/index.js';
+import {toIso} from '../../../rules/time.js';
 import {changedGames, changedPlayers} from './changes.js';
 import {saveMemberships} from './memberships.js';
 import {saveGames, savePlayers} from './parts.js';
@@ -33,7 +34,7 @@ export async function saveBoard(trx, session, before, after) {
   if (before.rev === 0 || due !== nextDeadline(before, 'server')) {
     await writeDueAt(trx, {
       sessionId,
-      dueAt: due === null ? null : new Date(due).toISOString(),
+      dueAt: due === null ? null : toIso(due),
     });
   }
   const players = changedPlayers(before, after);

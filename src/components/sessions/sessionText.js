@@ -1,6 +1,7 @@
 import i18next from 'i18next';
 import {getTimeZone} from 'react-native-localize';
 import {addDays} from '../../../rules/sessions/calendar.js';
+import {toIso} from '../../../rules/time.js';
 import {LEVELS} from '../../../rules/vocabulary.js';
 import {dateText} from '../../i18n/dates';
 import {personName} from '../../i18n/personName';
@@ -14,7 +15,7 @@ export const titleOf = session => session.clubName ?? session.venue.name;
 export function onVenueClock({startsAt, local}, ms) {
   const offset =
     Date.parse(`${local.date}T${local.start}Z`) - Date.parse(startsAt);
-  return new Date(ms + offset).toISOString();
+  return toIso(ms + offset);
 }
 
 // Worked out here, because a stored answer's `isToday` may be days old.

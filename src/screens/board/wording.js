@@ -1,6 +1,5 @@
 import i18next from 'i18next';
-
-const twoDigits = number => String(number).padStart(2, '0');
+import {twoDigits} from '../../i18n/dates';
 
 // "7:05", in minutes and seconds.
 export function clockText(ms) {

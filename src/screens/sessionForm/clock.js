@@ -1,8 +1,7 @@
 import {minutesOnClock} from '../../../rules/sessions/calendar.js';
+import {twoDigits} from '../../i18n/dates';
 
 const DAY_MINUTES = 24 * 60;
-
-export const twoDigits = number => String(number).padStart(2, '0');
 
 export const minutesOf = time => minutesOnClock({start: '00:00', end: time});
 

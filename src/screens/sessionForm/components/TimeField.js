@@ -7,7 +7,7 @@ import Panel from '../../../components/Panel';
 import PixelText from '../../../components/PixelText';
 import Sheet from '../../../components/Sheet';
 import {useColors} from '../../../theme';
-import {twoDigits} from '../clock';
+import {twoDigits} from '../../../i18n/dates';
 import {useWhenStyles} from '../styles/when';
 import Keys from './Keys';
 
