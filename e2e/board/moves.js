@@ -1,6 +1,5 @@
-import assert from 'node:assert/strict';
 import {button, tap} from '../support/actions.js';
-import {PATIENCE_MS} from '../support/browser.js';
+import {seeNames} from '../support/eventually.js';
 
 const startingWith = name => new RegExp(`^${name}(,|$)`);
 
@@ -28,17 +27,8 @@ export const seeCourt = (page, number, a, b) =>
 export const seePicker = (page, name) =>
   peg(page, `${name}, Next to pick`).waitFor();
 
-export async function seeQueue(page, names) {
-  const shown = () =>
-    rail(page)
-      .locator('[role=listitem] > :last-child')
-      .evaluateAll(plates => plates.map(each => each.ariaLabel.split(',')[0]));
-  const giveUpAt = Date.now() + PATIENCE_MS;
-  while (String(await shown()) !== String(names) && Date.now() < giveUpAt) {
-    await page.waitForTimeout(20);
-  }
-  assert.deepEqual(await shown(), names);
-}
+export const seeQueue = (page, names) =>
+  seeNames(rail(page).locator('[role=listitem] > :last-child'), names);
 
 export async function pick(page, ...names) {
   for (const name of names) {

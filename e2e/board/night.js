@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
-import {setTimeout} from 'node:timers/promises';
 import {suggestGame} from '../../rules/index.js';
 import {HOUR_MS} from '../../rules/time.js';
 import {ok} from '../../testing/api.js';
 import {SETTINGS} from '../../testing/sessionSettings.js';
-import {PATIENCE_MS, PHONE, TABLET} from '../support/browser.js';
+import {PHONE, TABLET} from '../support/browser.js';
+import {readUntil} from '../support/eventually.js';
 
 const BOARD_DEVICE = 'courtside-tablet';
 
@@ -68,15 +68,9 @@ export async function openNight(
     },
     // Resolves to the server's board once it passes `test`.
     async until(test) {
-      const giveUpAt = Date.now() + PATIENCE_MS;
-      for (;;) {
-        const board = await night.board();
-        if (test(board)) {
-          return board;
-        }
-        assert.ok(Date.now() < giveUpAt, `The board never came to ${test}`);
-        await setTimeout(20);
-      }
+      const board = await readUntil(night.board, test);
+      assert.ok(test(board), `The board never came to ${test}`);
+      return board;
     },
     tablet: options => open(host, {size: TABLET, ...options}),
     // A tablet that is in board mode already, under PIN.

@@ -1,5 +1,5 @@
-import assert from 'node:assert/strict';
 import {field, tap} from '../support/actions.js';
+import {seeNames} from '../support/eventually.js';
 
 // A card or row, by how its label begins.
 export const item = (scope, start) =>
@@ -14,17 +14,7 @@ export const listed = page =>
   page.getByTestId('sessions').getByRole('button', {name: /\d\d:\d\d–/});
 
 // Waits until Discover lists just these titles, in this order.
-export async function seeListed(page, titles) {
-  const read = async () =>
-    listed(page).evaluateAll(cards =>
-      cards.map(card => card.ariaLabel.split(',')[0]),
-    );
-  const deadline = Date.now() + 30000;
-  while (String(await read()) !== String(titles) && Date.now() < deadline) {
-    await page.evaluate(() => new Promise(requestAnimationFrame));
-  }
-  assert.deepEqual(await read(), titles);
-}
+export const seeListed = (page, titles) => seeNames(listed(page), titles);
 
 export const toggle = (page, name) =>
   page.getByRole('switch', {name, exact: true}).first().click();

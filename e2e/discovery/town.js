@@ -1,10 +1,11 @@
 import {DateTime} from 'luxon';
+import {EARTH_RADIUS_KM, toRadians} from '../../rules/geo.js';
 import {addDays, weekdayOf} from '../../rules/sessions/calendar.js';
 import {MINUTE_MS} from '../../rules/time.js';
 import {ok} from '../../testing/api.js';
 import {SETTINGS} from '../../testing/sessionSettings.js';
 
-const KM_A_DEGREE = 111.195;
+const KM_A_DEGREE = toRadians(EARTH_RADIUS_KM);
 
 // More than 50 km from one another, so that tests can share a server.
 export const TOWNS = {
@@ -59,9 +60,7 @@ export async function townAt(stage, centre, hostName = 'Helen Host') {
         name,
         postcode,
         lat: centre.lat + north / KM_A_DEGREE,
-        lon:
-          centre.lon +
-          east / KM_A_DEGREE / Math.cos((centre.lat * Math.PI) / 180),
+        lon: centre.lon + east / KM_A_DEGREE / Math.cos(toRadians(centre.lat)),
       }),
     club: (name, venue, sports = ['badminton']) =>
       make('/clubs', {name, sports, venueId: venue.id}),

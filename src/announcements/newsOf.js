@@ -1,8 +1,9 @@
 import i18next from 'i18next';
+import {playingGames} from '../../rules/board/games.js';
 import {
   calledAt,
   gameById,
-  gameOnCourt,
+  playersIn,
   spokenNameOf,
 } from '../../rules/index.js';
 
@@ -16,7 +17,7 @@ function gameNews(board, game) {
       a: names(game.sideA),
       b: names(game.sideB),
     }),
-    about: [...game.sideA, ...game.sideB],
+    about: playersIn(game),
     holds: later => gameById(later, game.id)?.state === 'playing',
   };
 }
@@ -48,9 +49,9 @@ const callNews = board => ({
 // What one change gives the hall to hear: [{text, about, holds, at?, isCall?}].
 // `about` lists the players, and `holds(board)` says whether it is still true.
 export function newsOf(board, previous) {
-  const started = board.courts
-    .map(court => gameOnCourt(board, court.number))
-    .filter(game => game && !gameById(previous, game.id));
+  const started = playingGames(board).filter(
+    game => !gameById(previous, game.id),
+  );
   const isNewPick = pickOf(board) && pickOf(board) !== pickOf(previous);
   const isNewCall = board.call && board.call.id !== previous.call?.id;
   return [

@@ -25,3 +25,11 @@ export function rememberUser(user) {
 export function expireSignIn() {
   useAccountStore.setState({account: null});
 }
+
+// Calls back when a signed-in user's place is taken by another, or by nobody.
+export const onUserGone = listener =>
+  onAccountChange((account, before) => {
+    if (before && account?.user.id !== before.user.id) {
+      listener();
+    }
+  });

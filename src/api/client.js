@@ -31,3 +31,7 @@ api.interceptors.response.use(undefined, error => {
 // Answers with the body alone.
 export const call = async (method, url, data, options) =>
   (await api.request({method, url, data, ...options})).data;
+
+// A query's GET, which takes the page's cursor when the query has pages.
+export const getPage = (url, params, {signal, pageParam}) =>
+  call('get', url, undefined, {params: {...params, cursor: pageParam}, signal});

@@ -20,3 +20,7 @@ export function errorText(error) {
 // Trying again can only help when the server has not said no.
 export const isWorthRetrying = error =>
   error.isAxiosError && !(error.response?.status < 500);
+
+// A refusal outranks an older answer: the thing may be gone, or no longer ours to see.
+export const answerOf = ({data, error}) =>
+  error && !isWorthRetrying(error) ? undefined : data;

@@ -8,7 +8,7 @@ import {
 import {onReconnectHint} from '../device/network';
 import {DAY_MS} from '../../rules/time.js';
 import {storage} from '../device/storage';
-import {onAccountChange} from './account';
+import {onUserGone} from './account';
 import {isWorthRetrying} from './errorText';
 
 const STORAGE_KEY = 'lastResults';
@@ -90,11 +90,9 @@ queryClient.getQueryCache().subscribe(({action, query}) => {
   }
 });
 
-onAccountChange((account, before) => {
-  if (before && account?.user.id !== before.user.id) {
-    queryClient.clear();
-    storage.remove(STORAGE_KEY);
-  }
+onUserGone(() => {
+  queryClient.clear();
+  storage.remove(STORAGE_KEY);
 });
 
 AppState.addEventListener('change', state =>

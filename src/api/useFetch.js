@@ -1,15 +1,28 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useQuery} from '@tanstack/react-query';
-import {call} from './client';
+import {useInfiniteQuery, useQuery} from '@tanstack/react-query';
+import {getPage} from './client';
 
-// A cached GET that refreshes when its screen comes back into view. With
-// `keep`, its last answer also outlives a restart.
-export default function useFetch(url, {params, keep = false, ...options} = {}) {
-  return useQuery({
+function useOptions(url, {params, keep = false, ...options} = {}) {
+  return {
     queryKey: [url, params],
-    queryFn: ({signal}) => call('get', url, undefined, {params, signal}),
+    queryFn: context => getPage(url, params, context),
     subscribed: useIsFocused(),
     meta: {keep},
     ...options,
+  };
+}
+
+// A cached GET that refreshes when its screen comes back into view. With
+// `keep`, its last answer also outlives a restart.
+export default function useFetch(url, options) {
+  return useQuery(useOptions(url, options));
+}
+
+// The same for an answer in pages, each with the cursor of the `next`.
+export function useFetchPages(url, options) {
+  return useInfiniteQuery({
+    ...useOptions(url, options),
+    initialPageParam: null,
+    getNextPageParam: page => page.next,
   });
 }

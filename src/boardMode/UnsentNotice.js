@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {pendingText} from '../components/live/pendingText';
 import Strip from '../components/live/Strip';
 import {pendingCount} from '../sync';
 import {useBoardLock} from './lock';
@@ -15,7 +16,7 @@ export default function UnsentNotice() {
   return (
     <Strip
       icon="account-alert"
-      title={pending ? t('desk.sync.withPending', {state, pending}) : state}
+      title={pendingText(state, pending)}
       detail={t('desk.sync.signInAgain')}
     />
   );

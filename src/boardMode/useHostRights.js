@@ -1,21 +1,20 @@
+import {isOrganiser} from '../../rules/ops/rights.js';
 import {useViewer} from '../sync';
 import {useLockedSession} from './lock';
 import {askForPin, useToolsOpen} from './tools';
 
-const AS_ACCOUNT = {unlocked: true};
-
-// `canManage`: tiers and the host's own actions may be shown just now; send those
-// with `sendOptions`. `canUnlock`: the PIN, which `unlock` asks for, would allow it.
+// `canManage`: tiers and the host's own actions may be shown just now.
+// `canUnlock`: the PIN, which `unlock` asks for, would allow it.
 export default function useHostRights() {
   const {accountRole, readOnly} = useViewer();
   const toolsOpen = useToolsOpen();
   const needsPin = Boolean(useLockedSession()) && !toolsOpen;
-  const hasRights = ['host', 'deputy'].includes(accountRole) && !readOnly;
-  const canManage = hasRights && !needsPin;
+  const hasRights = isOrganiser({role: accountRole}) && !readOnly;
+
   return {
-    canManage,
+    canManage: hasRights && !needsPin,
     canUnlock: hasRights && needsPin,
-    sendOptions: canManage ? AS_ACCOUNT : undefined,
+
     unlock: async () => !needsPin || askForPin(),
   };
 }

@@ -1,4 +1,5 @@
 import {useCallback, useEffect, useRef} from 'react';
+import useLatest from '../components/useLatest';
 import {useViewer} from '../sync';
 
 // Longer than a keypad's lockout, so that its countdown is seen to the end.
@@ -9,14 +10,11 @@ const IDLE_MS = 90000;
 export default function useIdleClose(onClose) {
   const {isBoard} = useViewer();
   const timer = useRef();
-  const close = useRef();
-  useEffect(() => {
-    close.current = isBoard ? onClose : undefined;
-  });
+  const close = useLatest(() => isBoard && onClose());
   const stir = useCallback(() => {
     clearTimeout(timer.current);
-    timer.current = setTimeout(() => close.current?.(), IDLE_MS);
-  }, []);
+    timer.current = setTimeout(close, IDLE_MS);
+  }, [close]);
   useEffect(() => {
     stir();
     return () => clearTimeout(timer.current);

@@ -1,10 +1,10 @@
 import {View} from 'react-native';
 import {Icon, Text} from 'react-native-paper';
 import {useColors} from '../theme';
+import {choosing} from './choosing';
 import {useChoiceStyles} from './styles/choices';
 import {layout} from './styles/layout';
 import Tap from './Tap';
-import {toggled} from './toggled';
 
 // Chips for `options` [{value, label}]. An array as `value` allows several;
 // `paired` sets them two to a row.
@@ -17,32 +17,25 @@ export default function Choices({
 }) {
   const styles = useChoiceStyles();
   const colors = useColors();
-  const several = Array.isArray(value);
+  const {groupRole, isChosen, tapFor} = choosing(value, onChange);
   return (
-    <View
-      role={several ? 'group' : 'radiogroup'}
-      aria-label={label}
-      style={layout.stack}>
+    <View role={groupRole} aria-label={label} style={layout.stack}>
       {label ? <Text variant="titleSmall">{label}</Text> : null}
       <View style={layout.wrap}>
         {options.map(option => {
-          const chosen = several
-            ? value.includes(option.value)
-            : value === option.value;
+          const chosen = isChosen(option.value);
           return (
             <Tap
               key={String(option.value)}
-              role={several ? 'checkbox' : 'radio'}
+
               label={option.label}
-              aria-checked={chosen}
+
               style={[
                 styles.chip,
                 paired && styles.pairedChip,
                 chosen && styles.chosenChip,
               ]}
-              onPress={() =>
-                onChange(several ? toggled(value, option.value) : option.value)
-              }>
+              {...tapFor(option.value)}>
               {chosen && (
                 <Icon source="check" size={18} color={colors.onPrimary} />
               )}

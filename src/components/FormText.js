@@ -10,7 +10,7 @@ export default function FormText({form, name, label, ...props}) {
       ref={field.ref}
       label={label}
       value={field.value ?? ''}
-      error={fieldErrorText(fieldState.error, label)}
+      error={fieldErrorText(fieldState.error?.types, label)}
       onChangeText={field.onChange}
       onBlur={field.onBlur}
       {...props}

@@ -1,5 +1,6 @@
 import {View} from 'react-native';
 import {Icon} from 'react-native-paper';
+import {listed} from '../i18n/lists';
 import {useColors} from '../theme';
 import Row from './Row';
 import Tap from './Tap';
@@ -13,9 +14,7 @@ export default function LinkRow({onPress, ...row}) {
     </View>
   );
   return (
-    <Tap
-      label={[row.title, row.detail].filter(Boolean).join(', ')}
-      onPress={onPress}>
+    <Tap label={listed(row.title, row.detail)} onPress={onPress}>
       <Row {...row} end={arrow} />
     </Tap>
   );

@@ -2,10 +2,18 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import Action from './Action';
 
-// Draws `atATime` items with `children(item, index)`, and more on request.
-export default function LongList({items, atATime, children}) {
+// Draws the `first` items with `children(item, index)`, and `atATime` more on
+// request. `more` holds props for the button that asks.
+export default function LongList({
+  items,
+  atATime,
+  first = atATime,
+  more,
+  children,
+}) {
   const {t} = useTranslation();
-  const [shown, setShown] = useState(atATime);
+  const [added, setAdded] = useState(0);
+  const shown = first + added;
   return (
     <>
       {items.slice(0, shown).map(children)}
@@ -13,7 +21,8 @@ export default function LongList({items, atATime, children}) {
         <Action
           kind="text"
           label={t('common.showMore')}
-          onPress={() => setShown(shown + atATime)}
+          {...more}
+          onPress={() => setAdded(added + atATime)}
         />
       )}
     </>

@@ -1,5 +1,5 @@
 import {Text} from 'react-native';
-import {PIXEL_FONT, useColors} from '../theme';
+import {PIXEL_FONT, pixelLineHeight, useColors} from '../theme';
 
 // Already large, so it grows less than other text with the system's setting.
 export default function PixelText({size = 28, color, style, ...props}) {
@@ -7,7 +7,7 @@ export default function PixelText({size = 28, color, style, ...props}) {
   const face = {
     fontFamily: PIXEL_FONT,
     fontSize: size,
-    lineHeight: Math.round(size * 1.05),
+    lineHeight: pixelLineHeight(size),
     color: color ?? colors.onSurface,
   };
   return <Text maxFontSizeMultiplier={1.3} style={[face, style]} {...props} />;

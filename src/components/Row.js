@@ -1,5 +1,6 @@
 import {View} from 'react-native';
 import {Icon, Text} from 'react-native-paper';
+import {listed} from '../i18n/lists';
 import {useColors} from '../theme';
 import Note from './Note';
 import {layout} from './styles/layout';
@@ -28,7 +29,7 @@ export default function Row({
         {...(onPress && {
           onPress,
           disabled,
-          label: [title, detail].filter(Boolean).join(', '),
+          label: listed(title, detail),
         })}>
         {icon ? <Icon source={icon} size={24} color={color} /> : start}
         <View style={layout.grow}>

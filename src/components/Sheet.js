@@ -1,15 +1,10 @@
 import {useEffect} from 'react';
-import {
-  BackHandler,
-  Platform,
-  Pressable,
-  View,
-  useWindowDimensions,
-} from 'react-native';
+import {Pressable, View, useWindowDimensions} from 'react-native';
 import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet';
 import {useTranslation} from 'react-i18next';
 import {Portal, Text} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {takeBackButton} from '../device/backButton';
 import IconAction from './IconAction';
 import {InSheet} from './inSheet';
 import SheetHandle from './SheetHandle';
@@ -30,14 +25,7 @@ export default function Sheet({title, onBack, onClose, children}) {
   const insets = useSafeAreaInsets();
   const {width, height} = useWindowDimensions();
 
-  useEffect(() => {
-    if (Platform.OS === 'android') {
-      return BackHandler.addEventListener('hardwareBackPress', () => {
-        onClose();
-        return true;
-      }).remove;
-    }
-  }, [onClose]);
+  useEffect(() => takeBackButton(onClose), [onClose]);
 
   return (
     <Portal>

@@ -2,8 +2,8 @@ import {useContext} from 'react';
 import {View} from 'react-native';
 import {BottomSheetTextInput} from '@gorhom/bottom-sheet';
 import {TextInput} from 'react-native-paper';
+import FieldNote from './FieldNote';
 import {InSheet} from './inSheet';
-import Note from './Note';
 import {useChoiceStyles} from './styles/choices';
 
 const sheetInput = {render: props => <BottomSheetTextInput {...props} />};
@@ -23,9 +23,7 @@ export default function TextField({label, error, hint, style, ...props}) {
         {...(inSheet && sheetInput)}
         {...props}
       />
-      {error || hint ? (
-        <Note error={Boolean(error)}>{error || hint}</Note>
-      ) : null}
+      <FieldNote error={error} hint={hint} />
     </View>
   );
 }

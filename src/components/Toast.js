@@ -1,5 +1,5 @@
 import {useEffect} from 'react';
-import {AccessibilityInfo, View} from 'react-native';
+import {View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {Text} from 'react-native-paper';
 import {useColors} from '../theme';
@@ -7,6 +7,7 @@ import Action from './Action';
 import IconAction from './IconAction';
 import {useOverlayStyles} from './styles/overlay';
 import {dismissToast} from './toast';
+import useAnnouncement from './useAnnouncement';
 
 const READING_MS = 6000;
 const DECIDING_MS = 12000;
@@ -16,14 +17,14 @@ export default function Toast({id, text, action}) {
   const styles = useOverlayStyles();
   const colors = useColors();
 
+  useAnnouncement(text);
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(text);
     const timer = setTimeout(
       () => dismissToast(id),
       action ? DECIDING_MS : READING_MS,
     );
     return () => clearTimeout(timer);
-  }, [id, text, action]);
+  }, [id, action]);
 
   function act() {
     dismissToast(id);

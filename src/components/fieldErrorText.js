@@ -1,9 +1,5 @@
 import {errorText} from '../api/errorText';
 
-// Words a useSchemaForm error with the label that the user sees.
-export function fieldErrorText(error, label) {
-  return (
-    error &&
-    errorText({...error.types, params: {...error.types.params, field: label}})
-  );
-}
+// Words a refusal of one field with the label that the user sees.
+export const fieldErrorText = (refusal, label) =>
+  refusal && errorText({...refusal, params: {...refusal.params, field: label}});

@@ -1,8 +1,9 @@
 import {PermissionsAndroid, Platform} from 'react-native';
+import {createListeners} from '../sync/core/listeners';
 import {remembered} from './remembered';
 
 const answer = remembered('pushPermission');
-const listeners = new Set();
+const listeners = createListeners();
 
 // Android has the permission from API 33. Elsewhere an in-app alert needs none.
 async function askSystem() {
@@ -30,12 +31,6 @@ export const pushGateway = {
   // Resolves to the device's push token, and this gateway has none.
   registerDevice: async () => null,
 
-  onMessage(callback) {
-    listeners.add(callback);
-    return () => {
-      listeners.delete(callback);
-    };
-  },
-
-  deliver: message => listeners.forEach(listener => listener(message)),
+  onMessage: listeners.add,
+  deliver: message => listeners.call(message),
 };

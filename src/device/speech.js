@@ -1,4 +1,5 @@
 import {sayAloud} from './voice';
+import {waitAtMost} from './waitAtMost';
 
 export {hasVoice, needsTapForSound} from './voice';
 
@@ -8,16 +9,9 @@ const ACCENTS = {en: 'en-GB', pt: 'pt-PT'};
 const longestMs = text => 5000 + 150 * text.length;
 
 function sayWithin(text, language) {
-  return new Promise(resolve => {
-    const timer = setTimeout(resolve, longestMs(text));
-    sayAloud(text, ACCENTS[language] ?? language)
-      // A device with no voice still shows every announcement.
-      .catch(() => {})
-      .then(() => {
-        clearTimeout(timer);
-        resolve();
-      });
-  });
+  // A device with no voice still shows every announcement.
+  const said = sayAloud(text, ACCENTS[language] ?? language).catch(() => {});
+  return waitAtMost(longestMs(text), said);
 }
 
 let lastSentence = Promise.resolve();

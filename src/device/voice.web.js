@@ -1,3 +1,5 @@
+import {waitAtMost} from './waitAtMost';
+
 const VOICES_WAIT_MS = 2000;
 
 export const needsTapForSound = () =>
@@ -7,10 +9,10 @@ export const needsTapForSound = () =>
 export async function hasVoice() {
   const engine = window.speechSynthesis;
   if (engine?.getVoices().length === 0) {
-    await new Promise(resolve => {
-      engine.addEventListener('voiceschanged', resolve, {once: true});
-      setTimeout(resolve, VOICES_WAIT_MS);
-    });
+    const listed = new Promise(resolve =>
+      engine.addEventListener('voiceschanged', resolve, {once: true}),
+    );
+    await waitAtMost(VOICES_WAIT_MS, listed);
   }
   return engine?.getVoices().length > 0;
 }

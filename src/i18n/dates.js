@@ -7,10 +7,16 @@ export function deviceToday() {
   return utcDateOf(now.getTime() - now.getTimezoneOffset() * MINUTE_MS);
 }
 
+// "6 Jan".
+export function dayAndMonth(date) {
+  const [, month, day] = date.split('-').map(Number);
+  return `${day} ${i18next.t(`common.monthsShort.${month}`)}`;
+}
+
 // "Wed 6 Jan", with the year when it is not this one.
 export function dateText(date) {
-  const [year, month, day] = date.split('-');
-  const text = `${i18next.t(`common.weekdaysShort.${weekdayOf(date)}`)} ${Number(day)} ${i18next.t(`common.monthsShort.${Number(month)}`)}`;
+  const [year] = date.split('-');
+  const text = `${i18next.t(`common.weekdaysShort.${weekdayOf(date)}`)} ${dayAndMonth(date)}`;
   return deviceToday().startsWith(year) ? text : `${text} ${year}`;
 }
 

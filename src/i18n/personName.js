@@ -7,3 +7,9 @@ export const personName = label =>
     FORMER_PLAYER.name,
     i18next.t('common.formerPlayer'),
   );
+
+// For small print, beside something that gives the whole name.
+export const firstName = label => label.split(' ')[0];
+
+export const sortedByName = people =>
+  [...people].sort((a, b) => a.name.localeCompare(b.name));

@@ -1,5 +1,6 @@
 import {call} from '../api/client';
 import {currentPosition} from '../device/location';
+import {waitAtMost} from '../device/waitAtMost';
 import {getPlace, useWhereabouts} from './store';
 
 // A fix can take much longer. Results then come without it, and again with it.
@@ -48,10 +49,7 @@ export async function chooseDevice() {
 
 function glanceAtDevice() {
   if (!lastLook || Date.now() - lastLook.at > FIX_LIFE_MS) {
-    const done = new Promise(resolve => {
-      const timer = setTimeout(resolve, PATIENCE_MS);
-      readDevice(false).then(() => resolve(clearTimeout(timer)));
-    });
+    const done = waitAtMost(PATIENCE_MS, readDevice(false));
     lastLook = {at: Date.now(), done};
   }
   return lastLook.done;

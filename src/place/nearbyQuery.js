@@ -1,4 +1,4 @@
-import {call} from '../api/client';
+import {getPage} from '../api/client';
 import {queryClient} from '../api/queryClient';
 import {settledPlace} from './locate';
 import {onPlaceChange, useWhereabouts} from './store';
@@ -11,12 +11,9 @@ export const nearbyQuery = (url, params) => ({
   queryKey: [url, params ?? null, NEARBY],
   // Asking is also what looks for the place, so even a new answer is asked for again.
   staleTime: 0,
-  async queryFn({signal, pageParam}) {
+  async queryFn(context) {
     const place = await settledPlace();
-    return call('get', url, undefined, {
-      params: {...params, lat: place?.lat, lon: place?.lon, cursor: pageParam},
-      signal,
-    });
+    return getPage(url, {...params, lat: place?.lat, lon: place?.lon}, context);
   },
 });
 

@@ -1,5 +1,5 @@
 import {create} from 'zustand';
-import {onAccountChange} from '../api/account';
+import {onUserGone} from '../api/account';
 import {storedState} from '../settings/storedState';
 
 // A place is {source, lat, lon, label?, credit?, accuracy?}, and its source is
@@ -62,8 +62,4 @@ export function forgetChoice() {
   useWhereabouts.setState({chosen: null});
 }
 
-onAccountChange((account, before) => {
-  if (before && account?.user.id !== before.user.id) {
-    forgetChoice();
-  }
-});
+onUserGone(forgetChoice);

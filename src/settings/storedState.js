@@ -17,13 +17,8 @@ const deviceStorage = createJSONStorage(() => ({
 }));
 
 // A zustand store that outlives a restart. Raise `version` only with a `migrate`.
-export function storedState(name, initial, options) {
+export function storedState(name, initial) {
   return create(
-    persist(() => initial, {
-      name,
-      version: 1,
-      storage: deviceStorage,
-      ...options,
-    }),
+    persist(() => initial, {name, version: 1, storage: deviceStorage}),
   );
 }

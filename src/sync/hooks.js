@@ -1,5 +1,6 @@
-import {useContext, useEffect, useMemo, useRef} from 'react';
+import {useContext, useEffect, useMemo} from 'react';
 import {useSyncExternalStoreWithSelector} from 'use-sync-external-store/with-selector';
+import useLatest from '../components/useLatest';
 import {ClientContext} from './LiveBoardProvider';
 import {toastRefusal} from './openClient';
 
@@ -56,12 +57,6 @@ export function useBoardControl() {
 // For speech and alerts: a load or a catch-up is old news and is left out.
 export function useBoardChanges(listener) {
   const client = useClient();
-  const latest = useRef(listener);
-  useEffect(() => {
-    latest.current = listener;
-  });
-  useEffect(
-    () => client.onFreshChange((...boards) => latest.current(...boards)),
-    [client],
-  );
+  const notify = useLatest(listener);
+  useEffect(() => client.onFreshChange(notify), [client, notify]);
 }

@@ -7,6 +7,20 @@ export const TOUCH = 48;
 export const CORNER = 4;
 export const COLUMN_WIDTH = 720;
 
+export const pixelLineHeight = size => Math.round(size * 1.05);
+
+// Parts of styles.
+export const centred = {alignItems: 'center', justifyContent: 'center'};
+export const column = {
+  width: '100%',
+  maxWidth: COLUMN_WIDTH,
+  alignSelf: 'center',
+};
+export const sideGrounds = colors => ({
+  A: {backgroundColor: colors.sideA},
+  B: {backgroundColor: colors.sideB},
+});
+
 function flatTheme(base, palette) {
   const {surface} = palette;
   const elevation = {

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {ageText} from '../../i18n/dates';
 import {boardNow, useSyncStatus, useViewer} from '../../sync';
 import useNow from '../useNow';
+import {pendingText} from './pendingText';
 import Strip from './Strip';
 
 export default function OfflineStrip() {
@@ -26,7 +27,7 @@ export default function OfflineStrip() {
   return (
     <Strip
       icon={connection === 'signedOut' ? 'account-alert' : 'wifi-off'}
-      title={pending ? t('desk.sync.withPending', {state, pending}) : state}
+      title={pendingText(state, pending)}
       detail={detail()}
     />
   );

@@ -2,15 +2,15 @@ import {useTranslation} from 'react-i18next';
 import {GENDERS} from '../../../rules/vocabulary.js';
 import {optionsOf} from '../../i18n/options';
 import Choices from '../Choices';
+import {useField} from '../fields';
 
-export default function GenderChoices({value, onChange}) {
+export default function GenderChoices({form, label}) {
   const {t} = useTranslation();
   return (
     <Choices
-      label={t('desk.person.gender')}
+      label={label ?? t('desk.person.gender')}
       options={optionsOf('common.genders', GENDERS)}
-      value={value}
-      onChange={onChange}
+      {...useField(form, 'gender')}
     />
   );
 }

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {labelOf, namesakesOf} from '../../../rules/index.js';
 import {errorText} from '../../api/errorText';
@@ -7,6 +6,7 @@ import useHostRights from '../../boardMode/useHostRights';
 import {newId} from '../../device/ids';
 import {useGetBoard, useSend} from '../../sync';
 import Action from '../Action';
+import {useField} from '../fields';
 import Note from '../Note';
 import {showToast} from '../toast';
 import GenderChoices from './GenderChoices';
@@ -17,7 +17,7 @@ import useGuestForm from './useGuestForm';
 export default function GuestForm({onDone}) {
   const {t} = useTranslation();
   const {form, forget} = useGuestForm();
-  const {gender, tier} = useWatch({control: form.control});
+  const tier = useField(form, 'tier');
   const {canManage} = useHostRights();
   const getBoard = useGetBoard();
   const send = useSend();
@@ -31,7 +31,11 @@ export default function GuestForm({onDone}) {
       return;
     }
     const attendanceId = newId();
-    const payload = {...guest, attendanceId, tier: canManage ? tier : null};
+    const payload = {
+      ...guest,
+      attendanceId,
+      tier: canManage ? guest.tier : null,
+    };
     const onRefusal = refusal => setProblem(errorText(refusal));
     if (send('addGuest', payload, {onRefusal})) {
       forget();
@@ -45,16 +49,8 @@ export default function GuestForm({onDone}) {
   return (
     <>
       <NameFields form={form} withName />
-      <GenderChoices
-        value={gender}
-        onChange={value => form.setValue('gender', value)}
-      />
-      {canManage && (
-        <TierChoices
-          value={tier}
-          onChange={value => form.setValue('tier', value)}
-        />
-      )}
+      <GenderChoices form={form} />
+      {canManage && <TierChoices {...tier} />}
       {problem && <Note error>{problem}</Note>}
       <Action label={t('desk.guest.add')} onPress={form.handleSubmit(add)} />
     </>

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {lockSecondsLeft} from '../../../rules/index.js';
 import {errorText} from '../../api/errorText';
 import {currentPosition} from '../../device/location';
 import {sendOnce} from '../../sync';
@@ -45,7 +46,7 @@ export default function useOwnCheckIn(sessionId, {onDone, onOffline}) {
   return {
     busy,
     failure,
-    lockedFor: Math.max(0, Math.ceil((lockedUntil - now) / 1000)),
+    lockedFor: lockSecondsLeft({until: lockedUntil}, now),
     byCode: code => attempt('code', {code}),
     byPosition,
   };

@@ -1,36 +1,26 @@
-import {useState} from 'react';
 import {View} from 'react-native';
-import {useTranslation} from 'react-i18next';
+import {joined} from '../../i18n/lists';
 import {distanceText} from '../../place/distanceText';
-import Action from '../Action';
+import LongList from '../LongList';
 import Row from '../Row';
 import NumberPeg from './NumberPeg';
 
 const FIRST_SHOWN = 5;
 
 export default function KnownVenues({venues, onChoose}) {
-  const {t} = useTranslation();
-  const [all, setAll] = useState(false);
   return (
     <View>
-      {(all ? venues : venues.slice(0, FIRST_SHOWN)).map((venue, index) => (
-        <Row
-          key={venue.id}
-          start={<NumberPeg number={index + 1} />}
-          title={venue.name}
-          detail={[venue.postcode, distanceText(venue.distanceKm)]
-            .filter(Boolean)
-            .join(' · ')}
-          onPress={() => onChoose(venue)}
-        />
-      ))}
-      {!all && venues.length > FIRST_SHOWN && (
-        <Action
-          kind="text"
-          label={t('common.showMore')}
-          onPress={() => setAll(true)}
-        />
-      )}
+      <LongList items={venues} first={FIRST_SHOWN} atATime={Infinity}>
+        {(venue, index) => (
+          <Row
+            key={venue.id}
+            start={<NumberPeg number={index + 1} />}
+            title={venue.name}
+            detail={joined(venue.postcode, distanceText(venue.distanceKm))}
+            onPress={() => onChoose(venue)}
+          />
+        )}
+      </LongList>
     </View>
   );
 }

@@ -6,6 +6,7 @@ import {getCountry} from 'react-native-localize';
 import {call} from '../../api/client';
 import {errorText, isWorthRetrying} from '../../api/errorText';
 import readCoordinates from '../../place/readCoordinates';
+import FieldNote from '../FieldNote';
 import Note from '../Note';
 import Row from '../Row';
 import {layout} from '../styles/layout';
@@ -75,9 +76,7 @@ export default function PlaceSearch({hint, onSearch, onFound}) {
         />
         <FindButton busy={search.isPending} retry={retry} onPress={find} />
       </View>
-      {error || hint ? (
-        <Note error={Boolean(error)}>{error || hint}</Note>
-      ) : null}
+      <FieldNote error={error} hint={hint} />
       {search.data?.length > 1 && (
         <View>
           <Note role="status">{t('places.whichOne')}</Note>

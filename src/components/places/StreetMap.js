@@ -1,12 +1,12 @@
 import {useEffect, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from 'react-native-paper';
-import {toRadians} from '../../../rules/geo.js';
+import {EARTH_RADIUS_KM, toRadians} from '../../../rules/geo.js';
 import {MapView, Marker} from '../../device/map';
 import NumberPeg from './NumberPeg';
 import {useMapStyles} from './styles/map';
 
-const KM_A_DEGREE = 111.2;
+const KM_A_DEGREE = toRadians(EARTH_RADIUS_KM);
 const MIDDLE = {x: 0.5, y: 0.5};
 
 const coordinateOf = ({lat, lon}) => ({latitude: lat, longitude: lon});

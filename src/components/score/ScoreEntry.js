@@ -5,6 +5,8 @@ import {errorText} from '../../api/errorText';
 import Note from '../Note';
 import {layout} from '../styles/layout';
 import ScoreKeys from './ScoreKeys';
+import {highAndLow} from './scores';
+import {SIDES} from './sides';
 import SideScore from './SideScore';
 import {useScoreStyles} from './styles/score';
 
@@ -24,9 +26,7 @@ export default function ScoreEntry({sport, scored, names, value, onChange}) {
   const refusal = hasScores && scoreRefusal(value);
 
   function choose(side) {
-    const [high, low] = hasScores
-      ? [value.scoreA, value.scoreB].sort((a, b) => b - a)
-      : [targetScore(sport), 0];
+    const [high, low] = hasScores ? highAndLow(value) : [targetScore(sport), 0];
     onChange({
       winner: side,
       ...(scored && {[`score${side}`]: high, [`score${OTHER[side]}`]: low}),
@@ -36,7 +36,7 @@ export default function ScoreEntry({sport, scored, names, value, onChange}) {
   return (
     <View style={layout.stack}>
       <View style={styles.sides}>
-        {['A', 'B'].map(side => (
+        {SIDES.map(side => (
           <SideScore
             key={side}
             side={side}

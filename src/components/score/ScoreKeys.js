@@ -1,8 +1,8 @@
-import {useCallback, useLayoutEffect, useRef} from 'react';
 import {View} from 'react-native';
 import {Text} from 'react-native-paper';
 import {controlStyles} from '../styles/controls';
 import {layout} from '../styles/layout';
+import useLatest from '../useLatest';
 import ScoreKey from './ScoreKey';
 import {useScoreStyles} from './styles/score';
 
@@ -10,11 +10,7 @@ import {useScoreStyles} from './styles/score';
 export default function ScoreKeys({label, count, value, disabled, onChange}) {
   const styles = useScoreStyles();
   // One handler for good, so that a tap draws two keys again and not all.
-  const latest = useRef(onChange);
-  useLayoutEffect(() => {
-    latest.current = onChange;
-  });
-  const press = useCallback(score => latest.current(score), []);
+  const press = useLatest(onChange);
   return (
     <View role="group" aria-label={label} style={layout.stack}>
       <Text variant="titleSmall">{label}</Text>

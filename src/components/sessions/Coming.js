@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 import {Text} from 'react-native-paper';
-import {personName} from '../../i18n/personName';
+import {firstName, personName} from '../../i18n/personName';
 import Note from '../Note';
 import {useCardStyles} from './styles/card';
 
@@ -18,7 +18,7 @@ export default function Coming({session: {coming, attendeeCount}}) {
           variant="labelMedium"
           numberOfLines={1}
           style={styles.peg}>
-          {personName(name).split(' ')[0]}
+          {firstName(personName(name))}
         </Text>
       ))}
       {attendeeCount > names.length && (

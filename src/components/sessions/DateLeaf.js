@@ -1,5 +1,6 @@
 import {View} from 'react-native';
 import {useTranslation} from 'react-i18next';
+import {dayAndMonth} from '../../i18n/dates';
 import {useColors} from '../../theme';
 import PixelText from '../PixelText';
 import SportArt from '../SportArt';
@@ -12,7 +13,7 @@ export default function DateLeaf({session}) {
   const styles = useCardStyles();
   const colors = useColors();
   const {date, weekday} = session.local;
-  const [, month, day] = date.split('-').map(Number);
+
   const isToday = date === todayAt(session);
   return (
     <View style={[styles.leaf, session.status === 'finished' && styles.spent]}>
@@ -25,7 +26,7 @@ export default function DateLeaf({session}) {
         {t(isToday ? 'session.today' : `common.weekdaysShort.${weekday}`)}
       </PixelText>
       <PixelText size={22} color={colors.onFeltMuted} maxFontSizeMultiplier={1}>
-        {day} {t(`common.monthsShort.${month}`)}
+        {dayAndMonth(date)}
       </PixelText>
     </View>
   );

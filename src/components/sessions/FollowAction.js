@@ -1,15 +1,10 @@
 import {useTranslation} from 'react-i18next';
-import {call} from '../../api/client';
-import useAction from '../../api/useAction';
-import offerNotifications from '../../notifications/offerNotifications';
+import useEnrolment from '../../notifications/useEnrolment';
 import Action from '../Action';
 
 export default function FollowAction({session: {id, following}, ...props}) {
   const {t} = useTranslation();
-  const follow = useAction(
-    wanted => call(wanted ? 'post' : 'delete', `/sessions/${id}/follow`),
-    {onSuccess: (_, wanted) => wanted && offerNotifications()},
-  );
+  const follow = useEnrolment(`/sessions/${id}/follow`);
   return (
     <Action
       kind={following ? 'plain' : 'main'}

@@ -2,6 +2,7 @@ import {memo} from 'react';
 import {View} from 'react-native';
 import {useNavigation} from '@react-navigation/native';
 import {Text} from 'react-native-paper';
+import {listed} from '../../i18n/lists';
 import {distanceText} from '../../place/distanceText';
 import Note from '../Note';
 import PixelText from '../PixelText';
@@ -20,19 +21,17 @@ import {
   whenText,
   whereText,
 } from './sessionText';
-import {isShutOut} from './standing';
+import {isShutOut, runsSession} from './standing';
 import {useCardStyles} from './styles/card';
 
 const spoken = session =>
-  [
+  listed(
     ...[titleOf, whenText, whereText, gameText, levelText].map(text =>
       text(session),
     ),
     ...badgesOf(session).map(badge => badge.label),
     comingText(session),
-  ]
-    .filter(Boolean)
-    .join(', ');
+  );
 
 function SessionCard({session}) {
   const navigation = useNavigation();
@@ -62,7 +61,7 @@ function SessionCard({session}) {
           {session.coming.length > 0 && <Coming session={session} />}
         </View>
       </Tap>
-      {isShutOut(session) && session.myRole === 'player' && (
+      {isShutOut(session) && !runsSession(session) && (
         <FollowAction kind="text" session={session} style={styles.follow} />
       )}
     </View>

@@ -1,11 +1,12 @@
 import {View} from 'react-native';
 import {Text} from 'react-native-paper';
+import {joined} from '../../i18n/lists';
 import {useColors} from '../../theme';
 import PixelText from '../PixelText';
 import SportArt from '../SportArt';
 import {layout} from '../styles/layout';
 import SessionBadges from './SessionBadges';
-import {dayText, hoursText, joined, titleOf, whereText} from './sessionText';
+import {dayText, hoursText, titleOf, whereText} from './sessionText';
 import {useCardStyles} from './styles/card';
 
 // When and where, large, for a felt panel.

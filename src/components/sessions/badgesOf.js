@@ -1,5 +1,5 @@
 import i18next from 'i18next';
-import {isGoing} from './standing';
+import {isGoing, runsSession} from './standing';
 
 function roomBadge({status, closed, full, placesLeft}) {
   if (status === 'finished') {
@@ -21,7 +21,7 @@ export const badgesOf = session =>
       tone: session.status === 'live' ? 'live' : 'plain',
       label: i18next.t(`session.status.${session.status}`),
     },
-    session.myRole !== 'player' && {
+    runsSession(session) && {
       tone: 'good',
       label: i18next.t(`session.roles.${session.myRole}`),
     },

@@ -1,13 +1,12 @@
 import i18next from 'i18next';
 import {getTimeZone} from 'react-native-localize';
-import {addDays} from '../../../rules/sessions/calendar.js';
+import {addDays, weekdayOf} from '../../../rules/sessions/calendar.js';
 import {toIso} from '../../../rules/time.js';
 import {LEVELS} from '../../../rules/vocabulary.js';
 import {dateText} from '../../i18n/dates';
+import {joined} from '../../i18n/lists';
 import {personName} from '../../i18n/personName';
 import {distanceText} from '../../place/distanceText';
-
-export const joined = (...parts) => parts.filter(Boolean).join(' · ');
 
 export const titleOf = session => session.clubName ?? session.venue.name;
 
@@ -81,3 +80,14 @@ export const zoneText = ({timeZone}) =>
   timeZone === getTimeZone()
     ? null
     : i18next.t('session.venueClock', {zone: timeZone.replace(/_/g, ' ')});
+
+// How a session repeats and runs past midnight, of those that apply.
+export const timeNotes = ({repeat, date, endsNextDay}) =>
+  [
+    repeat && i18next.t(`session.every.${weekdayOf(date)}`),
+    endsNextDay && i18next.t('session.endsNextDay'),
+  ].filter(Boolean);
+
+// A past night in a list: "Wed 6 Jan · Squash · …".
+export const nightText = ({localDate, sport}, more) =>
+  joined(dateText(localDate), i18next.t(`common.sports.${sport}`), more);

@@ -5,3 +5,8 @@ export const isShutOut = session =>
   (session.full || session.closed) &&
   !isGoing(session) &&
   session.status !== 'finished';
+
+export const runsSession = ({myRole}) => myRole !== 'player';
+
+export const isHostOf = club =>
+  club.myRole === 'host' || club.myRole === 'owner';

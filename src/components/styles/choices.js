@@ -1,6 +1,4 @@
-import {CORNER, TOUCH, themedStyles} from '../../theme';
-
-const centred = {alignItems: 'center', justifyContent: 'center'};
+import {CORNER, TOUCH, centred, themedStyles} from '../../theme';
 
 export const useChoiceStyles = themedStyles(colors => ({
   chip: {

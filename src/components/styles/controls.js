@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {CORNER, TOUCH} from '../../theme';
+import {CORNER, TOUCH, centred} from '../../theme';
 
 export const controlStyles = StyleSheet.create({
   pressed: {opacity: 0.7},
@@ -11,8 +11,7 @@ export const controlStyles = StyleSheet.create({
     width: TOUCH,
     height: TOUCH,
     borderRadius: CORNER,
-    alignItems: 'center',
-    justifyContent: 'center',
+    ...centred,
   },
   spinner: {margin: 32},
 });

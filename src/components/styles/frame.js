@@ -1,6 +1,4 @@
-import {COLUMN_WIDTH, themedStyles} from '../../theme';
-
-const column = {width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center'};
+import {COLUMN_WIDTH, centred, column, themedStyles} from '../../theme';
 
 export const useFrameStyles = themedStyles(colors => ({
   screen: {flex: 1, backgroundColor: colors.background},
@@ -29,8 +27,7 @@ export const useFrameStyles = themedStyles(colors => ({
     flex: 1,
     maxWidth: COLUMN_WIDTH / 4,
     minHeight: 58,
-    alignItems: 'center',
-    justifyContent: 'center',
+    ...centred,
     borderTopWidth: 4,
     borderColor: colors.wood,
   },

@@ -1,4 +1,4 @@
-import {CORNER, TOUCH, themedStyles} from '../../theme';
+import {CORNER, TOUCH, centred, themedStyles} from '../../theme';
 
 export const usePanelStyles = themedStyles(colors => ({
   panel: {
@@ -47,7 +47,6 @@ export const usePanelStyles = themedStyles(colors => ({
   photo: {
     borderRadius: CORNER,
     backgroundColor: colors.peg,
-    alignItems: 'center',
-    justifyContent: 'center',
+    ...centred,
   },
 }));

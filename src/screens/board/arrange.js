@@ -35,6 +35,8 @@ export function arrange({width, height, fontScale}) {
     growth,
     atSide,
     railWidth,
+    // An upright phone's header has no room for Undo, so its rail takes it.
+    undoOnRail: !tablet && !atSide,
     // A smaller phone gives up rows of pegs to keep its courts in view.
     footRows: 2 + ROWS_FROM.filter(least => height >= least * growth).length,
     mostRows: Math.floor((height * 0.62) / (pegHeight + PEG_GAP)),

@@ -1,8 +1,8 @@
 import {useCallback} from 'react';
 import {create} from 'zustand';
 import {isBeingPicked, togglePick} from '../../../rules/index.js';
+import useActing from '../../boardMode/useActing';
 import {useGetBoard} from '../../sync';
-import useActing from './useActing';
 
 // The side whose empty place was tapped, which the next peg then fills.
 export const useAim = create(() => ({turnId: null, side: undefined}));

@@ -1,24 +1,25 @@
 import {useSyncExternalStore} from 'react';
 import {boardNow} from '../../sync';
+import {createListeners} from '../../sync/core/listeners';
 
-const listeners = new Set();
+const listeners = createListeners();
 let timer;
 
 const thisSecond = () => Math.floor(boardNow() / 1000) * 1000;
 
 function tick() {
   timer = setTimeout(tick, 1000 - (boardNow() % 1000));
-  listeners.forEach(listener => listener());
+  listeners.call();
 }
 
 function subscribe(listener) {
-  if (listeners.size === 0) {
+  if (listeners.count() === 0) {
     tick();
   }
-  listeners.add(listener);
+  const remove = listeners.add(listener);
   return () => {
-    listeners.delete(listener);
-    if (listeners.size === 0) {
+    remove();
+    if (listeners.count() === 0) {
       clearTimeout(timer);
     }
   };

@@ -13,8 +13,5 @@ export function waitText(minutes) {
   }
   return minutes < 1
     ? i18next.t('board.me.anyMoment')
-    : i18next.t('board.me.onIn', {count: Math.round(minutes)});
+    : i18next.t('board.me.onIn', {count: minutes});
 }
-
-// For small print, beside something that gives the whole name.
-export const firstName = label => label.split(' ')[0];

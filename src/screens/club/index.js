@@ -4,13 +4,13 @@ import {useTranslation} from 'react-i18next';
 import useFetch from '../../api/useFetch';
 import Fetched from '../../components/Fetched';
 import Screen from '../../components/Screen';
+import {isHostOf} from '../../components/sessions/standing';
 import Tabs from '../../components/Tabs';
 import {optionsOf} from '../../i18n/options';
 import ClubHeading from './components/ClubHeading';
 import ManageTab from './components/ManageTab';
 import MembersTab from './components/MembersTab';
 import SessionsTab from './components/SessionsTab';
-import {isHostOf} from './roles';
 
 const TABS = {sessions: SessionsTab, members: MembersTab, manage: ManageTab};
 const LIVE_REFRESH_MS = 10000;

@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
-import {useIsFocused} from '@react-navigation/native';
-import {keepPreviousData, useInfiniteQuery} from '@tanstack/react-query';
+import {keepPreviousData} from '@tanstack/react-query';
+import {useFetchPages} from '../../api/useFetch';
 import {filterParams, useFilters} from '../../place/filters';
 import {nearbyQuery} from '../../place/nearbyQuery';
 
@@ -13,13 +13,10 @@ export default function useSessionPages() {
     sort: filters.sort,
     limit: PAGE_SIZE,
   };
-  const query = useInfiniteQuery({
+  const query = useFetchPages('/sessions', {
     ...nearbyQuery('/sessions', params),
-    initialPageParam: null,
-    getNextPageParam: page => page.next,
+    keep: true,
     placeholderData: keepPreviousData,
-    subscribed: useIsFocused(),
-    meta: {keep: true},
   });
   const pages = query.data?.pages;
   // A session that was moved between two requests can be on both pages.

@@ -1,19 +1,17 @@
 import {useNavigation, useRoute} from '@react-navigation/native';
-import {Controller} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {profileInput} from '../../../rules/input/accounts.js';
-import {GENDERS} from '../../../rules/vocabulary.js';
 import {rememberUser, useAccount} from '../../api/account';
 import {call} from '../../api/client';
 import useAction from '../../api/useAction';
 import useSchemaForm from '../../api/useSchemaForm';
 import Action from '../../components/Action';
-import Choices from '../../components/Choices';
+import {useField} from '../../components/fields';
 import FormText from '../../components/FormText';
 import Note from '../../components/Note';
+import GenderChoices from '../../components/people/GenderChoices';
 import Screen from '../../components/Screen';
 import useLeaveGuard from '../../components/useLeaveGuard';
-import {optionsOf} from '../../i18n/options';
 import SportLevels from './components/SportLevels';
 
 const formValuesOf = user => ({
@@ -31,6 +29,7 @@ export default function ProfileSetup() {
   const navigation = useNavigation();
   const editing = useRoute().name === 'EditProfile';
   const form = useSchemaForm(profileInput, formValuesOf(useAccount()?.user));
+  const sports = useField(form, 'sports');
   const markSaved = useLeaveGuard(form.formState.isDirty && editing);
   const save = useAction(input => call('patch', '/me', input), {
     onSuccess(user) {
@@ -63,26 +62,9 @@ export default function ProfileSetup() {
       {editing && (
         <FormText form={form} name="bio" label={t('profile.bio')} multiline />
       )}
-      <Controller
-        control={form.control}
-        name="gender"
-        render={({field}) => (
-          <Choices
-            label={t('profile.gender')}
-            options={optionsOf('common.genders', GENDERS)}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
-      />
+      <GenderChoices form={form} label={t('profile.gender')} />
       <Note>{t('profile.genderHint')}</Note>
-      <Controller
-        control={form.control}
-        name="sports"
-        render={({field}) => (
-          <SportLevels value={field.value} onChange={field.onChange} />
-        )}
-      />
+      <SportLevels {...sports} />
     </Screen>
   );
 }

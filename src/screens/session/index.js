@@ -1,8 +1,9 @@
 import {useTranslation} from 'react-i18next';
-import {isWorthRetrying} from '../../api/errorText';
+import {answerOf} from '../../api/errorText';
 import Columns from '../../components/Columns';
 import Fetched from '../../components/Fetched';
 import Screen from '../../components/Screen';
+import {runsSession} from '../../components/sessions/standing';
 import usePull from '../../components/usePull';
 import useFetch from '../../api/useFetch';
 import Attendees from './components/Attendees';
@@ -24,8 +25,7 @@ export default function Session({route}) {
       refetchInterval: REFRESH_MS,
     },
   );
-  const refused = query.error && !isWorthRetrying(query.error);
-  const known = refused ? undefined : query.data;
+  const known = answerOf(query);
   return (
     <Screen
       wide
@@ -44,7 +44,7 @@ export default function Session({route}) {
             }
             second={
               <>
-                {session.myRole !== 'player' && <Running session={session} />}
+                {runsSession(session) && <Running session={session} />}
                 <Attendees session={session} />
               </>
             }

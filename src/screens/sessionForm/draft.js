@@ -1,3 +1,5 @@
+import {only} from '../../../rules/board/plain.js';
+import {gameSize} from '../../../rules/picking/formats.js';
 import {MINUTE_STEP} from '../../../rules/sessions/limits.js';
 import {LEVELS} from '../../../rules/vocabulary.js';
 import {clockText, startingAt} from './clock';
@@ -17,9 +19,6 @@ const PLAY = [
   'winnersFirst',
 ];
 
-const pick = (from, names) =>
-  Object.fromEntries(names.map(name => [name, from[name]]));
-
 export const FIRST_HABITS = {
   start: '19:00',
   end: '21:30',
@@ -36,7 +35,7 @@ export const FIRST_HABITS = {
 
 // What the next new session starts from. A time that was only suggested is no habit.
 export function habitsOf(draft, initial) {
-  const {start, end, endsNextDay, ...play} = pick(
+  const {start, end, endsNextDay, ...play} = only(
     draft,
     Object.keys(FIRST_HABITS),
   );
@@ -59,23 +58,23 @@ export function newDraft({habits, club, today, minuteNow}) {
 }
 
 export const draftOf = session => ({
-  ...pick(session, ['sport', 'venue', 'repeat', ...PLAY]),
-  ...pick(session.local, TIME),
+  ...only(session, ['sport', 'venue', 'repeat', ...PLAY]),
+  ...only(session.local, TIME),
   club: session.clubId && {id: session.clubId, name: session.clubName},
   places: String(session.capacity),
 });
 
 // Half as many again as the courts hold, so that there is a queue to pick from.
 export const placesOf = ({places, courtCount, format}) =>
-  places ?? String(courtCount * (format === 'singles' ? 3 : 6));
+  places ?? String(courtCount * gameSize(format) * 1.5);
 
 export const capacityOf = draft =>
   placesOf(draft).trim() ? Number(placesOf(draft)) : undefined;
 
-export const timeOf = draft => pick(draft, TIME);
+export const timeOf = draft => only(draft, TIME);
 
 export const bodyOf = draft => ({
-  ...pick(draft, ['sport', 'repeat', ...TIME, ...PLAY]),
+  ...only(draft, ['sport', 'repeat', ...TIME, ...PLAY]),
   clubId: draft.club?.id,
   venueId: draft.venue?.id,
   capacity: capacityOf(draft),
@@ -86,5 +85,5 @@ export function changesBetween(before, after) {
   const [old, body] = [before, after].map(bodyOf);
   const changed = Object.keys(body).filter(name => body[name] !== old[name]);
   const timeChanged = changed.some(name => TIME.includes(name));
-  return pick(body, timeChanged ? [...changed, ...TIME] : changed);
+  return only(body, timeChanged ? [...changed, ...TIME] : changed);
 }

@@ -1,15 +1,15 @@
 import i18next from 'i18next';
 import {parseInput} from '../../../rules/input/parse.js';
 import {newSession, sessionTime} from '../../../rules/input/sessions.js';
-import {errorText} from '../../api/errorText';
+import {fieldErrorText} from '../../components/fieldErrorText';
 import {capacityOf, timeOf} from './draft';
 
 function refusalBy(schema, value, field) {
   try {
     parseInput(schema, value);
     return null;
-  } catch ({code, params}) {
-    return errorText({code, params: {...params, field}});
+  } catch (refusal) {
+    return fieldErrorText(refusal, field);
   }
 }
 

@@ -1,12 +1,12 @@
 import i18next from 'i18next';
-import {weekdayOf} from '../../../rules/sessions/calendar.js';
 import {
   hoursText,
-  joined,
   levelText,
   rulesText,
+  timeNotes,
 } from '../../components/sessions/sessionText';
 import {dateText} from '../../i18n/dates';
+import {joined} from '../../i18n/lists';
 import {placesOf} from './draft';
 
 // A row for each step, by its name.
@@ -29,10 +29,7 @@ export function summaryOf(draft) {
     When: {
       icon: 'clock-outline',
       title: `${dateText(draft.date)} ${hoursText(draft)}`,
-      detail: joined(
-        draft.repeat && t(`session.every.${weekdayOf(draft.date)}`),
-        draft.endsNextDay && t('session.endsNextDay'),
-      ),
+      detail: joined(...timeNotes(draft)),
     },
     Courts: {
       icon: 'view-grid',

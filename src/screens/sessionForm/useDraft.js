@@ -1,5 +1,6 @@
 import {createContext, useContext} from 'react';
 import {useNavigation, useRoute} from '@react-navigation/native';
+import {binder} from '../../components/fields';
 import {stepAfter} from './steps';
 
 // {draft, initial, change(fields), session, save}. `session` is the one being edited.
@@ -22,9 +23,6 @@ export default function useDraft() {
     }
   }
 
-  const bind = name => ({
-    value: form.draft[name],
-    onChange: value => form.change({[name]: value}),
-  });
+  const bind = binder(form.draft, form.change);
   return {...form, step, revisiting, advance, bind};
 }

@@ -8,6 +8,7 @@ export function createListeners() {
         listeners.delete(listener);
       };
     },
+    count: () => listeners.size,
     call(...values) {
       listeners.forEach(listener => listener(...values));
     },

@@ -1,15 +1,15 @@
-import {Refusal} from '../../../rules/refusals/index.js';
-import {keysUnder, readStored} from './stored.js';
+import {keysUnder, plainRefusal, readStored} from './stored.js';
 
 // Each op has a key of its own, outbox:<user>:<session>:<opId>. A tap then costs
 // the same however many wait, and two browser tabs never overwrite each other.
 // An entry is {version, number, op, refusal?}; `number` gives the order.
 export const outboxPrefix = (...owners) => `outbox:${owners.join(':')}:`;
 
-function unreadable(opId) {
-  const {code, params, message} = new Refusal('op_unreadable');
-  return {number: 0, op: {opId}, refusal: {code, params, message}};
-}
+const unreadable = opId => ({
+  number: 0,
+  op: {opId},
+  refusal: plainRefusal('op_unreadable'),
+});
 
 const inOrder = (a, b) =>
   a.number - b.number || (a.op.opId < b.op.opId ? -1 : 1);

@@ -1,12 +1,11 @@
-import {Refusal} from '../../../rules/refusals/index.js';
 import {reusing} from '../../../rules/sync/patch.js';
 import {createAlarm} from './alarm.js';
+import {plainRefusal} from './stored.js';
 import {isResult} from './takeover.js';
 
 const ALL_SENT_MS = 4000;
 
-const {code, params, message} = new Refusal('board_not_loaded');
-const NOT_LOADED = {code, params, message};
+const NOT_LOADED = plainRefusal('board_not_loaded');
 
 // What the banner and the screens read. Each part keeps its identity until it changes.
 export function createStatus({clock, userId}, parts, actions) {

@@ -1,4 +1,6 @@
-export const FORMAT_VERSION = 1;
+import {Refusal} from '../../../rules/refusals/index.js';
+
+const FORMAT_VERSION = 1;
 
 // Undefined for a key that is missing, damaged or from a later release.
 export function readStored(storage, key) {
@@ -22,3 +24,9 @@ export function writeStored(storage, key, value) {
 
 export const keysUnder = (storage, prefix) =>
   storage.getAllKeys().filter(key => key.startsWith(prefix));
+
+// A Refusal as plain data, which can be stored and compared.
+export function plainRefusal(code) {
+  const {params, message} = new Refusal(code);
+  return {code, params, message};
+}

@@ -1,7 +1,6 @@
-import {CORNER, themedStyles} from '../../../theme';
+import {CORNER, centred, themedStyles} from '../../../theme';
 import {MARKER_SIZE} from '../plotLayout';
 
-const centred = {alignItems: 'center', justifyContent: 'center'};
 const CHALK = 'rgba(255, 255, 255, 0.4)';
 
 export const useMapStyles = themedStyles(colors => {

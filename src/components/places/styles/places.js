@@ -1,11 +1,10 @@
-import {CORNER, TOUCH, themedStyles} from '../../../theme';
+import {CORNER, TOUCH, centred, themedStyles} from '../../../theme';
 
 export const usePlaceStyles = themedStyles(colors => ({
   findButton: {
     width: 56,
     height: 56,
-    alignItems: 'center',
-    justifyContent: 'center',
+    ...centred,
     borderRadius: CORNER,
     backgroundColor: colors.primary,
   },

@@ -1,6 +1,4 @@
-import {CORNER, PIXEL_FONT, TOUCH, themedStyles} from '../../../theme';
-
-const centred = {alignItems: 'center', justifyContent: 'center'};
+import {CORNER, PIXEL_FONT, TOUCH, centred, themedStyles} from '../../../theme';
 
 export const useScoreStyles = themedStyles(colors => ({
   sides: {flexDirection: 'row', gap: 8},

@@ -1,4 +1,4 @@
-import {COLUMN_WIDTH, CORNER, themedStyles} from '../../../theme';
+import {CORNER, column, themedStyles} from '../../../theme';
 
 export const useRailStyles = themedStyles(colors => ({
   rail: {
@@ -10,9 +10,7 @@ export const useRailStyles = themedStyles(colors => ({
   pegs: {
     flexDirection: 'row',
     gap: 3,
-    width: '100%',
-    maxWidth: COLUMN_WIDTH,
-    alignSelf: 'center',
+    ...column,
   },
   peg: {
     flex: 1,

@@ -4,8 +4,8 @@ import EmptyState from '../../../components/EmptyState';
 import LongList from '../../../components/LongList';
 import Panel from '../../../components/Panel';
 import Row from '../../../components/Row';
+import {nightText} from '../../../components/sessions/sessionText';
 import Tabs from '../../../components/Tabs';
-import {dateText} from '../../../i18n/dates';
 import {optionsOf} from '../../../i18n/options';
 import {personName} from '../../../i18n/personName';
 
@@ -17,9 +17,9 @@ export default function Report({report: {nights, members}}) {
   if (nights.length === 0) {
     return <EmptyState icon="calendar-blank" text={t('attendance.noNights')} />;
   }
-  const nightRow = ({sessionId, localDate, sport, attendees}) => ({
+  const nightRow = ({sessionId, attendees, ...night}) => ({
     id: sessionId,
-    title: `${dateText(localDate)} · ${t(`common.sports.${sport}`)} · ${t('attendance.came', {count: attendees.length})}`,
+    title: nightText(night, t('attendance.came', {count: attendees.length})),
     detail: attendees.map(person => personName(person.name)).join(', '),
   });
   const memberRow = member => ({

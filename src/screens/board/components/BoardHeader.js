@@ -6,6 +6,7 @@ import useSessionId from '../../../boardMode/useSessionId';
 import Header from '../../../components/Header';
 import HeaderAction from '../../../components/HeaderAction';
 import {titleOf} from '../../../components/sessions/sessionText';
+import {joined} from '../../../i18n/lists';
 import {useBoard, useViewer} from '../../../sync';
 import useArrangement from '../useArrangement';
 import useOpenSheet from '../useOpenSheet';
@@ -17,7 +18,7 @@ export default function BoardHeader() {
   const navigation = useNavigation();
   const sessionId = useSessionId();
   const openSheet = useOpenSheet();
-  const {tablet, atSide} = useArrangement();
+  const {tablet, undoOnRail} = useArrangement();
   const {accountRole} = useViewer();
   const locked = Boolean(useLockedSession());
   const sport = useBoard(board => board?.sport);
@@ -25,11 +26,11 @@ export default function BoardHeader() {
 
   const session = useFetch(`/sessions/${sessionId}`, {keep: true}).data;
 
-  const title = [
-    ...(session && tablet ? [titleOf(session)] : []),
-    sport ? t(`common.sports.${sport}`) : t('common.appName'),
-    ...(format && tablet ? [t(`common.formats.${format}`)] : []),
-  ].join(' · ');
+  const title = joined(
+    session && tablet && titleOf(session),
+    t(sport ? `common.sports.${sport}` : 'common.appName'),
+    format && tablet && t(`common.formats.${format}`),
+  );
 
   return (
     <Header
@@ -37,7 +38,7 @@ export default function BoardHeader() {
       back={!locked}
       actions={
         <>
-          {sport && (tablet || atSide) && <UndoKey />}
+          {sport && !undoOnRail && <UndoKey />}
           <SpeechToggle />
           {accountRole !== 'player' ? (
             <HeaderAction

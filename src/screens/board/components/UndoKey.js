@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {labelOf, mayAct, undoable} from '../../../../rules/index.js';
+import useActing from '../../../boardMode/useActing';
 import {confirm} from '../../../components/confirm';
 import {gameText} from '../../../components/score/sides';
+import {firstName} from '../../../i18n/personName';
 import {shallowEqual, useBoard} from '../../../sync';
-import useActing from '../useActing';
-import {firstName} from '../wording';
 import Key from './Key';
 
 function lastStep(board) {

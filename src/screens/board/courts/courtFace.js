@@ -1,4 +1,6 @@
 import i18next from 'i18next';
+import {courtOf} from '../../../../rules/board/courts.js';
+import {isIn} from '../../../../rules/board/games.js';
 import {gameOnCourt} from '../../../../rules/index.js';
 import {namesIn, sideText} from '../../../components/score/sides';
 
@@ -11,18 +13,15 @@ export function courtFace(board, number, playerId) {
       state: 'playing',
       startedAt: game.startedAt,
       open: game.open,
-      mine: [...game.sideA, ...game.sideB].includes(playerId),
+      mine: isIn(game, playerId),
       names: namesIn(board, game),
     };
   }
   if (board.turn?.courtNumber === number) {
     return {state: 'next', names: namesIn(board, board.turn)};
   }
-  const court = board.courts.find(each => each.number === number);
-  return {state: court?.state ?? 'off'};
+  return {state: courtOf(board, number)?.state ?? 'off'};
 }
-
-export const sameFace = (a, b) => JSON.stringify(a) === JSON.stringify(b);
 
 // "Court 2, playing. Side A: Ana & Ben. Side B: Cara & Dev", for a screen reader.
 export function courtLabel(number, {state, names}) {

@@ -1,4 +1,5 @@
 import i18next from 'i18next';
+import {isIn} from '../../../../rules/board/games.js';
 import {
   currentGameOf,
   labelOf,
@@ -6,6 +7,7 @@ import {
   playerOf,
   statusOf,
 } from '../../../../rules/index.js';
+import {joined} from '../../../i18n/lists';
 import {waitText} from '../wording';
 
 const say = (key, params) => i18next.t(`board.me.${key}`, params);
@@ -16,19 +18,19 @@ function whileWaiting(board, id, wait) {
   if (turn?.pickerId === id) {
     return {title: say('yourPick'), line: say('pickFor', {court}), alert: true};
   }
-  if (turn && [...turn.sideA, ...turn.sideB].includes(id)) {
+  if (turn && isIn(turn, id)) {
     return {title: say('upNext', {court}), line: say('getReady'), alert: true};
   }
   const partnerId = partnerOf(board, id);
   const {asks} = playerOf(board, id);
-  const line = [
+  const line = joined(
     say('place', wait),
     partnerId && say('pairedWith', {name: labelOf(board, partnerId)}),
     asks && say('asked', {name: labelOf(board, asks)}),
-  ];
+  );
   return {
     title: waitText(wait.minutes),
-    line: line.filter(Boolean).join(' · '),
+    line,
     key: 'away',
   };
 }

@@ -24,7 +24,7 @@ export default function Rail({arrangement, myPick}) {
       aria-label={t('board.queue')}
       style={[styles.rail, {width: railWidth}]}>
       <RailHead
-        withUndo={!atSide && !tablet}
+        withUndo={arrangement.undoOnRail}
         large={tablet}
         raised={raised}
         onRaise={atSide ? undefined : () => setRaised(!raised)}

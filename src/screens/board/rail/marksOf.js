@@ -1,5 +1,5 @@
 import i18next from 'i18next';
-import {firstName} from '../wording';
+import {firstName} from '../../../i18n/personName';
 
 const FLAG_ICONS = {partner: 'account-multiple', opponent: 'sword-cross'};
 

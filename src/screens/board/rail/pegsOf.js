@@ -5,10 +5,12 @@ import {
   playerOf,
   windowOf,
 } from '../../../../rules/index.js';
+import {waitingIds} from '../../../../rules/queue/queue.js';
+import {SIDES} from '../../../components/score/sides';
 import {mayPick} from '../usePicking';
 
 function sideIn(turn, id) {
-  return ['A', 'B'].find(side => turn?.[`side${side}`].includes(id));
+  return SIDES.find(side => turn?.[`side${side}`].includes(id));
 }
 
 function lookOf(board, player, side) {
@@ -27,7 +29,7 @@ export function pegsOf(board, {actor, may}, showTiers) {
   const inWindow = new Set(hasWindow ? windowOf(board) : []);
   const options = mayPick(board, may) ? pickOptions(board, actor) : [];
   const optionOf = new Map(options.map(option => [option.id, option]));
-  let waiting = 0;
+  const waiting = waitingIds(board);
   return board.queue.map(id => {
     const player = playerOf(board, id);
     const partnerId = partnerOf(board, id);
@@ -37,7 +39,7 @@ export function pegsOf(board, {actor, may}, showTiers) {
     return {
       id,
       label: labelOf(board, id),
-      place: player.state === 'away' ? undefined : ++waiting,
+      place: waiting.indexOf(id) + 1 || undefined,
       look,
       side,
       inWindow: inWindow.has(id),

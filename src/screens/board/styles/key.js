@@ -1,10 +1,9 @@
-import {CORNER, TOUCH, themedStyles} from '../../../theme';
+import {CORNER, TOUCH, centred, themedStyles} from '../../../theme';
 
 export const useKeyStyles = themedStyles(colors => ({
   key: {
     flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
+    ...centred,
     gap: 6,
     minHeight: TOUCH,
     minWidth: TOUCH,

@@ -1,16 +1,15 @@
 import i18next from 'i18next';
 import {labelOf} from '../../../../rules/index.js';
 import {gameText} from '../../../components/score/sides';
+import {joined} from '../../../i18n/lists';
 
 // What a refused op tried to do, with enough in it to do it again by hand.
 export default function describeOp(board, {type, payload = {}}) {
   const {attendanceId, courtNumber, name, sideA, sideB} = payload;
-  return [
+  return joined(
     i18next.t([`desk.attention.ops.${type}`, 'desk.attention.ops.other']),
     courtNumber && i18next.t('board.court.title', {number: courtNumber}),
     name ?? (attendanceId && labelOf(board, attendanceId)),
     sideA && sideB && gameText(board, payload),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
 }

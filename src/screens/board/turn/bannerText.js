@@ -1,10 +1,7 @@
 import i18next from 'i18next';
-import {
-  historyOf,
-  labelOf,
-  playersShort,
-  statusOf,
-} from '../../../../rules/index.js';
+import {lowestFreeCourt} from '../../../../rules/board/courts.js';
+import {historyOf, labelOf, playersShort} from '../../../../rules/index.js';
+import {waitingIds} from '../../../../rules/queue/queue.js';
 import {gameText} from '../../../components/score/sides';
 
 const say = (key, params) => i18next.t(`board.turn.${key}`, params);
@@ -35,9 +32,8 @@ export function turnText(board) {
 }
 
 function holdUpText(board) {
-  const hasFreeCourt = board.courts.some(court => court.state === 'free');
   const short = playersShort(board);
-  if (hasFreeCourt && short > 0) {
+  if (lowestFreeCourt(board) && short > 0) {
     return say('short', {count: short});
   }
   const anyOn = board.courts.some(court => court.enabled);
@@ -53,7 +49,7 @@ export function restingText(board) {
     const line = say(`${stop}Line`, {count: results.length});
     return {kicker: say(stop), line, last};
   }
-  const head = board.queue.find(id => statusOf(board, id) === 'waiting');
+  const [head] = waitingIds(board);
   if (!head) {
     return {kicker: say('pegOn'), line: holdUpText(board), last};
   }

@@ -1,8 +1,8 @@
 import {memo, useState} from 'react';
 import {View} from 'react-native';
 import {matchReady} from '../../../../rules/index.js';
+import useActing from '../../../boardMode/useActing';
 import {boardNow, useBoard} from '../../../sync';
-import useActing from '../useActing';
 import useRenderAt from '../useRenderAt';
 import MatchReady from './components/MatchReady';
 import Resting from './components/Resting';

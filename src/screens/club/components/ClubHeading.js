@@ -1,31 +1,22 @@
 import {View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {Text} from 'react-native-paper';
-import {call} from '../../../api/client';
-import useAction from '../../../api/useAction';
 import Action from '../../../components/Action';
 import Badge from '../../../components/Badge';
 import Panel from '../../../components/Panel';
+import {isHostOf} from '../../../components/sessions/standing';
 import SportArt from '../../../components/SportArt';
 import {layout} from '../../../components/styles/layout';
-import offerNotifications from '../../../notifications/offerNotifications';
+import {listed, sportsText} from '../../../i18n/lists';
+import useEnrolment from '../../../notifications/useEnrolment';
 import {useColors} from '../../../theme';
-import {isHostOf} from '../roles';
 
 export default function ClubHeading({club}) {
   const {t} = useTranslation();
   const colors = useColors();
   const {id, name, venue, sports, accepting, following, myRole} = club;
-  const switchTo = useAction(
-    ({what, on}) => call(on ? 'post' : 'delete', `/clubs/${id}/${what}`),
-    {
-      onSuccess: (_club, {on}) => on && offerNotifications(),
-    },
-  );
-  const toggle = (what, on) => ({
-    busy: switchTo.isPending && switchTo.variables.what === what,
-    onPress: () => switchTo.mutate({what, on}),
-  });
+  const follow = useEnrolment(`/clubs/${id}/follow`);
+  const join = useEnrolment(`/clubs/${id}/join`);
   return (
     <Panel felt>
       <View style={layout.wrap}>
@@ -40,9 +31,9 @@ export default function ClubHeading({club}) {
         {name}
       </Text>
       <Text variant="bodyLarge" style={{color: colors.onFeltMuted}}>
-        {sports.map(sport => t(`common.sports.${sport}`)).join(', ')}
+        {sportsText(sports)}
         {'\n'}
-        {[venue.name, venue.postcode].filter(Boolean).join(', ')}
+        {listed(venue.name, venue.postcode)}
       </Text>
       <Badge
         tone={accepting ? 'plain' : 'bad'}
@@ -53,13 +44,15 @@ export default function ClubHeading({club}) {
           <Action
             kind={following ? 'wood' : 'brass'}
             label={t(following ? 'common.unfollow' : 'common.follow')}
-            {...toggle('follow', !following)}
+            busy={follow.isPending}
+            onPress={() => follow.mutate(!following)}
           />
           {(myRole || accepting) && (
             <Action
               kind="wood"
               label={t(myRole ? 'club.leave' : 'club.join')}
-              {...toggle('join', !myRole)}
+              busy={join.isPending}
+              onPress={() => join.mutate(!myRole)}
             />
           )}
         </View>

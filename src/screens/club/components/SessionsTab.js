@@ -4,7 +4,7 @@ import Action from '../../../components/Action';
 import EmptyState from '../../../components/EmptyState';
 import Section from '../../../components/Section';
 import SessionCard from '../../../components/sessions/SessionCard';
-import {isHostOf} from '../roles';
+import {isHostOf} from '../../../components/sessions/standing';
 import LiveCourts from './LiveCourts';
 
 export default function SessionsTab({club}) {

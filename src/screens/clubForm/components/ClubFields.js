@@ -6,6 +6,7 @@ import {call} from '../../../api/client';
 import useAction from '../../../api/useAction';
 import useSchemaForm from '../../../api/useSchemaForm';
 import Action from '../../../components/Action';
+import {useField} from '../../../components/fields';
 import FormText from '../../../components/FormText';
 import Note from '../../../components/Note';
 import VenuePicker from '../../../components/places/VenuePicker';
@@ -26,7 +27,9 @@ export default function ClubFields({club, goBackWhenSaved}) {
     sports: club?.sports ?? [],
     venueId: club?.venueId,
   });
-  const {errors, isDirty, isSubmitted} = form.formState;
+  const sports = useField(form, 'sports');
+  const venueId = useField(form, 'venueId');
+  const {errors, isDirty} = form.formState;
   const markSaved = useLeaveGuard(isDirty);
   const save = useAction(
     input =>
@@ -42,15 +45,10 @@ export default function ClubFields({club, goBackWhenSaved}) {
       },
     },
   );
-  const set = (name, value) =>
-    form.setValue(name, value, {
-      shouldDirty: true,
-      shouldValidate: isSubmitted,
-    });
 
   function chooseVenue(chosen) {
     setVenue(chosen);
-    set('venueId', chosen?.id);
+    venueId.onChange(chosen.id);
   }
 
   const footer = (
@@ -74,10 +72,7 @@ export default function ClubFields({club, goBackWhenSaved}) {
         autoCapitalize="words"
       />
       <Section title={t('club.sports')}>
-        <SportTiles
-          value={form.watch('sports')}
-          onChange={sports => set('sports', sports)}
-        />
+        <SportTiles {...sports} />
       </Section>
       <Section title={t('club.venue')}>
         <VenuePicker value={venue} onChange={chooseVenue} />

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {MAX_RADIUS_KM} from '../../../../rules/sessions/limits.js';
 import {LEVELS} from '../../../../rules/vocabulary.js';
 import Choices from '../../../components/Choices';
+import {binder} from '../../../components/fields';
 import Note from '../../../components/Note';
 import NumberStepper from '../../../components/NumberStepper';
 import {layout} from '../../../components/styles/layout';
@@ -18,11 +19,7 @@ export default function FilterFields() {
   const {t} = useTranslation();
   const styles = useFilterStyles();
   const place = usePlace();
-  const filters = useFilters();
-  const bind = name => ({
-    value: filters[name],
-    onChange: value => setFilters({[name]: value}),
-  });
+  const bind = binder(useFilters(), setFilters);
   return (
     <View style={styles.fields}>
       <Choices

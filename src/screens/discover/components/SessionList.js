@@ -1,9 +1,10 @@
 import {useEffect, useRef} from 'react';
-import {FlatList, View, useWindowDimensions} from 'react-native';
+import {FlatList, View} from 'react-native';
 import SessionCard from '../../../components/sessions/SessionCard';
 import Fetched from '../../../components/Fetched';
 import PlaceBar from '../../../components/places/PlaceBar';
 import usePull from '../../../components/usePull';
+import useWide from '../../../components/useWide';
 import {TWO_COLUMNS_FROM, useDiscoverStyles} from '../styles/discover';
 import useSessionPages from '../useSessionPages';
 import ListEnd from './ListEnd';
@@ -12,7 +13,7 @@ import NoSessions from './NoSessions';
 export default function SessionList({filters}) {
   const styles = useDiscoverStyles();
   const {query, sessions, listKey} = useSessionPages();
-  const columns = useWindowDimensions().width >= TWO_COLUMNS_FROM ? 2 : 1;
+  const columns = useWide(TWO_COLUMNS_FROM) ? 2 : 1;
   const list = useRef(null);
   const outdated = query.isPlaceholderData;
 

@@ -4,7 +4,7 @@ import Note from '../../../components/Note';
 import Panel from '../../../components/Panel';
 import NumberPeg from '../../../components/places/NumberPeg';
 import Row from '../../../components/Row';
-import {joined} from '../../../components/sessions/sessionText';
+import {joined} from '../../../i18n/lists';
 import {directionText} from '../../../place/distanceText';
 
 const AT_A_TIME = 20;

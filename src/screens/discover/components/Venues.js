@@ -1,7 +1,8 @@
 import {useState} from 'react';
-import {View, useWindowDimensions} from 'react-native';
+import {View} from 'react-native';
 import {keepPreviousData} from '@tanstack/react-query';
 import Fetched from '../../../components/Fetched';
+import useWide from '../../../components/useWide';
 import {filterParams, useFilters} from '../../../place/filters';
 import useNearby from '../../../place/useNearby';
 import {TWO_COLUMNS_FROM, useDiscoverStyles} from '../styles/discover';
@@ -13,7 +14,7 @@ import VenueSheet from './VenueSheet';
 // The map, and the same venues as a list.
 export default function Venues({place}) {
   const styles = useDiscoverStyles();
-  const beside = useWindowDimensions().width >= TWO_COLUMNS_FROM;
+  const beside = useWide(TWO_COLUMNS_FROM);
   const filters = useFilters();
   const [opened, setOpened] = useState(null);
   const query = useNearby('/sessions/map', {

@@ -1,10 +1,11 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {scoreRefusal} from '../../../../rules/index.js';
+import {resultOf} from '../../../../rules/scoring/results.js';
 import useHostSend from '../../../boardMode/useHostSend';
 import Action from '../../../components/Action';
 import Note from '../../../components/Note';
 import ScoreEntry from '../../../components/score/ScoreEntry';
+import {canBeSaved} from '../../../components/score/scores';
 import {namesIn} from '../../../components/score/sides';
 import Sheet from '../../../components/Sheet';
 import Tabs from '../../../components/Tabs';
@@ -20,8 +21,8 @@ export default function CorrectSheet({board, game, onClose}) {
   const send = useHostSend();
   const [tab, setTab] = useState(TABS[0]);
   const [changes, setChanges] = useState({});
-  const {sideA, sideB, winner, scoreA, scoreB} = game;
-  const draft = {sideA, sideB, winner, scoreA, scoreB, ...changes};
+  const stored = resultOf(game);
+  const draft = {...stored, ...changes};
   const change = fields => setChanges({...changes, ...fields});
   const isVoid = game.state === 'void';
 
@@ -44,7 +45,7 @@ export default function CorrectSheet({board, game, onClose}) {
         <ScoreEntry
           sport={board.sport}
           scored={
-            winner ? Number.isInteger(scoreA) : board.scoreMode === 'full'
+            stored.winner ? stored.scoreA !== null : board.scoreMode === 'full'
           }
           names={namesIn(board, draft)}
           value={draft}
@@ -55,7 +56,7 @@ export default function CorrectSheet({board, game, onClose}) {
       )}
       <Action
         label={t('common.save')}
-        disabled={!draft.winner || Boolean(scoreRefusal(draft))}
+        disabled={!canBeSaved(draft)}
         onPress={save}
       />
       {!isVoid && <VoidAction gameId={game.id} onDone={onClose} />}

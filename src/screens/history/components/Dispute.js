@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {Text} from 'react-native-paper';
 import {gameById} from '../../../../rules/index.js';
+import {payloadSchemas} from '../../../../rules/input/ops.js';
 import useHostSend from '../../../boardMode/useHostSend';
 import Action from '../../../components/Action';
 import Note from '../../../components/Note';
@@ -8,7 +9,7 @@ import Panel from '../../../components/Panel';
 import {useHistoryStyles} from '../styles/history';
 import Result from './Result';
 
-const CHOICES = ['use', 'discard', 'separate'];
+const CHOICES = payloadSchemas.settleResult.shape.choice.options;
 
 // A result that reached the server but clashes with a stored game.
 export default function Dispute({board, dispute}) {

@@ -7,6 +7,7 @@ import Note from '../../../components/Note';
 import Panel from '../../../components/Panel';
 import {gameText} from '../../../components/score/sides';
 import {layout} from '../../../components/styles/layout';
+import {joined} from '../../../i18n/lists';
 import {useHistoryStyles} from '../styles/history';
 import Result from './Result';
 
@@ -22,10 +23,10 @@ export default function PastGame({board, game, onPress}) {
   const styles = useHistoryStyles();
   const length = Date.parse(game.endedAt) - Date.parse(game.startedAt);
   const minutes = Math.round(length / MINUTE_MS);
-  const heading = [
+  const heading = joined(
     t('board.court.title', {number: game.courtNumber}),
-    ...(minutes > 0 ? [t('history.minutes', {minutes})] : []),
-  ].join(' · ');
+    minutes > 0 && t('history.minutes', {minutes}),
+  );
   const marks = marksOf(game);
   const markText = mark => t(`history.marks.${mark}`);
   const label = [heading, gameText(board, game), ...marks.map(markText)];

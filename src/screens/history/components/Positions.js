@@ -1,11 +1,12 @@
 import {useState} from 'react';
 import {View} from 'react-native';
 import {useTranslation} from 'react-i18next';
-import {labelOf, playersIn, searchNames} from '../../../../rules/index.js';
+import {playersIn} from '../../../../rules/index.js';
 import Choices from '../../../components/Choices';
 import Note from '../../../components/Note';
+import {peopleIn} from '../../../components/people/peopleIn';
+import {SIDES, nameOn} from '../../../components/score/sides';
 import {layout} from '../../../components/styles/layout';
-import {personName} from '../../../i18n/personName';
 import exchanged from '../exchanged';
 import SidePlaces from './SidePlaces';
 
@@ -13,10 +14,8 @@ export default function Positions({board, sides, onChange}) {
   const {t} = useTranslation();
   const [liftedId, setLiftedId] = useState(null);
   const inGame = playersIn(sides);
-  const others = searchNames(board, '')
-    .matches.filter(
-      ({id, status}) => status !== 'absent' && !inGame.includes(id),
-    )
+  const others = peopleIn(board)
+    .tonight.filter(({id}) => !inGame.includes(id))
     .map(({id, label}) => ({value: id, label}));
 
   function choose(id) {
@@ -30,7 +29,7 @@ export default function Positions({board, sides, onChange}) {
     <>
       <Note>{t('history.positionsHint')}</Note>
       <View style={layout.row}>
-        {['A', 'B'].map(side => (
+        {SIDES.map(side => (
           <SidePlaces
             key={side}
             board={board}
@@ -44,7 +43,7 @@ export default function Positions({board, sides, onChange}) {
       {liftedId && others.length > 0 && (
         <Choices
           label={t('history.replaceWith', {
-            name: personName(labelOf(board, liftedId)),
+            name: nameOn(board, liftedId),
           })}
           options={others}
           onChange={choose}

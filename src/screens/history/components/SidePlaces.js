@@ -1,12 +1,11 @@
 import {View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {Text} from 'react-native-paper';
-import {labelOf} from '../../../../rules/index.js';
 import PixelText from '../../../components/PixelText';
+import {nameOn} from '../../../components/score/sides';
 import {layout} from '../../../components/styles/layout';
 import Tap from '../../../components/Tap';
 import {useColors} from '../../../theme';
-import {personName} from '../../../i18n/personName';
 import {useHistoryStyles} from '../styles/history';
 
 export default function SidePlaces({board, side, ids, liftedId, onPress}) {
@@ -23,13 +22,13 @@ export default function SidePlaces({board, side, ids, liftedId, onPress}) {
           key={id}
           label={t('board.court.side', {
             side,
-            names: personName(labelOf(board, id)),
+            names: nameOn(board, id),
           })}
           aria-selected={id === liftedId}
           style={[styles.place, id === liftedId && styles.liftedPlace]}
           onPress={() => onPress(id)}>
           <Text variant="titleMedium" style={styles.placeName}>
-            {personName(labelOf(board, id))}
+            {nameOn(board, id)}
           </Text>
         </Tap>
       ))}

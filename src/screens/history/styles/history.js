@@ -1,12 +1,15 @@
-import {CORNER, TOUCH, themedStyles} from '../../../theme';
-
-const centred = {alignItems: 'center', justifyContent: 'center'};
+import {
+  CORNER,
+  TOUCH,
+  centred,
+  sideGrounds,
+  themedStyles,
+} from '../../../theme';
 
 export const useHistoryStyles = themedStyles(colors => ({
   result: {gap: 4},
   letter: {...centred, width: 28, minHeight: 28, borderRadius: 2},
-  A: {backgroundColor: colors.sideA},
-  B: {backgroundColor: colors.sideB},
+  ...sideGrounds(colors),
   winner: {fontWeight: '700'},
   voided: {textDecorationLine: 'line-through', color: colors.onSurfaceVariant},
   score: {minWidth: 32, textAlign: 'right'},

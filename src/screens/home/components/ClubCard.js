@@ -8,6 +8,7 @@ import Panel from '../../../components/Panel';
 import {dayText, whereText} from '../../../components/sessions/sessionText';
 import SportArt from '../../../components/SportArt';
 import {layout} from '../../../components/styles/layout';
+import {sportsText} from '../../../i18n/lists';
 import {useClubStyles} from '../styles/club';
 import Week from './Week';
 
@@ -17,11 +18,9 @@ export default function ClubCard({club}) {
   const styles = useClubStyles();
   const {name, nextSession: next} = club;
   const where = whereText({...club, clubName: name});
-  const sports = club.sports
-    .map(sport => t(`common.sports.${sport}`))
-    .join(', ');
+  const sports = sportsText(club.sports);
   const days = club.weekdays.map(day => t(`common.weekdays.${day}`));
-  const door = t(club.accepting ? 'home.accepting' : 'home.notAccepting');
+  const door = t(club.accepting ? 'club.accepting' : 'club.closed');
   const coming = next
     ? t(next.status === 'live' ? 'home.playingNow' : 'home.nextAt', {
         day: dayText(next),

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {MAX_RADIUS_KM} from '../../../../rules/sessions/limits.js';
 import DayRail from '../../../components/sessions/DayRail';
-import {joined} from '../../../components/sessions/sessionText';
+import {joined} from '../../../i18n/lists';
 import {distanceText} from '../../../place/distanceText';
 import {setFilters, useFilters} from '../../../place/filters';
 

@@ -2,13 +2,13 @@ import {useState} from 'react';
 import {View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import Note from '../../../components/Note';
-import {NAME_INPUT} from '../../../components/people/NameFields';
+import {NAME_INPUT} from '../../../components/people/NameField';
+import {peopleIn} from '../../../components/people/peopleIn';
 import {isHere} from '../../../components/people/statuses';
 import Tabs from '../../../components/Tabs';
 import TextField from '../../../components/TextField';
 import {optionsOf} from '../../../i18n/options';
 import {useBoard} from '../../../sync';
-import {peopleIn} from '../people';
 import {participantStyles} from '../styles/participants';
 import Candidate from './Candidate';
 

@@ -4,6 +4,7 @@ import Badge from '../../../components/Badge';
 import Panel from '../../../components/Panel';
 import Photo from '../../../components/Photo';
 import Row from '../../../components/Row';
+import {joined} from '../../../i18n/lists';
 import {participantStyles} from '../styles/participants';
 
 const TONES = {waiting: 'good', playing: 'live'};
@@ -13,13 +14,11 @@ export default function Person({person, player, onPress}) {
   const {t} = useTranslation();
   const status = t(`desk.status.${person.status}`);
   const {guest, name, tier} = player;
-  const detail = [
+  const detail = joined(
     !person.label.startsWith(name) && name,
     guest && t('participants.guest'),
     onPress && t(tier ? 'board.peg.tier' : 'participants.noTier', {tier}),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
   return (
     <Panel
       style={participantStyles.person}

@@ -5,10 +5,12 @@ import Note from '../../../components/Note';
 import {isHere} from '../../../components/people/statuses';
 import TierChoices from '../../../components/people/TierChoices';
 import Sheet from '../../../components/Sheet';
+import {useSend} from '../../../sync';
 
 export default function PersonSheet({person, player, isOver, onClose}) {
   const {t} = useTranslation();
-  const send = useHostSend();
+  const send = useSend();
+  const sendAsHost = useHostSend();
   const attendanceId = person.id;
   const isStaying = isHere(person.status) && player.after !== 'left';
   return (
@@ -20,7 +22,7 @@ export default function PersonSheet({person, player, isOver, onClose}) {
       </Note>
       <TierChoices
         value={player.tier}
-        onChange={tier => send('setTier', {attendanceId, tier})}
+        onChange={tier => sendAsHost('setTier', {attendanceId, tier})}
       />
       {!isOver && (
         <Action

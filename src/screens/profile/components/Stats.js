@@ -1,8 +1,6 @@
-import {useIsFocused} from '@react-navigation/native';
-import {useInfiniteQuery} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 import {Text} from 'react-native-paper';
-import {call} from '../../../api/client';
+import {useFetchPages} from '../../../api/useFetch';
 import Action from '../../../components/Action';
 import Fetched from '../../../components/Fetched';
 import Note from '../../../components/Note';
@@ -12,14 +10,7 @@ import WinLossBar from './WinLossBar';
 
 export default function Stats({userId}) {
   const {t} = useTranslation();
-  const url = `/users/${userId}/stats`;
-  const query = useInfiniteQuery({
-    queryKey: [url],
-    queryFn: ({pageParam, signal}) =>
-      call('get', url, undefined, {params: {cursor: pageParam}, signal}),
-    getNextPageParam: page => page.next,
-    subscribed: useIsFocused(),
-  });
+  const query = useFetchPages(`/users/${userId}/stats`);
   return (
     <Section title={t('profile.stats')}>
       <Fetched query={query}>

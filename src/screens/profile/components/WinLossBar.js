@@ -2,7 +2,7 @@ import {View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import Note from '../../../components/Note';
 import PixelText from '../../../components/PixelText';
-import {dateText} from '../../../i18n/dates';
+import {nightText} from '../../../components/sessions/sessionText';
 import {useColors} from '../../../theme';
 import {useProfileStyles} from '../styles/profile';
 
@@ -11,8 +11,8 @@ export default function WinLossBar({session, mostGames}) {
   const {t} = useTranslation();
   const styles = useProfileStyles();
   const colors = useColors();
-  const {wins, losses, localDate, name, sport} = session;
-  const title = `${dateText(localDate)} · ${t(`common.sports.${sport}`)} · ${name}`;
+  const {wins, losses, name} = session;
+  const title = nightText(session, name);
   const parts = [
     {
       key: 'winsShort',

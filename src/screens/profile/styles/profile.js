@@ -1,6 +1,4 @@
-import {CORNER, themedStyles} from '../../../theme';
-
-const centred = {alignItems: 'center', justifyContent: 'center'};
+import {CORNER, centred, themedStyles} from '../../../theme';
 
 export const useProfileStyles = themedStyles(colors => ({
   card: {flexDirection: 'row', alignItems: 'center', gap: 16},

@@ -1,37 +1,33 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {call} from '../../../api/client';
 import useAction from '../../../api/useAction';
 import SwitchRow from '../../../components/SwitchRow';
-import ScopeSheet from './ScopeSheet';
+import useScope from '../useScope';
 
 export default function Accepting({session}) {
   const {t} = useTranslation();
-  const [asking, setAsking] = useState(false);
+
   const save = useAction(changes =>
     call('patch', `/sessions/${session.id}`, changes),
   );
   const accepting = save.isPending
     ? save.variables.accepting
     : session.accepting;
-  const flip = scope => save.mutate({accepting: !accepting, scope});
+  const [flip, scopeSheet] = useScope(
+    session,
+    t(accepting ? 'session.closeTitle' : 'session.reopenTitle'),
+    scope => save.mutate({accepting: !accepting, scope}),
+  );
   return (
     <>
       <SwitchRow
         icon={accepting ? 'door-open' : 'door-closed-lock'}
-        title={t('home.accepting')}
+        title={t('club.accepting')}
         detail={accepting ? null : t('session.reopenHint')}
         value={accepting}
-        onChange={() => (session.seriesId ? setAsking(true) : flip('night'))}
+        onChange={flip}
       />
-      {asking && (
-        <ScopeSheet
-          title={t(accepting ? 'session.closeTitle' : 'session.reopenTitle')}
-          session={session}
-          onChoose={flip}
-          onClose={() => setAsking(false)}
-        />
-      )}
+      {scopeSheet}
     </>
   );
 }

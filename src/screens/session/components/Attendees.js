@@ -2,18 +2,17 @@ import {useTranslation} from 'react-i18next';
 import LongList from '../../../components/LongList';
 import Note from '../../../components/Note';
 import Panel from '../../../components/Panel';
+import PersonRow from '../../../components/people/PersonRow';
 import PixelText from '../../../components/PixelText';
 import Section from '../../../components/Section';
-import Person from './Person';
+import {sortedByName} from '../../../i18n/personName';
 
 const AT_A_TIME = 30;
 
 export default function Attendees({session}) {
   const {t} = useTranslation();
   const {attendeeCount: count, capacity, host, deputies} = session;
-  const attendees = [...session.attendees].sort((a, b) =>
-    a.name.localeCompare(b.name),
-  );
+  const attendees = sortedByName(session.attendees);
   return (
     <>
       <Section
@@ -28,7 +27,7 @@ export default function Attendees({session}) {
         <Panel>
           <LongList items={attendees} atATime={AT_A_TIME}>
             {person => (
-              <Person
+              <PersonRow
                 key={person.id}
                 person={person}
                 detail={
@@ -44,9 +43,9 @@ export default function Attendees({session}) {
       </Section>
       <Section title={t('session.runBy')}>
         <Panel>
-          <Person person={host} detail={t('session.roles.host')} />
+          <PersonRow person={host} detail={t('session.roles.host')} />
           {deputies.map((person, index) => (
-            <Person
+            <PersonRow
               key={person.userId ?? index}
               person={person}
               detail={t('session.roles.deputy')}

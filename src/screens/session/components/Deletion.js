@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {call} from '../../../api/client';
@@ -8,12 +7,12 @@ import {confirm} from '../../../components/confirm';
 import Row from '../../../components/Row';
 import {showToast} from '../../../components/toast';
 import {dateText} from '../../../i18n/dates';
-import ScopeSheet from './ScopeSheet';
+import useScope from '../useScope';
 
 export default function Deletion({session}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const [asking, setAsking] = useState(false);
+
   const ask = (title, text, yes) => confirm({title, text, yes, danger: true});
   const send = params =>
     call('delete', `/sessions/${session.id}`, undefined, {params});
@@ -54,6 +53,8 @@ export default function Deletion({session}) {
     }
   }
 
+  const [begin, scopeSheet] = useScope(session, t('session.delete'), start);
+
   return (
     <>
       <Row
@@ -61,16 +62,9 @@ export default function Deletion({session}) {
         icon="delete"
         title={t('session.delete')}
         disabled={deletion.isPending}
-        onPress={() => (session.seriesId ? setAsking(true) : start('night'))}
+        onPress={begin}
       />
-      {asking && (
-        <ScopeSheet
-          title={t('session.delete')}
-          session={session}
-          onChoose={start}
-          onClose={() => setAsking(false)}
-        />
-      )}
+      {scopeSheet}
     </>
   );
 }

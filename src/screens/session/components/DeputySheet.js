@@ -6,6 +6,7 @@ import Note from '../../../components/Note';
 import Photo from '../../../components/Photo';
 import Sheet from '../../../components/Sheet';
 import SwitchRow from '../../../components/SwitchRow';
+import {sortedByName} from '../../../i18n/personName';
 
 // Everyone with an account who has joined or is in the club, but for its hosts.
 function candidates({host, deputies, attendees}, members) {
@@ -15,12 +16,10 @@ function candidates({host, deputies, attendees}, members) {
       person,
     ]),
   );
-  return [...people.values()]
-    .filter(
-      ({userId, role = 'member'}) =>
-        userId && userId !== host.userId && role === 'member',
-    )
-    .sort((a, b) => a.name.localeCompare(b.name));
+  return sortedByName([...people.values()]).filter(
+    ({userId, role = 'member'}) =>
+      userId && userId !== host.userId && role === 'member',
+  );
 }
 
 export default function DeputySheet({session, onClose}) {

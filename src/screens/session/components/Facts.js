@@ -6,6 +6,7 @@ import {
   gameText,
   levelText,
   rulesText,
+  timeNotes,
   zoneText,
 } from '../../../components/sessions/sessionText';
 
@@ -13,15 +14,10 @@ export default function Facts({session}) {
   const {t} = useTranslation();
   const {venue, local, pickMode} = session;
   const zone = zoneText(venue);
-  const timeNotes = [
-    session.repeat && t(`session.every.${local.weekday}`),
-    local.endsNextDay && t('session.endsNextDay'),
-  ].filter(Boolean);
+  const [title, detail] = timeNotes({...local, repeat: session.repeat});
   return (
     <Panel>
-      {timeNotes.length > 0 && (
-        <Row icon="clock-outline" title={timeNotes[0]} detail={timeNotes[1]} />
-      )}
+      {title && <Row icon="clock-outline" title={title} detail={detail} />}
       <Row
         icon="signal"
         title={levelText(session)}

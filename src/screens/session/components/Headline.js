@@ -1,11 +1,13 @@
+import {useTranslation} from 'react-i18next';
 import {distanceKm} from '../../../../rules/geo.js';
 import Panel from '../../../components/Panel';
+import CheckInCode from '../../../components/sessions/CheckInCode';
 import SessionHero from '../../../components/sessions/SessionHero';
 import {usePlace} from '../../../place/store';
-import Code from './Code';
 
 // The distance is worked out here, so that the session need not wait for a fix.
 export default function Headline({session}) {
+  const {t} = useTranslation();
   const place = usePlace();
   const {checkInCode, status, venue} = session;
   return (
@@ -15,7 +17,9 @@ export default function Headline({session}) {
           session={{...session, distanceKm: place && distanceKm(place, venue)}}
         />
       </Panel>
-      {checkInCode && status !== 'finished' && <Code code={checkInCode} />}
+      {checkInCode && status !== 'finished' && (
+        <CheckInCode label={t('session.code')} code={checkInCode} />
+      )}
     </>
   );
 }

@@ -1,29 +1,23 @@
 import {useQueryClient} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
-import {call} from '../../../api/client';
 import {refusalIn} from '../../../api/errorText';
-import useAction from '../../../api/useAction';
 import Action from '../../../components/Action';
 import {confirm} from '../../../components/confirm';
 import {isGoing} from '../../../components/sessions/standing';
-import offerNotifications from '../../../notifications/offerNotifications';
+import useEnrolment from '../../../notifications/useEnrolment';
 
 export default function JoinAction({session, ...props}) {
   const {t} = useTranslation();
   const queryClient = useQueryClient();
   const leaving = isGoing(session);
-  const action = useAction(
-    method => call(method, `/sessions/${session.id}/join`),
-    {
-      onSuccess: (_, method) => method === 'post' && offerNotifications(),
-      // A refusal means that the screen was behind: the last place went, say.
-      onError(error) {
-        if (refusalIn(error)) {
-          queryClient.invalidateQueries();
-        }
-      },
+  const action = useEnrolment(`/sessions/${session.id}/join`, {
+    // A refusal means that the screen was behind: the last place went, say.
+    onError(error) {
+      if (refusalIn(error)) {
+        queryClient.invalidateQueries();
+      }
     },
-  );
+  });
 
   async function leave() {
     const easilyUndone =
@@ -35,7 +29,7 @@ export default function JoinAction({session, ...props}) {
       danger: true,
     };
     if (easilyUndone || (await confirm(question))) {
-      action.mutate('delete');
+      action.mutate(false);
     }
   }
 
@@ -43,7 +37,7 @@ export default function JoinAction({session, ...props}) {
     <Action
       label={t(leaving ? 'session.leave' : 'session.join')}
       busy={action.isPending}
-      onPress={leaving ? leave : () => action.mutate('post')}
+      onPress={leaving ? leave : () => action.mutate(true)}
       {...props}
     />
   );

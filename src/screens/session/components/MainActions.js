@@ -6,19 +6,23 @@ import Note from '../../../components/Note';
 import BoardAction from '../../../components/sessions/BoardAction';
 import CheckInAction from '../../../components/sessions/CheckInAction';
 import FollowAction from '../../../components/sessions/FollowAction';
-import {isGoing, isShutOut} from '../../../components/sessions/standing';
+import {
+  isGoing,
+  isShutOut,
+  runsSession,
+} from '../../../components/sessions/standing';
 import useCheckInWait from '../../../components/sessions/useCheckInWait';
 import {layout} from '../../../components/styles/layout';
-import {useSessionStyles} from '../styles/session';
+import {sessionStyles} from '../styles/session';
 import JoinAction from './JoinAction';
 
 export default function MainActions({session}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const styles = useSessionStyles();
+
   const wait = useCheckInWait(session);
   const {id: sessionId, myState, following} = session;
-  const organiser = session.myRole !== 'player';
+  const organiser = runsSession(session);
   const note = text => <Note style={layout.centredText}>{text}</Note>;
 
   if (session.status === 'finished') {
@@ -33,12 +37,12 @@ export default function MainActions({session}) {
     return (
       <>
         {wait && note(wait)}
-        <View style={styles.pair}>
+        <View style={layout.wrap}>
           <JoinAction kind="plain" session={session} />
           <CheckInAction
             sessionId={sessionId}
             disabled={Boolean(wait)}
-            style={styles.mainOfPair}
+            style={sessionStyles.mainOfPair}
           />
         </View>
       </>
@@ -46,9 +50,9 @@ export default function MainActions({session}) {
   }
   if (isGoing(session) || organiser) {
     return (
-      <View style={styles.pair}>
+      <View style={layout.wrap}>
         {!isShutOut(session) && <JoinAction kind="plain" session={session} />}
-        <BoardAction sessionId={sessionId} style={styles.mainOfPair} />
+        <BoardAction sessionId={sessionId} style={sessionStyles.mainOfPair} />
       </View>
     );
   }
@@ -64,9 +68,9 @@ export default function MainActions({session}) {
     );
   }
   return (
-    <View style={styles.pair}>
+    <View style={layout.wrap}>
       {following && <FollowAction session={session} icon={undefined} />}
-      <JoinAction session={session} style={styles.mainOfPair} />
+      <JoinAction session={session} style={sessionStyles.mainOfPair} />
     </View>
   );
 }

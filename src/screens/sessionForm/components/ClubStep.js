@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import useFetch from '../../../api/useFetch';
 import Action from '../../../components/Action';
 import Fetched from '../../../components/Fetched';
+import {isHostOf} from '../../../components/sessions/standing';
 import {layout} from '../../../components/styles/layout';
 import useDraft from '../useDraft';
 import Option from './Option';
@@ -16,9 +17,7 @@ export default function ClubStep() {
   const focused = useIsFocused();
   const {draft, advance} = useDraft();
   const query = useFetch('/me/clubs');
-  const hosted = (query.data?.clubs ?? []).filter(
-    club => club.myRole !== 'member',
-  );
+  const hosted = (query.data?.clubs ?? []).filter(isHostOf);
   const hostedBefore = useRef(null);
 
   const choose = club =>

@@ -1,5 +1,6 @@
 import {View} from 'react-native';
 import {Text} from 'react-native-paper';
+import {choosing} from '../../../components/choosing';
 import PixelText from '../../../components/PixelText';
 import Tap from '../../../components/Tap';
 import {useColors} from '../../../theme';
@@ -8,20 +9,21 @@ import {useWhenStyles} from '../styles/when';
 export default function Keys({label, prefix = '', keys, value, onChange}) {
   const styles = useWhenStyles();
   const colors = useColors();
+  const {groupRole, isChosen, tapFor} = choosing(value, onChange);
   return (
     <>
       <Text variant="titleSmall">{label}</Text>
-      <View role="radiogroup" aria-label={label} style={styles.keys}>
+      <View role={groupRole} aria-label={label} style={styles.keys}>
         {keys.map(key => (
           <Tap
             key={key}
-            role="radio"
+
             label={`${label} ${key}`}
-            aria-checked={key === value}
-            style={[styles.key, key === value && styles.chosen]}
-            onPress={() => onChange(key)}>
+
+            style={[styles.key, isChosen(key) && styles.chosen]}
+            {...tapFor(key)}>
             <PixelText
-              color={key === value ? colors.onPrimary : colors.onSurface}>
+              color={isChosen(key) ? colors.onPrimary : colors.onSurface}>
               {prefix + key}
             </PixelText>
           </Tap>

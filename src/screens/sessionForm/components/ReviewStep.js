@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import {sessionChanges} from '../../../../rules/input/sessions.js';
 import Action from '../../../components/Action';
 import Choices from '../../../components/Choices';
 import LinkRow from '../../../components/LinkRow';
@@ -15,6 +16,8 @@ import {STEPS} from '../steps';
 import {summaryOf} from '../summary';
 import useDraft from '../useDraft';
 import Progress from './Progress';
+
+const SCOPES = sessionChanges.shape.scope.unwrap().options;
 
 // The last step of a new session, and the first of an edit.
 export default function ReviewStep() {
@@ -59,7 +62,7 @@ export default function ReviewStep() {
         <Choices
           paired
           label={t('sessionForm.applyTo')}
-          options={optionsOf('session.scopes', ['night', 'later'])}
+          options={optionsOf('session.scopes', SCOPES)}
           value={scope}
           onChange={setScope}
         />

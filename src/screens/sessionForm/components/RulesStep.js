@@ -1,11 +1,9 @@
 import {View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {Text} from 'react-native-paper';
-import {PICK_MODES, SCORE_MODES} from '../../../../rules/vocabulary.js';
-import Choices from '../../../components/Choices';
+import {PICK_MODES} from '../../../../rules/vocabulary.js';
+import ScoringFields from '../../../components/sessions/ScoringFields';
 import {layout} from '../../../components/styles/layout';
-import SwitchRow from '../../../components/SwitchRow';
-import {optionsOf} from '../../../i18n/options';
 import useDraft from '../useDraft';
 import Option from './Option';
 import Step from './Step';
@@ -30,17 +28,7 @@ export default function RulesStep() {
           />
         ))}
       </View>
-      <Choices
-        paired
-        label={t('sessionForm.scoring')}
-        options={optionsOf('common.scoreModes', SCORE_MODES)}
-        {...bind('scoreMode')}
-      />
-      <SwitchRow
-        title={t('session.winnersFirst')}
-        detail={t('sessionForm.winnersFirstHint')}
-        {...bind('winnersFirst')}
-      />
+      <ScoringFields bind={bind} />
     </Step>
   );
 }

@@ -1,9 +1,8 @@
-import {CORNER, TOUCH, themedStyles} from '../../../theme';
+import {CORNER, TOUCH, centred, themedStyles} from '../../../theme';
 
 const cell = {
   minHeight: TOUCH,
-  alignItems: 'center',
-  justifyContent: 'center',
+  ...centred,
   borderRadius: CORNER,
 };
 

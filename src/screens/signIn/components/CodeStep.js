@@ -6,7 +6,7 @@ import {call} from '../../../api/client';
 import useAction from '../../../api/useAction';
 import useSchemaForm, {showRefusalAt} from '../../../api/useSchemaForm';
 import Action from '../../../components/Action';
-import FormText from '../../../components/FormText';
+import MailedCodeField from '../../../components/MailedCodeField';
 import {showToast} from '../../../components/toast';
 import useCodeRequest from '../useCodeRequest';
 
@@ -22,15 +22,11 @@ export default function CodeStep({email, onBack}) {
   return (
     <>
       <Text variant="bodyLarge">{t('signIn.sentTo', {email})}</Text>
-      <FormText
+      <MailedCodeField
         form={form}
-        name="code"
         label={t('signIn.code')}
         autoFocus
-        inputMode="numeric"
-        autoComplete="one-time-code"
-        enterKeyHint="go"
-        onSubmitEditing={() => submit()}
+        onSubmit={submit}
       />
       <Action
         label={t('signIn.signIn')}

@@ -5,7 +5,7 @@ import {call} from '../../../../api/client';
 import {errorText} from '../../../../api/errorText';
 import useSchemaForm from '../../../../api/useSchemaForm';
 import Action from '../../../../components/Action';
-import FormText from '../../../../components/FormText';
+import MailedCodeField from '../../../../components/MailedCodeField';
 import Note from '../../../../components/Note';
 
 // Never names the address: whoever stands at the board can read this.
@@ -30,13 +30,10 @@ export default function MailedCode({onProved}) {
         busy={request.isPending}
         onPress={request.mutate}
       />
-      <FormText
+      <MailedCodeField
         form={form}
-        name="code"
         label={t('desk.pin.mailedCode')}
-        inputMode="numeric"
-        autoComplete="one-time-code"
-        onSubmitEditing={() => submit()}
+        onSubmit={submit}
       />
       {verify.error && <Note error>{errorText(verify.error)}</Note>}
       <Action

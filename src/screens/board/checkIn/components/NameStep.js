@@ -1,11 +1,10 @@
 import {useState} from 'react';
 import {namesakesOf, playerOf} from '../../../../../rules/index.js';
+import {isGendered} from '../../../../../rules/picking/formats.js';
 import {newId} from '../../../../device/ids';
 import {useGetBoard, useSend} from '../../../../sync';
 import ArrivalDetails from './ArrivalDetails';
 import NameSearch from './NameSearch';
-
-const NEEDS_GENDER = ['mixed', 'ladies'];
 
 // A person here is {id, name}, with no id for a new guest.
 export default function NameStep({onCheckedIn}) {
@@ -33,7 +32,7 @@ export default function NameStep({onCheckedIn}) {
       !player?.nickname &&
       !player?.checkedInAt &&
       namesakesOf(board, person.name, person.id).length > 0;
-    const gender = !person.id && NEEDS_GENDER.includes(board.format);
+    const gender = !person.id && isGendered(board.format);
     if (nickname || gender) {
       setAsked({person, nickname, gender});
     } else {

@@ -1,11 +1,12 @@
 import {memo} from 'react';
 import {View} from 'react-native';
 import {useTranslation} from 'react-i18next';
+import {sameJson} from '../../../../../rules/board/plain.js';
 import IconAction from '../../../../components/IconAction';
 import Tap from '../../../../components/Tap';
 import {useBoard} from '../../../../sync';
 import {useColors} from '../../../../theme';
-import {courtFace, courtLabel, sameFace} from '../courtFace';
+import {courtFace, courtLabel} from '../courtFace';
 import {EDGE, useCourtStyles} from '../styles/court';
 import CourtHead from './CourtHead';
 import Field from './Field';
@@ -15,7 +16,7 @@ function Court({number, width, height, lying, playerId, onPress, onMenu}) {
   const {t} = useTranslation();
   const styles = useCourtStyles();
   const colors = useColors();
-  const face = useBoard(board => courtFace(board, number, playerId), sameFace);
+  const face = useBoard(board => courtFace(board, number, playerId), sameJson);
   const head = Math.round(
     lying
       ? Math.max(52, Math.min(width * 0.16, (height - 48) / 1.6))

@@ -1,6 +1,7 @@
 import {Text, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import PixelText from '../../../../components/PixelText';
+import {SIDES} from '../../../../components/score/sides';
 import {useColors} from '../../../../theme';
 import {useCourtStyles} from '../styles/court';
 import Lines from './Lines';
@@ -16,7 +17,7 @@ export default function Field({face, lying, width, height}) {
     <View style={[styles.field, lying && styles.lying, {width, height}]}>
       <Lines lying={lying} faint={off} bold={width > 300} />
       {face.names ? (
-        ['A', 'B'].map(side => (
+        SIDES.map(side => (
           <Side
             key={side}
             side={side}

@@ -1,4 +1,4 @@
-import {CORNER, themedStyles} from '../../../../theme';
+import {CORNER, centred, themedStyles} from '../../../../theme';
 import {GAP} from '../../arrange';
 
 export const EDGE = 4;
@@ -28,7 +28,7 @@ export const useCourtStyles = themedStyles(colors => ({
     paddingHorizontal: 4,
   },
   menu: {position: 'absolute', left: EDGE, bottom: 0},
-  field: {alignItems: 'center', justifyContent: 'center'},
+  field: {...centred},
   sign: {paddingHorizontal: 12},
   freeSign: {backgroundColor: colors.felt},
   offSign: {backgroundColor: colors.wood},

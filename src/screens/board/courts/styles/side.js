@@ -1,4 +1,4 @@
-import {CORNER, themedStyles} from '../../../../theme';
+import {CORNER, centred, sideGrounds, themedStyles} from '../../../../theme';
 
 export const PLATE_PADDING = 6;
 
@@ -28,8 +28,7 @@ export const useSideStyles = themedStyles(colors => ({
     paddingVertical: 1,
     borderRadius: CORNER,
   },
-  A: {backgroundColor: colors.sideA},
-  B: {backgroundColor: colors.sideB},
+  ...sideGrounds(colors),
   peg: {backgroundColor: colors.peg},
   empty: {
     borderRadius: CORNER,
@@ -39,8 +38,7 @@ export const useSideStyles = themedStyles(colors => ({
     backgroundColor: colors.feltDeep,
   },
   tag: {
-    alignItems: 'center',
-    justifyContent: 'center',
+    ...centred,
     borderWidth: 1,
     borderColor: colors.onSide,
   },

@@ -2,6 +2,7 @@ import {memo} from 'react';
 import {Text, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import Tap from '../../../../components/Tap';
+import {listed} from '../../../../i18n/lists';
 import {useColors} from '../../../../theme';
 import Name from '../../components/Name';
 import {marksOf} from '../marksOf';
@@ -18,15 +19,15 @@ function PegPlate({width, height, onPick, onMenu, ...peg}) {
   const ink = useColors()[INKS[look] ?? 'onPeg'];
   const marks = marksOf(peg);
   const roomy = width >= ROOMY_FROM;
-  const spoken = [
+  const spoken = listed(
     label,
     look === 'picker' && t('board.turn.nextToPick'),
     ...marks.map(mark => mark.text),
     tier && t('board.peg.tier', {tier}),
-  ];
+  );
   return (
     <Tap
-      label={spoken.filter(Boolean).join(', ')}
+      label={spoken}
       {...(picks && {role: 'checkbox', 'aria-checked': look !== 'waiting'})}
       style={[styles.plate, styles[look], !roomy && styles.tightPlate]}
       onPress={() => (picks ? onPick(id) : onMenu(id))}

@@ -1,9 +1,9 @@
 import {memo, useCallback, useDeferredValue, useMemo} from 'react';
 import {Text, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
+import useActing from '../../../../boardMode/useActing';
 import useHostRights from '../../../../boardMode/useHostRights';
 import {useBoard} from '../../../../sync';
-import useActing from '../../useActing';
 import useOpenSheet from '../../useOpenSheet';
 import usePicking from '../../usePicking';
 import {pegsOf} from '../pegsOf';

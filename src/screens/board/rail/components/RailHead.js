@@ -1,27 +1,25 @@
 import {View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {Icon} from 'react-native-paper';
-import {statusOf} from '../../../../../rules/index.js';
+import {waitingIds} from '../../../../../rules/queue/queue.js';
 import PixelText from '../../../../components/PixelText';
 import Tap from '../../../../components/Tap';
-import {useBoard, useViewer} from '../../../../sync';
+import {useBoard} from '../../../../sync';
 import {useColors} from '../../../../theme';
 import Key from '../../components/Key';
 import UndoKey from '../../components/UndoKey';
+import useMayRun from '../../useMayRun';
 import useOpenSheet from '../../useOpenSheet';
 import {useRailStyles} from '../styles/rail';
-
-const waitingCount = board =>
-  board.queue.filter(id => statusOf(board, id) === 'waiting').length;
 
 export default function RailHead({withUndo, large, raised, onRaise}) {
   const {t} = useTranslation();
   const styles = useRailStyles();
   const colors = useColors();
   const openSheet = useOpenSheet();
-  const {isOrganiser, readOnly} = useViewer();
-  const count = useBoard(waitingCount);
-  const ended = useBoard(board => board.state === 'ended');
+  const mayRun = useMayRun();
+  const count = useBoard(board => waitingIds(board).length);
+
   const Title = onRaise ? Tap : View;
   return (
     <View style={styles.head}>
@@ -47,7 +45,7 @@ export default function RailHead({withUndo, large, raised, onRaise}) {
         )}
       </Title>
       {withUndo && <UndoKey style={styles.undo} />}
-      {isOrganiser && !readOnly && !ended && (
+      {mayRun && (
         <Key
           tone="felt"
           icon={withUndo ? undefined : 'account-plus'}

@@ -1,4 +1,11 @@
-import {CORNER, PIXEL_FONT, TOUCH, themedStyles} from '../../../../theme';
+import {
+  CORNER,
+  PIXEL_FONT,
+  TOUCH,
+  centred,
+  sideGrounds,
+  themedStyles,
+} from '../../../../theme';
 import {cropped} from '../../styles/cropped';
 
 export const KNOB = TOUCH;
@@ -7,8 +14,7 @@ export const usePegStyles = themedStyles(colors => ({
   peg: {flexDirection: 'row'},
   knob: {
     width: KNOB,
-    alignItems: 'center',
-    justifyContent: 'center',
+    ...centred,
     borderLeftWidth: 4,
     borderColor: colors.wood,
   },
@@ -41,8 +47,7 @@ export const usePegStyles = themedStyles(colors => ({
   tightPlate: {paddingLeft: 6, paddingRight: 4},
   waiting: {backgroundColor: colors.peg},
   picker: {backgroundColor: colors.brass},
-  A: {backgroundColor: colors.sideA},
-  B: {backgroundColor: colors.sideB},
+  ...sideGrounds(colors),
   away: {backgroundColor: colors.woodRaised},
   words: {flex: 1, minWidth: 0},
   marks: {flexDirection: 'row', alignItems: 'center', gap: 2},

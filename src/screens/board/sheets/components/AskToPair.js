@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
+import useActing from '../../../../boardMode/useActing';
 import Row from '../../../../components/Row';
-import useActing from '../../useActing';
 
 // On a player's phone, from someone else's peg.
 export default function AskToPair({board, id, onClose}) {

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {courtOf} from '../../../../../rules/board/courts.js';
 import {gameOnCourt} from '../../../../../rules/index.js';
 import {errorText} from '../../../../api/errorText';
 import Note from '../../../../components/Note';
@@ -16,7 +17,7 @@ export default function CourtSheet({courtNumber, onClose}) {
   const send = useSend();
   const board = useBoard();
   const [refusal, setRefusal] = useState(null);
-  const court = board.courts.find(({number}) => number === courtNumber);
+  const court = courtOf(board, courtNumber);
   const game = gameOnCourt(board, courtNumber);
   useCloseUnless(court, onClose);
 

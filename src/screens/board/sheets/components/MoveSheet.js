@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {labelOf} from '../../../../../rules/index.js';
+import useActing from '../../../../boardMode/useActing';
 import Note from '../../../../components/Note';
 import Row from '../../../../components/Row';
 import Sheet from '../../../../components/Sheet';
 import {useBoard} from '../../../../sync';
-import useActing from '../../useActing';
 import PlayerList from './PlayerList';
 
 export default function MoveSheet({id, onClose}) {

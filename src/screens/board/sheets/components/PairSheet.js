@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {labelOf} from '../../../../../rules/index.js';
+import useActing from '../../../../boardMode/useActing';
 import Note from '../../../../components/Note';
 import Sheet from '../../../../components/Sheet';
 import {useBoard} from '../../../../sync';
-import useActing from '../../useActing';
 import PlayerList from './PlayerList';
 
 export default function PairSheet({id, onClose}) {

@@ -1,13 +1,14 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {finishPayload, scoreRefusal} from '../../../../../rules/index.js';
+import {finishPayload} from '../../../../../rules/index.js';
+import useActing from '../../../../boardMode/useActing';
 import Row from '../../../../components/Row';
 import ScoreEntry from '../../../../components/score/ScoreEntry';
+import {canBeSaved, scoreText} from '../../../../components/score/scores';
 import {namesIn} from '../../../../components/score/sides';
 import Sheet from '../../../../components/Sheet';
 import {useBoard} from '../../../../sync';
 import Key from '../../components/Key';
-import useActing from '../../useActing';
 import useOpenSheet from '../../useOpenSheet';
 import usePlayingGame from '../usePlayingGame';
 
@@ -24,7 +25,6 @@ export default function ScoreSheet({gameId, onClose}) {
   const {courtNumber} = game;
   const scored = board.scoreMode === 'full';
   const finish = final => act('finishGame', finishPayload(game, final));
-  const scores = [result.scoreA, result.scoreB].sort((a, b) => b - a);
 
   return (
     <Sheet title={t('board.score.title', {courtNumber})} onClose={onClose}>
@@ -41,10 +41,10 @@ export default function ScoreSheet({gameId, onClose}) {
           tone="felt"
           label={
             result.winner
-              ? t('board.score.save', {score: scores.join('–')})
+              ? t('board.score.save', {score: scoreText(result)})
               : t('common.save')
           }
-          disabled={!result.winner || Boolean(scoreRefusal(result))}
+          disabled={!canBeSaved(result)}
           onPress={() => finish(result)}
         />
       )}

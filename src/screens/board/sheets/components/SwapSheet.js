@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {labelOf} from '../../../../../rules/index.js';
+import {labelOf, playersIn} from '../../../../../rules/index.js';
+import useActing from '../../../../boardMode/useActing';
 import Sheet from '../../../../components/Sheet';
 import {useBoard} from '../../../../sync';
-import useActing from '../../useActing';
 import usePlayingGame from '../usePlayingGame';
 import PlayerList from './PlayerList';
 
@@ -25,7 +25,7 @@ export default function SwapSheet({gameId, onClose}) {
       }
     : {
         icon: 'arrow-left-bold-outline',
-        ids: [...game.sideA, ...game.sideB],
+        ids: playersIn(game),
         onChoose: setOutId,
       };
   return (

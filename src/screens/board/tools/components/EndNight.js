@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {playingGames} from '../../../../../rules/board/games.js';
 import useHostSend from '../../../../boardMode/useHostSend';
 import {confirm} from '../../../../components/confirm';
 import Row from '../../../../components/Row';
@@ -7,9 +8,7 @@ import {useBoard} from '../../../../sync';
 export default function EndNight({onDone}) {
   const {t} = useTranslation();
   const send = useHostSend();
-  const playing = useBoard(
-    board => board.courts.filter(court => court.state === 'playing').length,
-  );
+  const playing = useBoard(board => playingGames(board).length);
 
   async function end() {
     const agreed = await confirm({

@@ -1,10 +1,11 @@
 import {useTranslation} from 'react-i18next';
+import {payloadSchemas} from '../../../../../rules/input/ops.js';
 import useHostSend from '../../../../boardMode/useHostSend';
 import Choices from '../../../../components/Choices';
 import {optionsOf} from '../../../../i18n/options';
 import {useBoard} from '../../../../sync';
 
-const FLOWS = ['running', 'paused', 'lastGames'];
+const FLOWS = payloadSchemas.setFlow.shape.flow.options;
 
 export default function FlowChoices() {
   const {t} = useTranslation();

@@ -2,7 +2,9 @@ import {useTranslation} from 'react-i18next';
 import {Divider} from 'react-native-paper';
 import useHostRights from '../../../../boardMode/useHostRights';
 import Row from '../../../../components/Row';
-import {useBoard, useViewer} from '../../../../sync';
+import CheckInCode from '../../../../components/sessions/CheckInCode';
+import {useBoard} from '../../../../sync';
+import useMayRun from '../../useMayRun';
 import CourtCount from './CourtCount';
 import DeviceRows from './DeviceRows';
 import EndNight from './EndNight';
@@ -10,18 +12,20 @@ import FlowChoices from './FlowChoices';
 import ScreenLinks from './ScreenLinks';
 import SettingsRow from './SettingsRow';
 import Shortcuts from './Shortcuts';
-import TonightsCode from './TonightsCode';
 
 export default function Menu({onOpen, onDone}) {
   const {t} = useTranslation();
   const {canManage, canUnlock, unlock} = useHostRights();
-  const {isOrganiser, readOnly} = useViewer();
+
+  const code = useBoard(board => board.checkInCode);
   const isOver = useBoard(board => board.state === 'ended');
-  const mayRun = isOrganiser && !readOnly && !isOver;
+  const mayRun = useMayRun();
   const mayHost = canManage && !isOver;
   return (
     <>
-      {mayHost && <TonightsCode />}
+      {mayHost && code && (
+        <CheckInCode label={t('desk.tools.code')} code={code} />
+      )}
       {mayRun && <Shortcuts onOpen={onOpen} />}
       {canManage && <ScreenLinks onDone={onDone} />}
       {mayRun && <CourtCount />}

@@ -1,13 +1,10 @@
 import {useTranslation} from 'react-i18next';
-import {
-  FORMATS,
-  PICK_MODES,
-  SCORE_MODES,
-} from '../../../../../rules/vocabulary.js';
+import {FORMATS, PICK_MODES} from '../../../../../rules/vocabulary.js';
 import useHostSend from '../../../../boardMode/useHostSend';
 import Choices from '../../../../components/Choices';
+import {binder} from '../../../../components/fields';
 import Note from '../../../../components/Note';
-import SwitchRow from '../../../../components/SwitchRow';
+import ScoringFields from '../../../../components/sessions/ScoringFields';
 import {optionsOf} from '../../../../i18n/options';
 import {useBoard} from '../../../../sync';
 
@@ -15,10 +12,7 @@ export default function PlaySettings() {
   const {t} = useTranslation();
   const board = useBoard();
   const send = useHostSend();
-  const bind = setting => ({
-    value: board[setting],
-    onChange: value => send('editSettings', {[setting]: value}),
-  });
+  const bind = binder(board, changes => send('editSettings', changes));
   return (
     <>
       <Choices
@@ -32,16 +26,7 @@ export default function PlaySettings() {
         options={optionsOf('common.formats', FORMATS)}
         {...bind('format')}
       />
-      <Choices
-        label={t('desk.tools.scoreMode')}
-        options={optionsOf('common.scoreModes', SCORE_MODES)}
-        {...bind('scoreMode')}
-      />
-      <SwitchRow
-        title={t('desk.tools.winnersFirst')}
-        detail={t('desk.tools.winnersFirstHint')}
-        {...bind('winnersFirst')}
-      />
+      <ScoringFields bind={bind} />
     </>
   );
 }

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import Row from '../../../../components/Row';
+import {joined} from '../../../../i18n/lists';
 import {useBoard} from '../../../../sync';
 
 export default function SettingsRow({onPress}) {
@@ -9,11 +10,11 @@ export default function SettingsRow({onPress}) {
     <Row
       icon="tune"
       title={t('desk.tools.pages.settings')}
-      detail={[
+      detail={joined(
         t(`common.pickModes.${pickMode}`),
         t(`common.formats.${format}`),
         t(`common.scoreModes.${scoreMode}`),
-      ].join(' · ')}
+      )}
       onPress={onPress}
     />
   );

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import Animated from 'react-native-reanimated';
 import {labelOf} from '../../../../../rules/index.js';
 import PixelText from '../../../../components/PixelText';
-import {gameText, namesIn} from '../../../../components/score/sides';
+import {SIDES, gameText, namesIn} from '../../../../components/score/sides';
 import Tap from '../../../../components/Tap';
 import {useColors} from '../../../../theme';
 import {isWide} from '../bannerSize';
@@ -41,7 +41,7 @@ export default function MatchReady({board, game, until, width, onClose}) {
         </View>
         <View style={wide ? styles.wideGame : styles.game}>
           <View style={styles.sides}>
-            {['A', 'B'].map(side => (
+            {SIDES.map(side => (
               <ReadySide
                 key={side}
                 side={side}

@@ -1,9 +1,10 @@
 import {Fragment, useCallback} from 'react';
 import {View} from 'react-native';
 import {labelOf, pickOptions} from '../../../../../rules/index.js';
+import useActing from '../../../../boardMode/useActing';
 import PixelText from '../../../../components/PixelText';
+import {SIDES} from '../../../../components/score/sides';
 import {useColors} from '../../../../theme';
-import useActing from '../../useActing';
 import usePicking, {useAim} from '../../usePicking';
 import {LINE_GAP, usePlaceStyles} from '../styles/place';
 import Place from './Place';
@@ -28,7 +29,7 @@ export default function PickLine({board, picking, wide, width}) {
 
   return (
     <View style={styles.line}>
-      {['A', 'B'].map(side => (
+      {SIDES.map(side => (
         <Fragment key={side}>
           <PixelText
             aria-hidden

@@ -1,8 +1,8 @@
 import {memo} from 'react';
 import {View} from 'react-native';
 import {useTranslation} from 'react-i18next';
+import useActing from '../../../../boardMode/useActing';
 import Key from '../../components/Key';
-import useActing from '../../useActing';
 import {useBannerStyles} from '../styles/banner';
 
 // For a picker who is not there, or not ready. Nobody needs to call themselves.

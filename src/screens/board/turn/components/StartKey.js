@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {startPayload} from '../../../../../rules/index.js';
+import useActing from '../../../../boardMode/useActing';
 import {newId} from '../../../../device/ids';
 import Key from '../../components/Key';
-import useActing from '../../useActing';
 import {useBannerStyles} from '../styles/banner';
 
 // Shown to whoever is filling the places, or may start the game that fills them.

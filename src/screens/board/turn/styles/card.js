@@ -1,4 +1,4 @@
-import {CORNER, themedStyles} from '../../../../theme';
+import {CORNER, sideGrounds, themedStyles} from '../../../../theme';
 
 export const useCardStyles = themedStyles(colors => ({
   card: {
@@ -26,8 +26,7 @@ export const useCardStyles = themedStyles(colors => ({
     paddingVertical: 3,
     borderRadius: CORNER,
   },
-  A: {backgroundColor: colors.sideA},
-  B: {backgroundColor: colors.sideB},
+  ...sideGrounds(colors),
   next: {fontSize: 14, fontWeight: '700', color: colors.brass},
   wideNext: {fontSize: 20},
   drain: {height: 6, transformOrigin: 'left', backgroundColor: colors.brass},

@@ -1,4 +1,10 @@
-import {CORNER, TOUCH, themedStyles} from '../../../../theme';
+import {
+  CORNER,
+  TOUCH,
+  centred,
+  sideGrounds,
+  themedStyles,
+} from '../../../../theme';
 
 export const LINE_GAP = 3;
 
@@ -8,13 +14,11 @@ export const usePlaceStyles = themedStyles(colors => ({
   place: {
     flex: 1,
     minHeight: TOUCH,
-    alignItems: 'center',
-    justifyContent: 'center',
+    ...centred,
     borderRadius: CORNER,
   },
   widePlace: {minHeight: 52},
-  A: {backgroundColor: colors.sideA},
-  B: {backgroundColor: colors.sideB},
+  ...sideGrounds(colors),
   empty: {borderWidth: 2, borderStyle: 'dashed'},
   emptyA: {borderColor: colors.sideA},
   emptyB: {borderColor: colors.sideB},

@@ -1,14 +1,14 @@
 import {useMemo} from 'react';
-import {refusalFor} from '../../../rules/index.js';
-import {keepToolsOpen} from '../../boardMode/tools';
-import useHostRights from '../../boardMode/useHostRights';
-import {boardNow, useSend, useViewer} from '../../sync';
+import {refusalFor} from '../../rules/index.js';
+import {keepToolsOpen} from './tools';
+import useHostRights from './useHostRights';
+import {boardNow, useSend, useViewer} from '../sync';
 
 // Who is acting just now. The board device acts as the board, except where the
 // op is `asHost` and the PIN allows it.
 export default function useActing({asHost = false} = {}) {
   const {userId, role, accountRole, readOnly} = useViewer();
-  const {canManage, sendOptions} = useHostRights();
+  const {canManage} = useHostRights();
   const send = useSend();
   const raised = asHost && canManage;
   return useMemo(() => {
@@ -20,10 +20,10 @@ export default function useActing({asHost = false} = {}) {
         if (raised) {
           keepToolsOpen();
         }
-        return send(type, payload, raised ? sendOptions : undefined);
+        return send(type, payload, {unlocked: raised});
       },
       may: (board, type, payload) =>
         !readOnly && !refusalFor(board, {type, payload, at: boardNow()}, actor),
     };
-  }, [accountRole, raised, readOnly, role, send, sendOptions, userId]);
+  }, [accountRole, raised, readOnly, role, send, userId]);
 }

@@ -1,0 +1,23 @@
+import {useTranslation} from 'react-i18next';
+import FormText from '../FormText';
+
+// A shared tablet must not suggest the names that others typed.
+export const NAME_INPUT = {
+  autoCapitalize: 'words',
+  autoComplete: 'off',
+  autoCorrect: false,
+};
+
+// The `name`, `nickname` or `sayAs` of a useSchemaForm form.
+export default function NameField({name, ...props}) {
+  const {t} = useTranslation();
+  return (
+    <FormText
+      name={name}
+      label={t(`desk.person.${name}`)}
+      hint={name !== 'name' && t(`desk.person.${name}Hint`)}
+      {...NAME_INPUT}
+      {...props}
+    />
+  );
+}

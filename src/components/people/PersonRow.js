@@ -1,0 +1,20 @@
+import {useNavigation} from '@react-navigation/native';
+import {personName} from '../../i18n/personName';
+import LinkRow from '../LinkRow';
+import Photo from '../Photo';
+import Row from '../Row';
+
+// Leads to the person's profile, if they have one. `end` takes the arrow's place.
+export default function PersonRow({person: {userId, name, photoUrl}, ...row}) {
+  const navigation = useNavigation();
+  const title = personName(name);
+  const Line = userId && !row.end ? LinkRow : Row;
+  return (
+    <Line
+      {...row}
+      title={title}
+      start={<Photo url={photoUrl} name={title} />}
+      onPress={userId ? () => navigation.push('Profile', {userId}) : undefined}
+    />
+  );
+}

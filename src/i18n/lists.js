@@ -1,0 +1,13 @@
+import i18next from 'i18next';
+
+const joinedBy =
+  separator =>
+  (...parts) =>
+    parts.filter(Boolean).join(separator);
+
+// Each leaves out the parts that are missing: "a · b" and "a, b".
+export const joined = joinedBy(' · ');
+export const listed = joinedBy(', ');
+
+export const sportsText = sports =>
+  listed(...sports.map(sport => i18next.t(`common.sports.${sport}`)));

@@ -1,2 +1,0 @@
-export const isHostOf = club =>
-  club.myRole === 'host' || club.myRole === 'owner';
