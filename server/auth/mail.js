@@ -1,3 +1,4 @@
+import querystring from 'node:querystring';
 import {email as emailField} from '../../rules/input/accounts.js';
 import {Refusal} from '../../rules/refusals/index.js';
 import {CODE_LIFE_MINUTES} from './codes.js';
@@ -19,7 +20,7 @@ const MESSAGES = {
 // Most mail services send only from the address that signed in.
 function defaultSender({smtpUrl, publicUrl}) {
   const user = emailField.safeParse(
-    new URL(smtpUrl).username.replace('%40', '@'),
+    querystring.unescape(new URL(smtpUrl).username),
   );
   const {hostname} = new URL(publicUrl ?? 'http://localhost');
   return {name: 'Pegboard', address: user.data ?? `pegboard@${hostname}`};

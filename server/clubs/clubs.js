@@ -4,6 +4,7 @@ import {isoNow} from '../clock.js';
 import {clubTarget, dropFollowers} from '../follows/follows.js';
 import {announceClub} from '../follows/reopenings.js';
 import {newId} from '../ids.js';
+import {dropNotices} from '../notifications/notify.js';
 import {deleteNights, stopComingNights} from '../sessions/cancel.js';
 import {isRepeat} from '../sessions/isRepeat.js';
 import {venueById} from '../venues/venues.js';
@@ -79,6 +80,7 @@ export async function deleteClub(context, club) {
       .where(isTheClubs)
       .execute();
     await dropFollowers(transaction, clubTarget(club));
+    await dropNotices(transaction, clubTarget(club));
     await transaction.deleteFrom('clubs').where('id', '=', club.id).execute();
     return coming;
   });

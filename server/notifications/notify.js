@@ -21,3 +21,10 @@ export async function notify({db, clock}, userIds, notice) {
     }
   });
 }
+
+// For a club or session that is deleted, so that no alert leads to it.
+export const dropNotices = (db, target) =>
+  db
+    .deleteFrom('notifications')
+    .where(eb => eb.and(target))
+    .execute();

@@ -1,6 +1,7 @@
 import {Refusal} from '../../rules/refusals/index.js';
 import {toIso} from '../../rules/time.js';
 import {dropFollowers, sessionTarget} from '../follows/follows.js';
+import {dropNotices} from '../notifications/notify.js';
 import {hasNights} from '../series/nights.js';
 import {nightsInScope, reachesSeries} from '../series/scope.js';
 import {mayHoldResults} from './played.js';
@@ -8,11 +9,7 @@ import {mayHoldResults} from './played.js';
 // Within a transaction. The caller drops the nights' boards once it has committed.
 async function deleteNight(transaction, night) {
   await transaction.deleteFrom('sessions').where('id', '=', night.id).execute();
-  await transaction
-    .deleteFrom('notifications')
-    .where('targetType', '=', 'session')
-    .where('targetId', '=', night.id)
-    .execute();
+  await dropNotices(transaction, {targetType: 'session', targetId: night.id});
   if (!(await hasNights(transaction, night.seriesId))) {
     await dropFollowers(transaction, sessionTarget(night));
   }
