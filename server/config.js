@@ -1,8 +1,6 @@
 import path from 'node:path';
-import {fileURLToPath} from 'node:url';
+import {webAppDir} from '../scripts/webApp.js';
 import {readSettings} from './cli/settings.js';
-
-const BUILT_APP = fileURLToPath(new URL('../web/dist', import.meta.url));
 
 const DEMO_ACCOUNTS = [
   {role: 'host', email: 'host@example.com'},
@@ -26,7 +24,7 @@ export function readConfig(env, mode = 'server') {
     dataDir,
     databaseFile: path.join(dataDir, 'pegboard.sqlite'),
     photoDir: path.join(dataDir, 'photos'),
-    webDir: path.resolve(settings.WEB_DIR ?? BUILT_APP),
+    webDir: path.resolve(settings.WEB_DIR ?? webAppDir),
     smtpUrl: settings.SMTP_URL ?? null,
     mailFrom: settings.MAIL_FROM ?? null,
     oauth: settings.OAUTH_ISSUER

@@ -1,13 +1,13 @@
-import fs from 'node:fs/promises';
 import {unpackPhotos} from './backup/packedPhotos.js';
 import {createBoards} from './board/index.js';
 import {systemClock} from './clock.js';
+import {makePrivateFolder} from './dataFolder.js';
 import {openDatabase} from './db/open.js';
 import {scrubIfOwed} from './db/scrub.js';
 
 // {config, db, sqlite, clock, log}: all that a command beside the server needs.
 export async function openStorage(config, {log, clock = systemClock}) {
-  await fs.mkdir(config.photoDir, {recursive: true, mode: 0o700});
+  makePrivateFolder(config.photoDir);
   return {config, clock, log, ...(await openDatabase(config.databaseFile))};
 }
 

@@ -1,14 +1,18 @@
 import * as z from 'zod';
 import {tidyLine} from '../text.js';
 import {GENDERS, LEVELS, SPORTS} from '../vocabulary.js';
-import {id, line, name} from './fields.js';
+import {id, line, name, pageCursor} from './fields.js';
 
 export const CODE_LENGTH = 6;
-export const MAX_BIO_LENGTH = 300;
-export const MAX_REASON_LENGTH = 500;
 export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
 export const MAX_NOTIFICATIONS = 50;
+const MAX_BIO_LENGTH = 300;
+const MAX_REASON_LENGTH = 500;
 const MAX_EMAIL_LENGTH = 254;
+
+// The app and the server must agree on these.
+export const APP_RETURN_URL = 'pegboard://oauth';
+export const TEST_RECEIPT = 'local-test-pro';
 
 // Mail programs copy an address as "Name <address>" or "mailto:address".
 const tidyEmail = text =>
@@ -86,10 +90,7 @@ export const seenInput = z.object({ids: z.array(id).max(MAX_NOTIFICATIONS)});
 
 export const statsInput = z.object({
   sport: sport.optional(),
-  cursor: z
-    .string()
-    .regex(/^[\dTZ:.-]{20,24}_[A-Za-z0-9-]{8,64}$/)
-    .optional(),
+  cursor: pageCursor,
 });
 
 export const dateRangeInput = z

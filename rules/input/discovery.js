@@ -1,7 +1,14 @@
 import * as z from 'zod';
 import {MAX_RADIUS_KM} from '../sessions/limits.js';
 import {LEVELS, SPORTS, WEEKDAYS} from '../vocabulary.js';
-import {id, latitude, line, longitude} from './fields.js';
+import {
+  countryCode,
+  id,
+  latitude,
+  line,
+  longitude,
+  pageCursor,
+} from './fields.js';
 
 const MAX_PLACE_LENGTH = 100;
 const DECIMAL = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/;
@@ -49,7 +56,7 @@ const filters = {
 
 const paging = {
   limit: number(z.int().min(1).max(100).default(50)),
-  cursor: z.string().max(300).optional(),
+  cursor: pageCursor,
 };
 
 // Adds `origin`: {lat, lon}, or null without a position.
@@ -81,11 +88,7 @@ export const sessionQuery = around({
 
 export const placeQuery = z.object({
   postcode: line(MAX_PLACE_LENGTH),
-  country: fromQuery(
-    z
-      .string()
-      .regex(/^[A-Z]{2}$/)
-      .optional(),
-    text => (text === 'uk' ? 'GB' : text.toUpperCase()),
+  country: fromQuery(countryCode.optional(), text =>
+    text === 'uk' ? 'GB' : text.toUpperCase(),
   ),
 });

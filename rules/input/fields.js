@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import {tidyLine} from '../text.js';
+import {FORMATS, MAX_COURTS, PICK_MODES, SCORE_MODES} from '../vocabulary.js';
 
 export const MAX_NAME_LENGTH = 60;
 
@@ -21,3 +22,18 @@ export const name = line(MAX_NAME_LENGTH);
 
 export const latitude = z.number().min(-90).max(90);
 export const longitude = z.number().min(-180).max(180);
+
+export const countryCode = z.string().regex(/^[A-Z]{2}$/);
+
+export const instant = z.iso.datetime({offset: true});
+
+export const pageCursor = z.string().max(300).optional();
+
+// The settings of a session that its board holds.
+export const playSettings = {
+  courtCount: z.int().min(1).max(MAX_COURTS),
+  format: z.enum(FORMATS),
+  pickMode: z.enum(PICK_MODES),
+  scoreMode: z.enum(SCORE_MODES),
+  winnersFirst: z.boolean(),
+};

@@ -5,27 +5,20 @@ import {
   MAX_SESSION_HOURS,
   MINUTE_STEP,
 } from '../sessions/limits.js';
-import {
-  FORMATS,
-  LEVELS,
-  MAX_COURTS,
-  PICK_MODES,
-  SCORE_MODES,
-  SPORTS,
-} from '../vocabulary.js';
-import {id} from './fields.js';
+import {LEVELS, SPORTS} from '../vocabulary.js';
+import {id, instant, playSettings} from './fields.js';
 import {HOUR_MS} from '../time.js';
 
 const isPlausible = text => text >= '2000' && text < '2100';
-const instant = z.iso.datetime({offset: true}).refine(isPlausible);
+const exactTime = instant.refine(isPlausible);
 const clockTime = z.iso
   .time({precision: -1, abort: true})
   .refine(time => Number(time.slice(3)) % MINUTE_STEP === 0, 'time_off_step');
 
 // Either two instants, or a date and times on the venue's clock.
 const time = {
-  startsAt: instant.optional(),
-  endsAt: instant.optional(),
+  startsAt: exactTime.optional(),
+  endsAt: exactTime.optional(),
   date: z.iso.date().refine(isPlausible).optional(),
   start: clockTime.optional(),
   end: clockTime.optional(),
@@ -35,14 +28,11 @@ const time = {
 const settings = {
   sport: z.enum(SPORTS),
   venueId: id,
-  courtCount: z.int().min(1).max(MAX_COURTS),
-  format: z.enum(FORMATS),
+  ...playSettings,
   levelMin: z.enum(LEVELS),
   levelMax: z.enum(LEVELS),
-  pickMode: z.enum(PICK_MODES),
-  scoreMode: z.enum(SCORE_MODES),
   capacity: z.int().min(1).max(MAX_CAPACITY),
-  winnersFirst: z.boolean().optional(),
+  winnersFirst: playSettings.winnersFirst.optional(),
 };
 
 const scope = z.enum(['night', 'later']).default('night');

@@ -1,4 +1,4 @@
-import {hasSameSides} from '../board/games.js';
+import {hasSameSides, playersIn} from '../board/games.js';
 import {requirePlayer} from '../board/players.js';
 import {Refusal} from '../refusals/index.js';
 import {scoreRefusal} from './scores.js';
@@ -26,15 +26,19 @@ export const NO_RESULT = {
   ratingChange: undefined,
 };
 
-export function checkSides(board, {sideA, sideB}) {
-  const ids = [...sideA, ...sideB];
-  if (sideA.length !== sideB.length) {
-    throw new Refusal('sides_uneven');
-  }
+// Everyone named is on the board, and named once.
+export function checkPlayers(board, ids) {
   if (new Set(ids).size < ids.length) {
     throw new Refusal('player_twice');
   }
   ids.forEach(id => requirePlayer(board, id));
+}
+
+export function checkSides(board, sides) {
+  if (sides.sideA.length !== sides.sideB.length) {
+    throw new Refusal('sides_uneven');
+  }
+  checkPlayers(board, playersIn(sides));
 }
 
 export function checkedResult(board, fields) {

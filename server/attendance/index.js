@@ -2,6 +2,7 @@ import {dateRangeInput} from '../../rules/input/accounts.js';
 import {parseInput} from '../../rules/input/parse.js';
 import {Refusal} from '../../rules/refusals/index.js';
 import {planOf} from '../billing/plan.js';
+import {hostedClub} from '../clubs/find.js';
 import {findUser} from '../users/findUser.js';
 import {byName, nightsBetween} from './nights.js';
 
@@ -33,17 +34,17 @@ export function attendanceRoutes(app, {db, clock}) {
   }
 
   app.get('/clubs/:id/attendance', async request => {
-    const clubId = request.params.id;
+    const {id: clubId} = await hostedClub(
+      db,
+      request.params.id,
+      request.userId,
+    );
     const members = await db
       .selectFrom('clubMembers')
       .innerJoin('users', 'users.id', 'clubMembers.userId')
-      .select(['userId', 'role', 'displayName as name'])
+      .select(['userId', 'displayName as name'])
       .where('clubId', '=', clubId)
       .execute();
-    const caller = members.find(({userId}) => userId === request.userId);
-    if (caller?.role !== 'host') {
-      throw new Refusal('forbidden');
-    }
     return report(request, {clubId}, members);
   });
 

@@ -1,11 +1,7 @@
-import {DAY_MS} from '../../rules/time.js';
+import {addDays} from '../../rules/sessions/calendar.js';
 
-const LAST_FOUR_DIGIT_YEAR_MS = Date.UTC(9999, 11, 31);
-
-const shifted = (date, days) =>
-  new Date(
-    Math.min(Date.parse(date) + days * DAY_MS, LAST_FOUR_DIGIT_YEAR_MS),
-  ).toISOString();
+// Later dates would reach a five-digit year, which sorts first.
+const LAST_DATE = '9999-12-29';
 
 export const byName = (a, b) => (a.name ?? '').localeCompare(b.name ?? '');
 
@@ -27,8 +23,12 @@ export async function nightsBetween(db, owner, {from, to}) {
     ])
     .where(sql => sql.and(owner))
     // The index is on startsAt, which is within a day of the local date.
-    .where('sessions.startsAt', '>=', shifted(from, -1))
-    .where('sessions.startsAt', '<', shifted(to, 2))
+    .where('sessions.startsAt', '>=', addDays(from, -1))
+    .where(
+      'sessions.startsAt',
+      '<',
+      addDays(to < LAST_DATE ? to : LAST_DATE, 2),
+    )
     .where(sql => sql.between('sessions.localDate', from, to))
     .where('attendance.checkedInAt', 'is not', null)
     .orderBy('sessions.startsAt', 'desc')

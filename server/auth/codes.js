@@ -1,9 +1,8 @@
-import {randomInt} from 'node:crypto';
 import {CODE_LENGTH} from '../../rules/input/accounts.js';
 import {Refusal} from '../../rules/refusals/index.js';
 import {MINUTE_MS} from '../../rules/time.js';
 import {isoNow} from '../clock.js';
-import {newId} from '../ids.js';
+import {newId, randomDigits} from '../ids.js';
 import {hashSecret} from './tokens.js';
 
 export const CODE_LIFE_MINUTES = 15;
@@ -39,7 +38,7 @@ export function issueCode({db, clock}, email) {
       .where('createdAt', '<=', isoNow(clock, -CODE_LIFE_MS))
       .execute();
     const id = newId();
-    const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, 0);
+    const code = randomDigits(CODE_LENGTH);
     await transaction
       .insertInto('signInCodes')
       .values({

@@ -2,6 +2,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import Database from 'better-sqlite3';
 import {OperatorError} from '../cli/OperatorError.js';
+import {databaseFiles, makePrivateFolder} from '../dataFolder.js';
 import {packPhotos} from './packedPhotos.js';
 
 function using(sqlite, work) {
@@ -14,8 +15,9 @@ function using(sqlite, work) {
 
 // Safe while serving: the copy is one moment's state. An earlier backup of the
 // same name is replaced only by a complete one.
-export function backUp({databaseFile, photoDir}, file) {
-  if (path.resolve(file).replace(/-(wal|shm)$/, '') === databaseFile) {
+export function backUp(config, file) {
+  const {databaseFile, photoDir} = config;
+  if (databaseFiles(config).includes(path.resolve(file))) {
     throw new OperatorError(
       'Choose another name: that is the database itself.',
     );
@@ -47,16 +49,17 @@ function isSoundBackup(file) {
 }
 
 // Never overwrites. The server's next start unpacks the photos.
-export function restore({dataDir, databaseFile}, file) {
+export function restore(config, file) {
+  const {dataDir, databaseFile} = config;
   fs.accessSync(file);
   if (!isSoundBackup(file)) {
     throw new OperatorError(`${file} is not a Pegboard backup, or is damaged.`);
   }
-  if ([databaseFile, `${databaseFile}-wal`].some(fs.existsSync)) {
+  if (databaseFiles(config).some(fs.existsSync)) {
     throw new OperatorError(
       `${dataDir} already holds a database. Stop the server and move that folder aside, or choose another DATA_DIR.`,
     );
   }
-  fs.mkdirSync(dataDir, {recursive: true, mode: 0o700});
+  makePrivateFolder(dataDir);
   fs.copyFileSync(file, databaseFile);
 }

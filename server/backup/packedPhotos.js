@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import {isPhotoName} from '../photos/files.js';
+import {isPhotoName, photoFile} from '../photos/files.js';
 
 // A backup is one SQLite file: the database, plus this table of photos.
 const TABLE = 'packedPhotos';
@@ -19,11 +19,11 @@ export function packPhotos(sqlite, photoDir) {
     .pluck()
     .all();
   sqlite.transaction(() => {
-    for (const name of urls.filter(Boolean).map(url => path.basename(url))) {
-      const file = path.join(photoDir, name);
+    for (const url of urls.filter(Boolean)) {
+      const file = photoFile(photoDir, url);
       // Its owner may have replaced it since the database was copied.
       if (fs.existsSync(file)) {
-        insert.run(name, fs.readFileSync(file));
+        insert.run(path.basename(file), fs.readFileSync(file));
       }
     }
   })();
@@ -38,7 +38,7 @@ export function unpackPhotos(sqlite, photoDir) {
     .prepare(`select * from ${TABLE}`)
     .iterate()) {
     if (isPhotoName(name)) {
-      fs.writeFileSync(path.join(photoDir, name), bytes, {flush: true});
+      fs.writeFileSync(photoFile(photoDir, name), bytes, {flush: true});
     }
   }
   sqlite.exec(`drop table ${TABLE}`);

@@ -1,11 +1,10 @@
-import {receiptInput} from '../../rules/input/accounts.js';
+import {TEST_RECEIPT, receiptInput} from '../../rules/input/accounts.js';
 import {parseInput} from '../../rules/input/parse.js';
 import {Refusal} from '../../rules/refusals/index.js';
 import {DAY_MS} from '../../rules/time.js';
 import {isoNow} from '../clock.js';
 import {ownProfile} from '../users/profiles.js';
 
-const TEST_RECEIPT = 'local-test-pro';
 const TEST_GRANT_MS = 365 * DAY_MS;
 
 // When the Pro that a receipt paid for ends. A store's check would go here.

@@ -1,12 +1,12 @@
-import fs from 'node:fs';
 import path from 'node:path';
 import Database from 'better-sqlite3';
+import {makePrivateFolder} from '../dataFolder.js';
 import {OperatorError} from './OperatorError.js';
 
 // Live boards are held in memory, so two servers must never share a database.
 // SQLite's file lock ends with the process, even one that is killed.
 export function lockDataDir(dataDir) {
-  fs.mkdirSync(dataDir, {recursive: true, mode: 0o700});
+  makePrivateFolder(dataDir);
   const lock = new Database(path.join(dataDir, 'server.lock'), {timeout: 1000});
   try {
     lock.pragma('journal_mode = memory');

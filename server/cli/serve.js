@@ -2,6 +2,7 @@ import fs from 'node:fs/promises';
 import {ensureWebApp, webAppDir} from '../../scripts/webApp.js';
 import {createApp} from '../app.js';
 import {readConfig} from '../config.js';
+import {databaseFiles} from '../dataFolder.js';
 import {listen} from './listen.js';
 import {lockDataDir} from './lockDataDir.js';
 
@@ -29,11 +30,9 @@ export async function serve() {
 // The samples are dated from today, so each run starts afresh.
 export async function demo() {
   const config = readConfig(process.env, 'demo');
-  const {dataDir, databaseFile, photoDir} = config;
-  lockDataDir(dataDir);
+  lockDataDir(config.dataDir);
   await buildFor(config);
-  const journals = [`${databaseFile}-wal`, `${databaseFile}-shm`];
-  for (const file of [databaseFile, ...journals, photoDir]) {
+  for (const file of [...databaseFiles(config), config.photoDir]) {
     await fs.rm(file, {recursive: true, force: true});
   }
   const {seedDemo} = await import('../demo/index.js');

@@ -3,8 +3,9 @@ import {weekdayOf} from '../../rules/sessions/calendar.js';
 import {WEEKDAYS} from '../../rules/vocabulary.js';
 import {toIso} from '../../rules/time.js';
 import {shownDistance} from '../discovery/area.js';
-import {listedSpan} from '../discovery/matching.js';
+import {isNotOver, listedSpan} from '../discovery/matching.js';
 import {inOrderOf} from '../discovery/viewer.js';
+import {isFollowing} from '../follows/follows.js';
 import {TIME_COLUMNS, timeOf} from '../sessions/cards.js';
 import {JOINED_VENUE, venueIn} from '../venues/venues.js';
 import {clubRoleOf} from './find.js';
@@ -15,14 +16,9 @@ const COLUMNS = 'id name sports ownerId venueId accepting createdAt'
 
 const memberCount = sql`(select count(*) from "clubMembers" where "clubId" = clubs.id)`;
 
-const following = userId => sql`exists (
-  select 1 from follows
-  where "targetType" = 'club' and "targetId" = clubs.id and "userId" = ${userId}
-)`;
-
 const comingNights = now => sql`sessions as night
   where night."clubId" = clubs.id and night."startsAt" >= ${toIso(listedSpan(now).from)}
-  and night."endsAt" > ${toIso(now)} and night.state <> 'ended'`;
+  and ${isNotOver(now)}`;
 
 const nextId = now =>
   sql`(select night.id from ${comingNights(now)} order by night."startsAt" limit 1)`;
@@ -74,7 +70,7 @@ export async function clubCards(db, ids, viewer) {
       'nextVenue.timeZone as nextZone',
       dates(now).as('dates'),
       memberCount.as('memberCount'),
-      following(userId).as('following'),
+      isFollowing(userId, 'club', sql`clubs.id`).as('following'),
       clubRoleOf(userId).as('myRole'),
     ])
     .where('clubs.id', 'in', ids)

@@ -1,6 +1,7 @@
-import {gameOnCourt, labelOf, statusOf} from '../../rules/index.js';
+import {gameOnCourt, labelOf} from '../../rules/index.js';
+import {waitingIds} from '../../rules/queue/queue.js';
 import {Refusal} from '../../rules/refusals/index.js';
-import {DAY_MS, toIso} from '../../rules/time.js';
+import {lately} from '../discovery/matching.js';
 import {sessionCards} from '../sessions/cards.js';
 import {peopleFor, personIn} from '../sessions/people.js';
 import {clubCards} from './cards.js';
@@ -10,18 +11,18 @@ const MAX_COMING = 200;
 const MAX_PAST = 10;
 
 async function nightsOf(db, clubId, viewer) {
-  const lately = toIso(viewer.now - 2 * DAY_MS);
+  const since = lately(viewer.now);
   const nights = db
     .selectFrom('sessions')
     .select('id')
     .where('clubId', '=', clubId);
   const older = await nights
-    .where('startsAt', '<', lately)
+    .where('startsAt', '<', since)
     .orderBy('startsAt', 'desc')
     .limit(MAX_PAST)
     .execute();
   const newer = await nights
-    .where('startsAt', '>=', lately)
+    .where('startsAt', '>=', since)
     .orderBy('startsAt')
     .limit(MAX_COMING)
     .execute();
@@ -60,8 +61,7 @@ async function courtsOf(boards, session, userId) {
       sideB: names(game?.sideB),
     };
   });
-  const waiting = board.queue.filter(id => statusOf(board, id) === 'waiting');
-  return {session, waiting: waiting.length, courts};
+  return {session, waiting: waitingIds(board).length, courts};
 }
 
 export async function clubDetail({db, boards}, id, viewer) {

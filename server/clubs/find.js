@@ -7,14 +7,28 @@ export const clubRoleOf = userId => sql`case
   else (select role from "clubMembers" where "clubId" = clubs.id and "userId" = ${userId})
   end`;
 
+// For a query on `clubs`: a closed club keeps out all but its members.
+export const isShutOut = userId => sql`(clubs.accepting = 0 and not exists (
+  select 1 from "clubMembers" where "clubId" = clubs.id and "userId" = ${userId}
+))`;
+
+export const clubsHostedBy = (db, userId) =>
+  db
+    .selectFrom('clubMembers')
+    .select('clubId')
+    .where(eb => eb.and({userId, role: 'host'}));
+
+export const memberIdsOf = (db, clubId) =>
+  db.selectFrom('clubMembers').select('userId').where('clubId', '=', clubId);
+
 export const runsClub = role => role === 'owner' || role === 'host';
 
-// The club's row, with this user's `role` in it.
+// The club's row, with this user's `role` in it and whether they are `shutOut`.
 export function clubById(db, id, userId) {
   return db
     .selectFrom('clubs')
     .selectAll()
-    .select(clubRoleOf(userId).as('role'))
+    .select([clubRoleOf(userId).as('role'), isShutOut(userId).as('shutOut')])
     .where('id', '=', id)
     .executeTakeFirstOrThrow(() => new Refusal('club_not_found'));
 }

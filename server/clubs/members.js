@@ -10,11 +10,10 @@ export const addMember = (db, clubId, userId, role, joinedAt) =>
     .onConflict(conflict => conflict.doNothing())
     .execute();
 
-// `change(transaction, role)` is given that user's present role in the club.
+// `change(transaction, {role, shutOut})` is given that user's present standing.
 async function changeMember({db, boards}, club, userId, change) {
   await db.transaction().execute(async transaction => {
-    const {role} = await clubById(transaction, club.id, userId);
-    await change(transaction, role);
+    await change(transaction, await clubById(transaction, club.id, userId));
   });
   await boards.refreshClub(club.id);
 }
@@ -38,8 +37,8 @@ function stepDown(transaction, club, userId, role) {
 }
 
 export const joinClub = (context, club, userId) =>
-  changeMember(context, club, userId, (transaction, role) => {
-    if (!club.accepting && !role) {
+  changeMember(context, club, userId, (transaction, {shutOut}) => {
+    if (shutOut) {
       throw new Refusal('club_closed');
     }
     const joinedAt = isoNow(context.clock);
@@ -47,7 +46,7 @@ export const joinClub = (context, club, userId) =>
   });
 
 export const leaveClub = (context, club, userId) =>
-  changeMember(context, club, userId, async (transaction, role) => {
+  changeMember(context, club, userId, async (transaction, {role}) => {
     await stepDown(transaction, club, userId, role);
     await transaction
       .deleteFrom('clubMembers')
@@ -61,7 +60,7 @@ export const addHost = (context, club, userId) =>
   );
 
 export const removeHost = (context, club, userId) =>
-  changeMember(context, club, userId, async (transaction, role) => {
+  changeMember(context, club, userId, async (transaction, {role}) => {
     await stepDown(transaction, club, userId, role);
     await setRole(transaction, club.id, userId, 'member');
   });

@@ -1,5 +1,10 @@
 import {sql} from 'kysely';
-import {EARTH_RADIUS_KM, distanceKm, toRadians} from '../../rules/geo.js';
+import {
+  EARTH_RADIUS_KM,
+  distanceKm,
+  reachOf,
+  toRadians,
+} from '../../rules/geo.js';
 
 // An index on (band, lon) reads a box on the globe as one range for each band.
 const BANDS_PER_DEGREE = 20;
@@ -24,12 +29,7 @@ function boxAround({lat, lon}, km) {
   };
 }
 
-// "Reach" is the haversine of the angle between two spots. It orders like
-// distance and is cheaper, so queries and cursors use it.
-export const reachOf = km => Math.sin(km / EARTH_RADIUS_KM / 2) ** 2;
-
-export const kmOf = reach => 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(reach));
-
+// In SQL, the reach from `origin` to a row of `table`.
 export function reachFrom(origin, table) {
   const row = sql.raw(table);
   return sql`(power(sin((${row}.lat - ${origin.lat}) * ${RADIAN / 2}), 2)
@@ -37,12 +37,15 @@ export function reachFrom(origin, table) {
     * power(sin((${row}.lon - ${origin.lon}) * ${RADIAN / 2}), 2))`;
 }
 
-// Conditions for the rows of `table` that lie within `km` of `origin`.
-export function withinKm(origin, km, table) {
+// Conditions for the rows of `table` that lie within `km` of `origin`, and past
+// the reach `beyond` if there is one.
+export function inRing(origin, {km, beyond}, table) {
   const {bands, west, east} = boxAround(origin, km);
+  const reach = reachFrom(origin, table);
   return sql`${sql.raw(table)}.band in (${sql.join(bands)})
     and ${sql.raw(table)}.lon between ${west} and ${east}
-    and ${reachFrom(origin, table)} <= ${reachOf(km)}`;
+    and ${reach} <= ${reachOf(km)}
+    ${beyond === undefined ? sql`` : sql`and ${reach} > ${beyond}`}`;
 }
 
 // To the nearest 10 m, or null without a position.

@@ -1,19 +1,17 @@
 import {sql} from 'kysely';
 import {WEEKDAYS} from '../../rules/vocabulary.js';
+import {listingId} from '../series/scope.js';
 import {matchingNights} from './matching.js';
 
 // A chip has no room for more, and counting a whole city would hold up the boards.
 const CAP = 100;
-
-export const listingKey = eb =>
-  eb.fn.coalesce('sessions.seriesId', 'sessions.id');
 
 // How many results each weekday would give by itself.
 export async function dayCounts(db, search) {
   const days = {};
   for (const weekday of WEEKDAYS) {
     const listings = matchingNights(db, {...search, day: [weekday]})
-      .select(eb => listingKey(eb).as('listing'))
+      .select(listingId.as('listing'))
       .distinct()
       .limit(sql.lit(CAP));
     const {count} = await db

@@ -1,13 +1,12 @@
 import {clubCards, myClubCards} from '../clubs/cards.js';
 import {sessionCards} from '../sessions/cards.js';
-import {mySessionIds, nearbyTodayIds} from './homeSessions.js';
+import {isOnToday, mySessionIds, nearbyTodayIds} from './homeSessions.js';
 import {searchClubs} from './searchClubs.js';
 
 const NEARBY_CLUBS = 10;
 const LATER_SESSIONS = 20;
 const STATUS_ORDER = ['live', 'upcoming', 'finished'];
 
-const isOnToday = card => card.local.isToday || card.status === 'live';
 const isJoined = card => card.myState !== null && card.myState !== 'left';
 
 const byStatusThenStart = (a, b) =>

@@ -1,9 +1,11 @@
 import {sql} from 'kysely';
 import {sessionStatus} from '../../rules/sessions/status.js';
-import {DAY_MS, toIso} from '../../rules/time.js';
-import {todayIn} from '../sessions/localTime.js';
-import {reachFrom, withinKm} from './area.js';
-import {datesDuring, listedSpan} from './matching.js';
+import {toIso} from '../../rules/time.js';
+import {clubsHostedBy} from '../clubs/find.js';
+import {isDatedToday} from '../sessions/cards.js';
+import {holdsPlace} from '../sessions/people.js';
+import {inRing, reachFrom} from './area.js';
+import {datesDuring, lately, listedSpan} from './matching.js';
 import {walkOutwards} from './walk.js';
 
 const NEARBY_TODAY = 20;
@@ -14,29 +16,28 @@ export async function mySessionIds(db, {userId, now}) {
   const sessions = db
     .selectFrom('sessions')
     .select('sessions.id')
-    .where('startsAt', '>=', toIso(now - 2 * DAY_MS))
+    .where('startsAt', '>=', lately(now))
     .orderBy('startsAt')
     .limit(sql.lit(MAX_OF_EACH_KIND));
-  const mine = (table, column) =>
-    db.selectFrom(table).select(column).where('userId', '=', userId);
-  const joined = mine('attendance', 'sessionId').where('state', '<>', 'left');
-  const hosted = mine('clubMembers', 'clubId').where('role', '=', 'host');
+  const mine = table =>
+    db.selectFrom(table).select('sessionId').where('userId', '=', userId);
   const kinds = await Promise.all([
-    sessions.where('id', 'in', joined).execute(),
-    sessions.where('id', 'in', mine('deputies', 'sessionId')).execute(),
-    sessions.where('clubId', 'in', hosted).execute(),
+    sessions.where('id', 'in', mine('attendance').where(holdsPlace)).execute(),
+    sessions.where('id', 'in', mine('deputies')).execute(),
+    sessions.where('clubId', 'in', clubsHostedBy(db, userId)).execute(),
     sessions.where('hostId', '=', userId).execute(),
   ]);
   return kinds.flat().map(session => session.id);
 }
 
-// The nearest sessions of the venue's today, and those still running from last night.
+// The venue's today, and what is still running from last night.
+export const isOnToday = ({local, status}) =>
+  local.isToday || status === 'live';
+
 export async function nearbyTodayIds(db, {origin, now}, km) {
   const reach = reachFrom(origin, 'sessions');
   const dates = datesDuring({from: listedSpan(now).from, to: now});
-  const isOnToday = row =>
-    row.localDate === todayIn(row.timeZone, now) ||
-    sessionStatus(row, now) === 'live';
+
   const rows = await walkOutwards({km, wanted: NEARBY_TODAY}, async ring => {
     const found = await db
       .selectFrom('sessions')
@@ -45,11 +46,15 @@ export async function nearbyTodayIds(db, {origin, now}, km) {
       .select('timeZone')
       .where('localDate', 'in', dates)
       .where('endsAt', '>', toIso(listedSpan(now).from))
-      .where(withinKm(origin, ring.km, 'sessions'))
-      .where(reach, '>', ring.beyond)
+      .where(inRing(origin, ring, 'sessions'))
       .orderBy(reach)
       .execute();
-    return found.filter(isOnToday);
+    return found.filter(row =>
+      isOnToday({
+        local: {isToday: isDatedToday(row, row.timeZone, now)},
+        status: sessionStatus(row, now),
+      }),
+    );
   });
   return rows.map(row => row.id);
 }

@@ -1,7 +1,7 @@
 import {sql} from 'kysely';
+import {listingId} from '../series/scope.js';
 import {VENUE_COLUMNS, venuesNear} from '../venues/venues.js';
 import {reachFrom, shownDistance} from './area.js';
-import {listingKey} from './dayCounts.js';
 import {matchingNights} from './matching.js';
 import {walkOutwards} from './walk.js';
 
@@ -11,14 +11,13 @@ const MAX_MARKERS = 200;
 const soonestId = sql`substr(min("startsAt" || id), length(min("startsAt")) + 1)`;
 
 function readRing(db, search, ring) {
-  const reach = reachFrom(search.origin, 'sessions');
-  const found = matchingNights(db, search, {km: ring.km})
+  const found = matchingNights(db, search, ring)
     .select(eb => [
       'venueId',
-      eb.fn.count(listingKey(eb)).distinct().as('sessionCount'),
+      eb.fn.count(listingId).distinct().as('sessionCount'),
       soonestId.as('sessionId'),
     ])
-    .where(reach, '>', ring.beyond)
+
     .groupBy('venueId');
   return db
     .selectFrom(found.as('found'))

@@ -1,10 +1,11 @@
 import {sql} from 'kysely';
 import {LRUCache} from 'lru-cache';
+import {reachOf} from '../../rules/geo.js';
 import {utcDateOf, weekdayOf} from '../../rules/sessions/calendar.js';
 import {DAYS_AHEAD, MAX_SESSION_HOURS} from '../../rules/sessions/limits.js';
 import {LEVELS} from '../../rules/vocabulary.js';
 import {DAY_MS, HOUR_MS, toIso} from '../../rules/time.js';
-import {reachFrom, reachOf, withinKm} from './area.js';
+import {inRing, reachFrom} from './area.js';
 
 // A search is {origin, km, day, sport, level, venueId, now}.
 
@@ -13,6 +14,9 @@ export const listedSpan = now => ({
   from: now - (MAX_SESSION_HOURS + 1) * HOUR_MS,
   to: now + DAYS_AHEAD * DAY_MS,
 });
+
+// Nothing that started before this is still on, or dated today anywhere.
+export const lately = now => toIso(now - 2 * DAY_MS);
 
 // Formatting a date is slow, and every search wants the same few.
 const calendar = new LRUCache({
@@ -36,21 +40,28 @@ export function datesDuring({from, to}, weekdays) {
 
 const allOf = conditions => sql.join(conditions.filter(Boolean), sql` and `);
 
-// Its columns have no table, so in a subquery they are those of the inner night.
+// These two name no table, so in a subquery their columns are the inner night's.
+export const isNotOver = now =>
+  sql`"endsAt" > ${toIso(now)} and state <> 'ended'`;
+
 function fits({sport, level, venueId, now}) {
   const rank = LEVELS.indexOf(level);
   return allOf([
     sport && sql`sport = ${sport}`,
-    sql`"endsAt" > ${toIso(now)} and state <> 'ended'`,
+    isNotOver(now),
     level && sql`"levelMin" in (${sql.join(LEVELS.slice(0, rank + 1))})`,
     level && sql`"levelMax" in (${sql.join(LEVELS.slice(rank))})`,
     venueId && sql`"venueId" = ${venueId}`,
   ]);
 }
 
-// Every night that passes the filters, in one span of time and out to `km`.
+// Every night that passes the filters. `slice` narrows that to a span or a ring.
 export function matchingNights(db, search, slice = {}) {
-  const {from, to, km} = {...listedSpan(search.now), km: search.km, ...slice};
+  const {from, to, ...ring} = {
+    ...listedSpan(search.now),
+    km: search.km,
+    ...slice,
+  };
   const inSpan = sql`"startsAt" >= ${toIso(from)} and "startsAt" < ${toIso(to)}`;
   const nights = db
     .selectFrom('sessions')
@@ -60,7 +71,7 @@ export function matchingNights(db, search, slice = {}) {
   return search.origin
     ? nights
         .where(sql`(${inSpan}) is true`)
-        .where(withinKm(search.origin, km, 'sessions'))
+        .where(inRing(search.origin, ring, 'sessions'))
     : nights.where(inSpan);
 }
 

@@ -1,5 +1,5 @@
 import {sql} from 'kysely';
-import {reachFrom, withinKm} from './area.js';
+import {inRing, reachFrom} from './area.js';
 import {CURSORS, pageOf, readCursor} from './cursor.js';
 import {walkOutwards} from './walk.js';
 
@@ -13,8 +13,7 @@ export async function searchClubs(db, {origin, km, sport, limit, cursor}) {
       .selectFrom('venues')
       .innerJoin('clubs', 'clubs.venueId', 'venues.id')
       .select(['clubs.id', reach.as('reach')])
-      .where(withinKm(origin, ring.km, 'venues'))
-      .where(reach, '>', ring.beyond)
+      .where(inRing(origin, ring, 'venues'))
       .$if(Boolean(sport), query =>
         query.where('clubs.sports', 'like', `%"${sport}"%`),
       )

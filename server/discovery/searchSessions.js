@@ -1,6 +1,7 @@
 import {sql} from 'kysely';
+import {kmOf} from '../../rules/geo.js';
 import {MAX_RADIUS_KM} from '../../rules/sessions/limits.js';
-import {kmOf, reachFrom} from './area.js';
+import {reachFrom} from './area.js';
 import {CURSORS, pageOf, readCursor} from './cursor.js';
 import {
   datesDuring,
@@ -46,10 +47,8 @@ function nearest(db, search, wanted, after) {
   // Each of these filters thins the results, so the first ring starts wider.
   const firstKm = (search.sport ? 1.8 : 1) * (search.day ? 1.8 : 1);
   const walk = {km: search.km, wanted, firstKm, fromReach: after?.reach};
-  return walkOutwards(walk, ({km, beyond, limit}) => {
-    const nights = matchingNights(db, search, {km})
-      .select(reach.as('reach'))
-      .where(reach, '>', beyond);
+  return walkOutwards(walk, ({limit, ...ring}) => {
+    const nights = matchingNights(db, search, ring).select(reach.as('reach'));
     return firstOf(db, search, nights, {keys, after, limit});
   });
 }

@@ -1,6 +1,6 @@
 import {sql} from 'kysely';
+import {kmOf, reachOf} from '../../rules/geo.js';
 import {HOUR_MS} from '../../rules/time.js';
-import {kmOf, reachOf} from './area.js';
 
 // Both walks read one slice after another and stop once they have enough rows,
 // so a page costs about the same in a crowded city as in a quiet one.

@@ -1,3 +1,5 @@
+import {sql} from 'kysely';
+
 // A target is {targetType, targetId}. Following a weekly session follows its series.
 export const clubTarget = club => ({targetType: 'club', targetId: club.id});
 
@@ -30,3 +32,9 @@ export const followersOf = (db, target) =>
     .selectFrom('follows')
     .select('follows.userId')
     .where(eb => eb.and(target));
+
+// In SQL, whether the user follows the target whose id is that column.
+export const isFollowing = (userId, targetType, targetId) => sql`exists (
+  select 1 from follows
+  where "targetType" = ${targetType} and "targetId" = ${targetId} and "userId" = ${userId}
+)`;

@@ -1,6 +1,9 @@
-import {toIso} from '../../rules/time.js';
+import {memberIdsOf} from '../clubs/find.js';
+import {isNotOver} from '../discovery/matching.js';
 import {notify} from '../notifications/notify.js';
-import {sessionCards} from '../sessions/cards.js';
+import {listingId} from '../series/scope.js';
+import {sessionCards, takesPlayers} from '../sessions/cards.js';
+import {holdsPlace} from '../sessions/people.js';
 import {clubTarget, followersOf, sessionTarget} from './follows.js';
 
 async function tell(context, followers, notice) {
@@ -17,7 +20,7 @@ export async function announceSession(context, sessionIds) {
     now: clock.now(),
   });
   const card = cards.find(
-    ({accepting, full, status}) => accepting && !full && status !== 'finished',
+    night => takesPlayers(night) && night.status !== 'finished',
   );
   if (!card) {
     return;
@@ -26,11 +29,8 @@ export async function announceSession(context, sessionIds) {
     .selectFrom('attendance')
     .select('id')
     .where('sessionId', '=', card.id)
-    .where('state', '<>', 'left');
-  const members = db
-    .selectFrom('clubMembers')
-    .select('userId')
-    .where('clubId', '=', card.clubId);
+    .where(holdsPlace);
+  const members = memberIdsOf(db, card.clubId);
   const followers = followersOf(db, sessionTarget(card))
     .where('follows.userId', 'not in', listed)
     .$if(card.closed, query => query.where('follows.userId', 'in', members));
@@ -46,16 +46,12 @@ export function announceClub(context, club) {
   const {db, clock} = context;
   const nights = db
     .selectFrom('sessions')
-    .select(eb => eb.fn.coalesce('seriesId', 'id').as('targetId'))
+    .select(listingId.as('targetId'))
     .where('clubId', '=', club.id)
-    .where('endsAt', '>', toIso(clock.now()));
-  const members = db
-    .selectFrom('clubMembers')
-    .select('userId')
-    .where('clubId', '=', club.id);
+    .where(isNotOver(clock.now()));
   const keptOut = followersOf(db, {targetType: 'session'})
     .where('targetId', 'in', nights)
-    .where('follows.userId', 'not in', members);
+    .where('follows.userId', 'not in', memberIdsOf(db, club.id));
   const target = clubTarget(club);
   return tell(context, followersOf(db, target).union(keptOut), {
     ...target,

@@ -1,12 +1,9 @@
 import {Refusal} from '../../rules/refusals/index.js';
 import {findPostcode} from './findPostcode.js';
 import {findTown} from './findTown.js';
+import {ENDS_IN_POSTCODE} from './postcodeForms.js';
 
 const MAX_ALTERNATIVES = 5;
-
-// A pasted address, '12 High St, Currie EH14 1BZ', ends in its postcode.
-const ENDS_IN_POSTCODE =
-  /[\s,]([a-z]{1,2}\d[a-z\d]? ?\d[a-z]{2}|[a-z]\d[a-z] ?\d[a-z]\d|\d{5}(?:-\d{4})?)\.?$/i;
 
 // Takes a postcode in any form, or a town's name. Answers {place, alternatives}.
 export async function findPlace(db, packaged, {postcode: text, country}) {

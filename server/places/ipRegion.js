@@ -1,6 +1,6 @@
 import {fork} from 'node:child_process';
 import {BlockList, isIP} from 'node:net';
-import {labelOf} from './townNames.js';
+import {labelOf, plainName} from './townNames.js';
 
 const IDLE_MS = 30 * 1000;
 const CREDIT = 'IP Geolocation by DB-IP (db-ip.com, CC BY 4.0)';
@@ -17,7 +17,7 @@ const placeOf = record => ({
   lat: record.latitude,
   lon: record.longitude,
   label: labelOf({
-    town: record.city.replace(/ \(.*/, ''),
+    town: plainName(record.city),
     region: record.state1,
     country: record.country_code,
   }),

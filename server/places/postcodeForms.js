@@ -1,5 +1,5 @@
 import {parse as parseUk} from 'postcode';
-import {foldText} from '../../rules/text.js';
+import {foldedWords} from './townNames.js';
 
 // Full postcodes that fall into an area and a unit: Canadian, ZIP+4, Portuguese, Dutch.
 const TWO_PARTS = [
@@ -8,16 +8,21 @@ const TWO_PARTS = [
   /^(\d{4})(\d{3})$/,
   /^(\d{4})([A-Z]{2})$/,
 ];
-const UK_SECTOR = /^([A-Z]{1,2}\d[A-Z\d]?) ?(\d[A-Z]?)$/;
+const DISTRICT = '[A-Z]{1,2}\\d[A-Z\\d]?';
+const UK_DISTRICT = new RegExp(`^${DISTRICT}$`);
+const UK_SECTOR = new RegExp(`^(${DISTRICT}) ?(\\d[A-Z]?)$`);
 
-const wordsOf = text =>
-  foldText(text)
-    .toUpperCase()
-    .split(/[^\p{L}\d]+/u)
-    .filter(Boolean);
+// A pasted address, '12 High St, Currie EH14 1BZ', ends in its postcode.
+export const ENDS_IN_POSTCODE = new RegExp(
+  `[\\s,](${DISTRICT} ?\\d[A-Z]{2}|[A-Z]\\d[A-Z] ?\\d[A-Z]\\d|\\d{5}(?:-\\d{4})?)\\.?$`,
+  'i',
+);
+
+const wordsOf = text => foldedWords(text).map(word => word.toUpperCase());
+const compactOf = text => wordsOf(text).join('');
 
 function partsOf(text) {
-  const compact = wordsOf(text).join('');
+  const compact = compactOf(text);
   const uk = parseUk(compact);
   if (uk.valid) {
     return [uk.outcode, uk.incode];
@@ -49,7 +54,7 @@ export function keyPrefixes(text) {
   }
   const inSector = [`${district} ${sector}`, `${district} `];
   // 'DG3 5' is a sector. 'G62' is a district, and never sector 2 of G6; 'EH141' can only be a sector.
-  const isDistrict = words.length === 1 && /^[A-Z]{1,2}\d[A-Z\d]?$/.test(area);
+  const isDistrict = words.length === 1 && UK_DISTRICT.test(area);
   return isDistrict ? [`${area} `] : inSector;
 }
 
@@ -59,8 +64,8 @@ export const widerPrefixes = text =>
 
 // Whether only the US or Canada writes a postcode so: '10001-2345' or 'M5V 3L9'.
 export const isNorthAmerican = text =>
-  TWO_PARTS.slice(0, 2).some(form => form.test(wordsOf(text).join('')));
+  TWO_PARTS.slice(0, 2).some(form => form.test(compactOf(text)));
 
 export const isBritish = text =>
-  parseUk(wordsOf(text).join('')).valid ||
+  parseUk(compactOf(text)).valid ||
   (!isNorthAmerican(text) && keyPrefixes(text).length === 2);

@@ -2,7 +2,12 @@ import {createReadStream} from 'node:fs';
 import {pipeline} from 'node:stream';
 import {CsvError, parse} from 'csv-parse';
 import * as z from 'zod';
-import {latitude, line, longitude} from '../../rules/input/fields.js';
+import {
+  countryCode,
+  latitude,
+  line,
+  longitude,
+} from '../../rules/input/fields.js';
 import {parseInput} from '../../rules/input/parse.js';
 import {Refusal} from '../../rules/refusals/index.js';
 import {tidyLine} from '../../rules/text.js';
@@ -31,14 +36,13 @@ const degrees = range =>
     .pipe(range);
 
 // A byte that was not UTF-8 has become U+FFFD, and would spoil the name for good.
+const decoded = z.string().regex(/^[^\ufffd]*$/);
+
 const placeRow = z.object({
-  country: z
-    .string()
-    .toUpperCase()
-    .regex(/^[A-Z]{2}$/),
+  country: z.string().toUpperCase().pipe(countryCode),
   postcode: line(20),
-  place: z.string().regex(/^[^\ufffd]*$/),
-  region: z.string().regex(/^[^\ufffd]*$/),
+  place: decoded,
+  region: decoded,
   latitude: degrees(latitude),
   longitude: degrees(longitude),
 });

@@ -11,12 +11,17 @@ const OTHER_NAMES = new Map(
     .map(pair => pair.split(' ')),
 );
 
+export const foldedWords = text =>
+  foldText(text)
+    .split(/[^\p{L}\d]+/u)
+    .filter(Boolean);
+
+// The packaged tables add a district in brackets.
+export const plainName = town => town.replace(/ \(.*/, '');
+
 // Each word ends in a space, so 'frankfurt ' begins 'frankfurt am main '.
 export function townKey(name) {
-  const words = foldText(name)
-    .replace(/['‘`]/g, '')
-    .split(/[^\p{L}\d]+/u)
-    .filter(Boolean)
+  const words = foldedWords(foldText(name).replace(/['‘`]/g, ''))
     .map(word => (word === 'saint' ? 'st' : word))
     .join(' ');
   return `${OTHER_NAMES.get(words) ?? words} `;

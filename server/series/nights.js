@@ -1,4 +1,4 @@
-import {randomInt} from 'node:crypto';
+import {CODE_DIGITS} from '../../rules/index.js';
 import {
   addDays,
   daysBetween,
@@ -6,7 +6,7 @@ import {
 } from '../../rules/sessions/calendar.js';
 import {DAYS_AHEAD} from '../../rules/sessions/limits.js';
 import {bandOf} from '../discovery/area.js';
-import {newId} from '../ids.js';
+import {newId, randomDigits} from '../ids.js';
 import {columnsFromClock} from '../sessions/localTime.js';
 import {venueById} from '../venues/venues.js';
 
@@ -25,7 +25,7 @@ export const placeColumns = ({id, lat, lon}) => ({
 
 export const newNight = (venue, columns) => ({
   id: newId(),
-  checkInCode: String(randomInt(10000)).padStart(4, '0'),
+  checkInCode: randomDigits(CODE_DIGITS),
   ...placeColumns(venue),
   ...columns,
 });

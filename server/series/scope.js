@@ -1,4 +1,8 @@
+import {sql} from 'kysely';
 import {sessionStatus} from '../../rules/sessions/status.js';
+
+// For a query on `sessions`: a weekly session is listed and followed as its series.
+export const listingId = sql`coalesce(sessions."seriesId", sessions.id)`;
 
 export const reachesSeries = (session, scope) =>
   scope === 'later' && session.seriesId !== null;

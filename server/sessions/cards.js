@@ -1,9 +1,13 @@
 import {sql} from 'kysely';
 import {sessionStatus} from '../../rules/sessions/status.js';
+import {isShutOut} from '../clubs/find.js';
 import {shownDistance} from '../discovery/area.js';
 import {inOrderOf} from '../discovery/viewer.js';
+import {isFollowing} from '../follows/follows.js';
+import {listingId} from '../series/scope.js';
 import {JOINED_VENUE, venueIn} from '../venues/venues.js';
 import {localOf, todayIn} from './localTime.js';
+import {holdsPlace} from './people.js';
 import {roleOf} from './roleIn.js';
 
 const NAMES_SHOWN = 4;
@@ -25,7 +29,7 @@ const COLUMNS =
 
 const coming = sql`(select json_group_array(name) from (
   select name from attendance
-  where "sessionId" = sessions.id and state <> 'left'
+  where "sessionId" = sessions.id and ${holdsPlace}
   order by "addedAtRev" limit ${sql.lit(NAMES_SHOWN)}
 ) as names)`;
 
@@ -33,17 +37,11 @@ const myState = userId => sql`(
   select state from attendance where "sessionId" = sessions.id and id = ${userId}
 )`;
 
-const following = userId => sql`exists (
-  select 1 from follows where "targetType" = 'session' and "userId" = ${userId}
-  and "targetId" = coalesce(sessions."seriesId", sessions.id)
-)`;
-
-const shutOut = userId => sql`(clubs.accepting = 0 and not exists (
-  select 1 from "clubMembers" where "clubId" = clubs.id and "userId" = ${userId}
-))`;
+export const isDatedToday = (row, timeZone, now) =>
+  row.localDate === todayIn(timeZone, now);
 
 export function timeOf(row, timeZone, now) {
-  const isToday = row.localDate === todayIn(timeZone, now);
+  const isToday = isDatedToday(row, timeZone, now);
   return {
     startsAt: row.startsAt,
     endsAt: row.endsAt,
@@ -52,8 +50,13 @@ export function timeOf(row, timeZone, now) {
   };
 }
 
+const placesLeftIn = row => Math.max(0, row.capacity - row.attendeeCount);
+
+// Takes a session's row or its card.
+export const takesPlayers = night => night.accepting && placesLeftIn(night) > 0;
+
 function cardOf(row, {origin, now}) {
-  const placesLeft = Math.max(0, row.capacity - row.attendeeCount);
+  const placesLeft = placesLeftIn(row);
   return {
     id: row.id,
     seriesId: row.seriesId,
@@ -98,8 +101,8 @@ export async function sessionCards(db, ids, viewer) {
       coming.as('coming'),
       myState(userId).as('myState'),
       roleOf(userId).as('myRole'),
-      following(userId).as('following'),
-      shutOut(userId).as('shutOut'),
+      isFollowing(userId, 'session', listingId).as('following'),
+      isShutOut(userId).as('shutOut'),
     ])
     .where('sessions.id', 'in', ids)
     .execute();

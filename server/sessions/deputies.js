@@ -1,4 +1,5 @@
 import {Refusal} from '../../rules/refusals/index.js';
+import {memberIdsOf} from '../clubs/find.js';
 
 // Only someone who came of their own accord: a host cannot draft a stranger.
 function isEligible(db, session, userId) {
@@ -6,13 +7,7 @@ function isEligible(db, session, userId) {
     .selectFrom('attendance')
     .select('userId')
     .where(eb => eb.and({sessionId: session.id, userId}))
-    .union(
-      db
-        .selectFrom('clubMembers')
-        .select('userId')
-        .where('clubId', '=', session.clubId)
-        .where('userId', '=', userId),
-    )
+    .union(memberIdsOf(db, session.clubId).where('userId', '=', userId))
     .executeTakeFirst();
 }
 

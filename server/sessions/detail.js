@@ -2,7 +2,7 @@ import {checkInOpensAt} from '../../rules/index.js';
 import {toIso} from '../../rules/time.js';
 import {sessionCards} from './cards.js';
 import {sessionById} from './find.js';
-import {peopleFor, personColumns, personIn} from './people.js';
+import {holdsPlace, peopleFor, personColumns, personIn} from './people.js';
 
 function attendeesOf(db, sessionId, viewerId) {
   return db
@@ -10,12 +10,12 @@ function attendeesOf(db, sessionId, viewerId) {
     .leftJoin('users', 'users.id', 'attendance.userId')
     .select(['attendance.id', 'name', 'state', ...personColumns(viewerId)])
     .where('sessionId', '=', sessionId)
-    .where('state', '<>', 'left')
+    .where(holdsPlace)
     .orderBy('name')
     .execute();
 }
 
-export async function sessionDetail(db, id, viewer) {
+export async function sessionDetail({db}, id, viewer) {
   const [card] = await sessionCards(db, [id], viewer);
   const session = await sessionById(db, id, viewer.userId);
   const people = peopleFor(db, viewer.userId);

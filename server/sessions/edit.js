@@ -1,15 +1,14 @@
+import {only} from '../../rules/board/plain.js';
 import {levelRange} from '../../rules/input/sessions.js';
 import {parseInput} from '../../rules/input/parse.js';
 import {Refusal} from '../../rules/refusals/index.js';
 import {announceSession} from '../follows/reopenings.js';
 import {changeSeries} from '../series/changeSeries.js';
 import {nightsInScope, reachesSeries} from '../series/scope.js';
+import {takesPlayers} from './cards.js';
 import {changeNight, planEdit} from './changeNight.js';
 import {hasGames} from './played.js';
-import {BOARD_SETTINGS, pick} from './settings.js';
-
-const takesPlayers = night =>
-  night.accepting && night.attendeeCount < night.capacity;
+import {BOARD_SETTINGS} from './settings.js';
 
 // A level range is changed whole, so that no later night is left with a backwards one.
 function withWholeRange(session, changes) {
@@ -33,7 +32,7 @@ async function changeBoards({boards}, nights, changes) {
     const differing = BOARD_SETTINGS.filter(
       name => changes[name] !== held[name],
     );
-    const payload = pick(changes, differing);
+    const payload = only(changes, differing);
     if (Object.keys(payload).length > 0) {
       await boards.submit(night.id, {type: 'editSettings', payload});
     }

@@ -1,14 +1,14 @@
 import {sql} from 'kysely';
+import {isHiddenFrom} from '../users/findUser.js';
+
+// For a query on `attendance`.
+export const holdsPlace = sql`attendance.state <> 'left'`;
 
 // For a query that joins `users`: select these, then read the row with `personIn`.
 export const personColumns = viewerId => [
   'users.id as userId',
   'users.photoUrl',
-  sql`(users."deletedAt" is not null or exists (
-    select 1 from blocks
-    where (blocks."userId" = ${viewerId} and "blockedId" = users.id)
-    or (blocks."userId" = users.id and "blockedId" = ${viewerId})
-  ))`.as('hidden'),
+  isHiddenFrom(viewerId).as('hidden'),
 ];
 
 // A hidden person keeps their name on the list, with no photo and no link to their profile.

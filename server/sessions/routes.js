@@ -4,9 +4,9 @@ import {
   sessionChanges,
   sessionDeletion,
 } from '../../rules/input/sessions.js';
-import {viewerOf} from '../discovery/viewer.js';
-import {follow, sessionTarget, unfollow} from '../follows/follows.js';
+import {sessionTarget} from '../follows/follows.js';
 import {announceSession} from '../follows/reopenings.js';
+import {addResourceRoutes} from '../http/resourceRoutes.js';
 import {cancelSession} from './cancel.js';
 import {createSession} from './create.js';
 import {addDeputy, removeDeputy} from './deputies.js';
@@ -17,32 +17,18 @@ import {hostedSession, sessionById} from './find.js';
 export function sessionRoutes(app, context) {
   const {db, boards} = context;
 
-  // Does something to the session that `find` allows, and answers with it afresh.
-  const change = (find, act) => async request => {
-    const viewer = viewerOf(context, request);
-    const session = await find(db, request.params.id, request.userId);
-    await act(session, request);
-    return sessionDetail(db, session.id, viewer);
-  };
+  const change = addResourceRoutes(app, context, {
+    path: '/sessions',
+    newInput: newSession,
+    create: createSession,
+    findById: sessionById,
+    detailOf: sessionDetail,
+    targetOf: sessionTarget,
+  });
   const submit = type =>
     change(sessionById, ({id}, {userId}) =>
       boards.submit(id, {type, payload: {}}, {userId}),
     );
-  const setFollow = write =>
-    change(sessionById, (session, {userId}) =>
-      write(db, userId, sessionTarget(session)),
-    );
-
-  app.post('/sessions', async request => {
-    const viewer = viewerOf(context, request);
-    const input = parseInput(newSession, request.body);
-    const id = await createSession(context, request.userId, input);
-    return sessionDetail(db, id, viewer);
-  });
-
-  app.get('/sessions/:id', request =>
-    sessionDetail(db, request.params.id, viewerOf(context, request)),
-  );
 
   app.patch(
     '/sessions/:id',
@@ -59,9 +45,6 @@ export function sessionRoutes(app, context) {
 
   app.post('/sessions/:id/join', submit('join'));
   app.delete('/sessions/:id/join', submit('unjoin'));
-  app.post('/sessions/:id/follow', setFollow(follow));
-  app.delete('/sessions/:id/follow', setFollow(unfollow));
-
   app.put(
     '/sessions/:id/deputies/:userId',
     change(hostedSession, (session, {params}) =>

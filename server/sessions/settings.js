@@ -1,11 +1,8 @@
+import {only} from '../../rules/board/plain.js';
+import {playSettings} from '../../rules/input/fields.js';
+
 // A running board holds these, so they change only through its `editSettings` op.
-export const BOARD_SETTINGS = [
-  'courtCount',
-  'format',
-  'pickMode',
-  'scoreMode',
-  'winnersFirst',
-];
+export const BOARD_SETTINGS = Object.keys(playSettings);
 
 export const LISTING_SETTINGS = [
   'sport',
@@ -15,20 +12,13 @@ export const LISTING_SETTINGS = [
   'accepting',
 ];
 
-export const pick = (input, names) =>
-  Object.fromEntries(
-    Object.entries(input).filter(
-      ([name, value]) => names.includes(name) && value !== undefined,
-    ),
-  );
-
 // The settings that the input gives, with flags as the database stores them.
 export const settingColumns = (
   input,
   names = [...BOARD_SETTINGS, ...LISTING_SETTINGS],
 ) =>
   Object.fromEntries(
-    Object.entries(pick(input, names)).map(([name, value]) => [
+    Object.entries(only(input, names)).map(([name, value]) => [
       name,
       typeof value === 'boolean' ? Number(value) : value,
     ]),

@@ -1,3 +1,4 @@
+import {clubsHostedBy} from '../clubs/find.js';
 import {deleteNights, stopComingNights} from './cancel.js';
 
 // Within a transaction: a club's owner takes over what this user hosts there.
@@ -23,12 +24,7 @@ export async function passToOwner(transaction, hostId, clubId) {
 // For an account that is going: its clubs' nights carry on, and its own are cancelled.
 export async function stopHosting(context, userId) {
   const {db, boards, clock} = context;
-  const clubs = await db
-    .selectFrom('clubMembers')
-    .select('clubId')
-    .where('userId', '=', userId)
-    .where('role', '=', 'host')
-    .execute();
+  const clubs = await clubsHostedBy(db, userId).execute();
   await deleteNights(context, async transaction => {
     await passToOwner(transaction, userId);
     const isTheirs = eb => eb('hostId', '=', userId).and('clubId', 'is', null);

@@ -1,14 +1,19 @@
+import {CURSORS, pageOf, readCursor} from '../discovery/cursor.js';
+
 const PAGE_SIZE = 20;
 
-const after = cursor => sql =>
-  sql(
-    sql.refTuple('sessions.startsAt', 'sessions.id'),
-    '<',
-    sql.tuple(...cursor.split('_')),
-  );
+const olderThan =
+  ({startsAt, id}) =>
+  sql =>
+    sql(
+      sql.refTuple('sessions.startsAt', 'sessions.id'),
+      '<',
+      sql.tuple(startsAt, id),
+    );
 
 // Reads only this player's rows of `results`, one for each night played.
 export async function statsOf(db, userId, {sport, cursor}) {
+  const after = readCursor(CURSORS.soonest, cursor);
   const played = db
     .selectFrom('results')
     .where('results.userId', '=', userId)
@@ -35,20 +40,17 @@ export async function statsOf(db, userId, {sport, cursor}) {
       'results.wins',
       'results.losses',
     ])
-    .$if(Boolean(cursor), query => query.where(after(cursor)))
+    .$if(Boolean(after), query => query.where(olderThan(after)))
     .orderBy('sessions.startsAt', 'desc')
     .orderBy('sessions.id', 'desc')
     .limit(PAGE_SIZE + 1)
     .execute();
 
-  const sessions = rows.slice(0, PAGE_SIZE);
-  const last = sessions.at(-1);
+  const keys = rows.map(row => ({startsAt: row.startsAt, id: row.sessionId}));
   return {
     wins: wins ?? 0,
     losses: losses ?? 0,
-    sessions,
-    ...(rows.length > PAGE_SIZE && {
-      next: `${last.startsAt}_${last.sessionId}`,
-    }),
+    sessions: rows.slice(0, PAGE_SIZE),
+    next: pageOf(CURSORS.soonest, keys, PAGE_SIZE).next,
   };
 }

@@ -1,3 +1,4 @@
+import {FORMER_PLAYER} from '../../rules/ops/people.js';
 import {Refusal} from '../../rules/refusals/index.js';
 import {forgetCodes} from '../auth/codes.js';
 import {withTokensSuspended} from '../auth/tokens.js';
@@ -10,7 +11,7 @@ import {replaceSports} from './sports.js';
 
 // Past sessions still point to the row, so it stays, with nothing of the person.
 const NOBODY = {
-  displayName: 'Former player',
+  displayName: FORMER_PLAYER.name,
   email: null,
   photoUrl: null,
   bio: null,

@@ -1,28 +1,25 @@
+import {sql} from 'kysely';
 import {Refusal} from '../../rules/refusals/index.js';
 
-export async function findUser(db, userId) {
-  const user = await db
+const isDeleted = sql`users."deletedAt" is not null`;
+
+// For a query on `users`. A block reads the same as a deleted account, so it is
+// never given away.
+export const isHiddenFrom = viewerId => sql`(${isDeleted} or exists (
+  select 1 from blocks
+  where (blocks."userId" = ${viewerId} and "blockedId" = users.id)
+    or (blocks."userId" = users.id and "blockedId" = ${viewerId})
+))`;
+
+const userUnless = (db, userId, isHidden) =>
+  db
     .selectFrom('users')
     .selectAll()
     .where('id', '=', userId)
-    .where('deletedAt', 'is', null)
-    .executeTakeFirst();
-  if (!user) {
-    throw new Refusal('user_not_found');
-  }
-  return user;
-}
+    .where(sql`not (${isHidden})`)
+    .executeTakeFirstOrThrow(() => new Refusal('user_not_found'));
 
-// A block reads the same as a deleted account, so it is never given away.
-export async function findVisibleUser(db, userId, viewerId) {
-  const block = await db
-    .selectFrom('blocks')
-    .select('userId')
-    .where('userId', 'in', [userId, viewerId])
-    .where('blockedId', 'in', [userId, viewerId])
-    .executeTakeFirst();
-  if (block) {
-    throw new Refusal('user_not_found');
-  }
-  return findUser(db, userId);
-}
+export const findUser = (db, userId) => userUnless(db, userId, isDeleted);
+
+export const findVisibleUser = (db, userId, viewerId) =>
+  userUnless(db, userId, isHiddenFrom(viewerId));

@@ -1,7 +1,7 @@
 import tzLookup from '@photostructure/tz-lookup';
 import {Refusal} from '../../rules/refusals/index.js';
 import {foldText} from '../../rules/text.js';
-import {bandOf, reachFrom, shownDistance, withinKm} from '../discovery/area.js';
+import {bandOf, inRing, reachFrom, shownDistance} from '../discovery/area.js';
 import {walkOutwards} from '../discovery/walk.js';
 import {newId} from '../ids.js';
 import {postcodeKey, tidyPostcode} from '../places/postcodeForms.js';
@@ -58,7 +58,7 @@ export function addVenue(db, input) {
   const row = newVenueRow(input);
   return db.transaction().execute(async transaction => {
     const onTheSpot = await venues(transaction)
-      .where(withinKm(row, SAME_SPOT_KM, 'venues'))
+      .where(inRing(row, {km: SAME_SPOT_KM}, 'venues'))
       .$if(Boolean(row.postcode), query =>
         query.where('postcodeKey', '=', row.postcodeKey),
       )
@@ -78,8 +78,7 @@ export async function venuesNear(db, origin, km, wanted = NEAREST_VENUES) {
   const reach = reachFrom(origin, 'venues');
   const found = await walkOutwards({km, wanted}, ring =>
     venues(db)
-      .where(withinKm(origin, ring.km, 'venues'))
-      .where(reach, '>', ring.beyond)
+      .where(inRing(origin, ring, 'venues'))
       .orderBy(reach)
       .limit(ring.limit)
       .execute(),

@@ -4,6 +4,9 @@ import {ok} from '../api.js';
 
 const PHOTO = {body: ONE_PIXEL, headers: {'content-type': 'image/gif'}};
 const DATES = {query: {from: '2027-01-01', to: '2027-01-31'}};
+const CURSOR = Buffer.from(
+  'startsAt=2027-01-12T19:00:00.000Z&id=session-1',
+).toString('base64url');
 const email = 'new@example.test';
 const padel = {sports: [{sport: 'padel', selfLevel: 'beginner'}]};
 
@@ -80,9 +83,7 @@ export const ACCOUNT_ROUTES = [
   [
     'GET /users/:id/stats',
     SIGNED_IN,
-    () => ({
-      query: {sport: 'badminton', cursor: '2027-01-12T19:00:00.000Z_session-1'},
-    }),
+    {query: {sport: 'badminton', cursor: CURSOR}},
   ],
   ['POST /users/:id/report', SIGNED_IN, {body: {reason: 'Rude'}}],
   ['PUT /users/:id/block', SIGNED_IN],

@@ -1,4 +1,5 @@
 import {
+  APP_RETURN_URL,
   oauthFinishInput,
   oauthStartInput,
 } from '../../../rules/input/accounts.js';
@@ -14,7 +15,6 @@ import {createOneTimeStore} from './oneTimeStore.js';
 import {createProvider} from './provider.js';
 
 const CALLBACK_PATH = '/auth/oauth/callback';
-const APP_RETURN_URL = 'pegboard://oauth';
 const SIGN_IN_LIFE_MS = 10 * MINUTE_MS;
 
 export async function oauthRoutes(app, context) {

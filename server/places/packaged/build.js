@@ -4,6 +4,7 @@ import fs from 'node:fs';
 import Database from 'better-sqlite3';
 import zipcodes from 'zipcodes';
 import {postcodeKey} from '../postcodeForms.js';
+import {plainName} from '../townNames.js';
 import {packagedTowns} from './towns.js';
 
 const file = process.argv[2];
@@ -15,7 +16,7 @@ const zipCodes = Object.values(zipcodes.codes)
   .map(zip => ({
     postcodeKey: postcodeKey(zip.zip),
     country: zip.country === 'Canada' ? 'CA' : 'US',
-    town: zip.city.replace(/ \(.*/, ''),
+    town: plainName(zip.city),
     region: zip.state,
     lat: zip.latitude,
     lon: zip.longitude,
