@@ -1,13 +1,12 @@
 import assert from 'node:assert/strict';
 import {spawnSync} from 'node:child_process';
-import {mkdtempSync, rmSync, writeFileSync} from 'node:fs';
-import {tmpdir} from 'node:os';
+import {writeFileSync} from 'node:fs';
 import path from 'node:path';
-import {after, test} from 'node:test';
+import {test} from 'node:test';
+import {tempFolder} from '../testing/tempFolder.js';
 import {root} from './run.js';
 
-const folder = mkdtempSync(path.join(tmpdir(), 'pegboard-release-'));
-after(() => rmSync(folder, {recursive: true}));
+const folder = tempFolder();
 
 function check(serverUrl) {
   const file = path.join(folder, 'app.json');

@@ -1,16 +1,15 @@
 import assert from 'node:assert/strict';
-import {mkdtempSync, rmSync, writeFileSync} from 'node:fs';
-import {tmpdir} from 'node:os';
+import {writeFileSync} from 'node:fs';
 import path from 'node:path';
-import {after, test} from 'node:test';
+import {test} from 'node:test';
+import {tempFolder} from '../testing/tempFolder.js';
 import {findBrowser} from './findBrowser.js';
 
-const PATH = mkdtempSync(path.join(tmpdir(), 'pegboard-browsers-'));
+const PATH = tempFolder();
 const [onPath, chosen] = ['google-chrome', 'mine'].map(name =>
   path.join(PATH, name),
 );
 [onPath, chosen].forEach(file => writeFileSync(file, ''));
-after(() => rmSync(PATH, {recursive: true}));
 
 test('CHROME_PATH comes first, then PATH', () => {
   assert.equal(findBrowser({CHROME_PATH: chosen, PATH}), chosen);

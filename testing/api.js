@@ -1,11 +1,9 @@
 import assert from 'node:assert/strict';
-import fs from 'node:fs/promises';
-import os from 'node:os';
-import path from 'node:path';
 import {createApp} from '../server/app.js';
-import {issueToken} from '../server/auth/tokens.js';
 import {readConfig} from '../server/config.js';
 import {newId} from '../server/ids.js';
+import {addUser} from './sync/rows.js';
+import {tempFolder} from './tempFolder.js';
 
 // A signed-in caller. Each call answers {status, body}.
 export function callerFor(app, {token, ...user} = {}) {
@@ -32,29 +30,18 @@ export function callerFor(app, {token, ...user} = {}) {
   return {...user, token, get, post, put, patch, delete: remove};
 }
 
-export async function signUp(app, displayName, fields = {}) {
-  const {db, clock} = app.context;
-  const id = newId();
-  const user = {
-    id,
-    displayName,
-    email: `${id}@example.test`,
-    createdAt: new Date(clock.now()).toISOString(),
-    ...fields,
-  };
-  await db.insertInto('users').values(user).execute();
-  return callerFor(app, {
-    ...user,
-    token: await issueToken(app.context, user.id),
-  });
-}
+export const NO_LIMITS = Object.fromEntries(
+  ['ACCOUNT', 'ADDRESS', 'SIGN_IN', 'COSTLY'].map(name => [
+    `RATE_LIMIT_${name}`,
+    1e9,
+  ]),
+);
 
 // The real handlers on an in-memory database. Pass `dataDir` for one on disk.
 // `env` holds settings as an operator gives them; `logStream` takes the log.
 export async function createTestApi(options = {}) {
   const {clock, env, dataDir, logStream, ...overrides} = options;
-  const folder =
-    dataDir ?? (await fs.mkdtemp(path.join(os.tmpdir(), 'pegboard-')));
+  const folder = dataDir ?? tempFolder();
   const config = {
     ...readConfig({DATA_DIR: folder, ...env}, 'test'),
     ...(!dataDir && {databaseFile: ':memory:'}),
@@ -70,14 +57,13 @@ export async function createTestApi(options = {}) {
     lastCode: email =>
       printed.findLast(line => line.includes(` ${email}: `))?.slice(-6),
     signedOut: callerFor(app),
-    signUp: (displayName, fields) => signUp(app, displayName, fields),
+    signUp: async (name, fields) =>
+      callerFor(
+        app,
+        await addUser(app.context, name, {id: newId(), ...fields}),
+      ),
     listen: (port = 0) => app.listen({host: '127.0.0.1', port}),
-    async close() {
-      await app.close();
-      if (!dataDir) {
-        await fs.rm(folder, {recursive: true});
-      }
-    },
+    close: () => app.close(),
   };
 }
 
@@ -104,4 +90,10 @@ export async function ok(answer) {
   const {status, body} = await answer;
   assert.ok(status < 300, `${status} ${JSON.stringify(body)}`);
   return body;
+}
+
+// The body of an answer that must be this refusal.
+export async function refused(answer, status, code) {
+  assert.deepEqual(verdictOf(await answer), [status, code]);
+  return (await answer).body;
 }

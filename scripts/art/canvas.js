@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import {INK} from './palette.js';
 
-export const CELLS = 32;
+const CELLS = 32;
 
 // A shape is a test of a cell. It gets the cell's x and y, and its distances
 // `along` and `across` the diagonal that rises to the right.
@@ -55,7 +55,7 @@ const beside = (x, y) => [
 ];
 
 // The cells that touch a shape from outside.
-export const rim = shape => cell =>
+const rim = shape => cell =>
   !shape(cell) && beside(cell.x, cell.y).some(place => shape(cellAt(...place)));
 
 // A layer is [shape, colour or material]. This one adds a dark outline.

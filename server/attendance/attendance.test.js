@@ -2,9 +2,10 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {DAY_MS} from '../../rules/time.js';
 import {apiFor, verdictOf} from '../../testing/api.js';
+import {boardOf} from '../../testing/games.js';
 import {NIGHT, sceneOptions, setScene} from '../../testing/guards/scene.js';
 import {addClub, addSession, insert} from '../../testing/sync/rows.js';
-import {systemClock} from '../clock.js';
+import {settableClock} from '../demo/settableClock.js';
 
 const RECEIPT = {receipt: 'local-test-pro'};
 const JANUARY = 'from=2027-01-01&to=2027-01-31';
@@ -62,11 +63,7 @@ test("a host's own report holds only their sessions with no club", async t => {
   const {api, users, venueId} = await setScene(await apiFor(t, sceneOptions()));
   const {host, otherHost} = users;
   const {body: own} = await host.post('/sessions', {...NIGHT, venueId});
-  await api.context.boards.submit(
-    own.id,
-    {type: 'checkIn', payload: {}},
-    {userId: host.id},
-  );
+  await boardOf(api.context, own.id, host).send('checkIn');
   const nights = async user =>
     (await user.get(`/me/attendance?${JANUARY}`)).body.nights;
   assert.deepEqual(
@@ -109,8 +106,7 @@ test('a backwards, impossible or ambiguous range is refused', async t => {
 });
 
 test('a free host gets no data until they buy Pro, and none once it has run out', async t => {
-  let now = Date.parse('2027-01-01T00:00:00Z');
-  const clock = {...systemClock, now: () => now};
+  const clock = settableClock(Date.parse('2027-01-01T00:00:00Z'));
   const {host, report, attend} = await setUp(t, {clock}, 'free');
   await attend('one-night', '2027-01-05T19:00:00Z', '2027-01-05');
   const refused = await report();
@@ -125,7 +121,7 @@ test('a free host gets no data until they buy Pro, and none once it has run out'
     ['pro', '2028-01-01T00:00:00.000Z'],
   );
   for (const expected of [200, 200, 403]) {
-    now += 122 * DAY_MS;
+    clock.skip(122 * DAY_MS);
     assert.equal((await report()).status, expected);
   }
   assert.equal((await host.get('/me')).body.plan, 'free');

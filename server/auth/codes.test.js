@@ -3,7 +3,7 @@ import {test} from 'node:test';
 import {DAY_MS, MINUTE_MS} from '../../rules/time.js';
 import {apiFor, signInByCode, verdictOf} from '../../testing/api.js';
 import {createFakeClock} from '../../testing/sync/fakeClock.js';
-import {systemClock} from '../clock.js';
+import {settableClock} from '../demo/settableClock.js';
 
 const EMAIL = 'ana@example.test';
 
@@ -147,15 +147,15 @@ test('tokens are stored hashed, and signing out ends only that one', async t => 
 });
 
 test('a token ends after 180 days without use', async t => {
-  let now = Date.now();
-  const api = await apiFor(t, {clock: {...systemClock, now: () => now}});
+  const clock = settableClock(Date.now());
+  const api = await apiFor(t, {clock});
   const ana = await signInByCode(api, EMAIL);
   for (const [days, status] of [
     [179, 200],
     [179, 200],
     [180, 401],
   ]) {
-    now += days * DAY_MS;
+    clock.skip(days * DAY_MS);
     assert.equal((await ana.get('/me')).status, status);
   }
 });

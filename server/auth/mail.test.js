@@ -33,7 +33,7 @@ async function setUp(t, {env, ...options} = {}) {
   await once(smtp.listen(0, '127.0.0.1'), 'listening');
   t.after(() => smtp.close());
   const {port} = smtp.server.address();
-  const SMTP_URL = `smtp://club%40example.test:p%40ss%2Fword@127.0.0.1:${port}`;
+  const SMTP_URL = `smtp://club%2Bmail%40example.test:p%40ss%2Fword@127.0.0.1:${port}`;
   const api = await apiFor(t, {env: {SMTP_URL, ...env}, ...options});
   const request = (email, headers) =>
     api.signedOut.post('/auth/otp/request', {email}, headers);
@@ -45,7 +45,10 @@ test('with a mail server the code is mailed and never printed', async t => {
   const email = 'ana+club@example.test';
   await request(email);
   const [{from, to, source}] = mailbox.messages;
-  assert.deepEqual([from, to, api.printed], ['club@example.test', [email], []]);
+  assert.deepEqual(
+    [from, to, api.printed],
+    ['club+mail@example.test', [email], []],
+  );
   const [, code] = /Your Pegboard code is (\d{6})/.exec(source);
   const answer = await api.signedOut.post('/auth/otp/verify', {email, code});
   assert.equal(answer.status, 200);

@@ -6,6 +6,7 @@ import {apiFor, callerFor, createTestApi} from '../../testing/api.js';
 import {setScene, sceneOptions} from '../../testing/guards/scene.js';
 import {runPegboard, startPegboard} from '../../testing/pegboard.js';
 import {uploadPhoto} from '../../testing/photo.js';
+import {G62_ROW} from '../../testing/postalRow.js';
 import {nextEvent, plainSocket} from '../../testing/sync/sockets.js';
 import {tempFolder} from '../../testing/tempFolder.js';
 
@@ -126,10 +127,7 @@ test('reports and postcodes work beside a running server', async t => {
   );
 
   const file = path.join(dataDir, 'GB.txt');
-  fs.writeFileSync(
-    file,
-    'GB\tG62\tMilngavie\tScotland\tSCT\t\t\t\t\t55.94\t-4.32\t4\n',
-  );
+  fs.writeFileSync(file, G62_ROW);
   assert.match(
     (await run(t, dataDir, ['postcodes', file])).output,
     /^Loaded 1 .*GB/,

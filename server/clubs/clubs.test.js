@@ -1,15 +1,13 @@
 import assert from 'node:assert/strict';
 import test from 'node:test';
-import {ok} from '../../testing/api.js';
+import {ok, refused} from '../../testing/api.js';
 import {
   LONDON,
+  TONIGHT,
   openTown,
-  refused,
   startGame,
 } from '../../testing/discovery/town.js';
 import {stopHosting} from '../sessions/stopHosting.js';
-
-const TONIGHT = {date: '2027-03-01', start: '09:00', end: '11:00'};
 
 async function withClub(t) {
   const town = await openTown(t);

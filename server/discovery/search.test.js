@@ -2,13 +2,12 @@ import assert from 'node:assert/strict';
 import test from 'node:test';
 import {WEEKDAYS} from '../../rules/vocabulary.js';
 import {HOUR_MS} from '../../rules/time.js';
-import {ok} from '../../testing/api.js';
+import {ok, refused} from '../../testing/api.js';
 import {
   LONDON,
   kmNorth,
   openTown,
   queryOf,
-  refused,
 } from '../../testing/discovery/town.js';
 
 const ids = ({sessions}) => sessions.map(card => card.id);

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import {setImmediate as settled} from 'node:timers/promises';
 import test from 'node:test';
-import {ok} from '../../testing/api.js';
-import {openTown, refused} from '../../testing/discovery/town.js';
+import {ok, refused} from '../../testing/api.js';
+import {openTown} from '../../testing/discovery/town.js';
 
 const targets = notices =>
   notices.map(({targetType, targetId}) => [targetType, targetId]);
@@ -87,5 +87,21 @@ test('a club that reopens tells its followers, and those of the sessions it had 
   await ok(host.patch(`/clubs/${clubId}`, {accepting: true}));
   for (const user of [fan, player]) {
     assert.deepEqual(targets(await noticesOf(user)), [['club', clubId]]);
+  }
+});
+
+test('no notice leads to a club or session that has been deleted', async t => {
+  const {addClub, addSession, host, player, noticesOf} = await openTown(t);
+  const urls = [
+    `/clubs/${(await addClub()).id}`,
+    `/sessions/${(await addSession()).id}`,
+  ];
+  for (const url of urls) {
+    await ok(player.post(`${url}/follow`));
+    await ok(host.patch(url, {accepting: false}));
+    await ok(host.patch(url, {accepting: true}));
+    assert.equal((await noticesOf(player)).length, 1);
+    await ok(host.delete(url));
+    assert.deepEqual(await noticesOf(player), []);
   }
 });

@@ -4,9 +4,7 @@ import {test} from 'node:test';
 import sharp from 'sharp';
 import {MAX_PHOTO_BYTES} from '../../rules/input/accounts.js';
 import {apiFor, verdictOf} from '../../testing/api.js';
-
-const picture = (width = 40, height = 30, background = 'green') =>
-  sharp({create: {width, height, channels: 4, background}});
+import {picture} from '../../testing/photo.js';
 
 async function setUp(t) {
   const api = await apiFor(t);

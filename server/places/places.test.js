@@ -3,38 +3,34 @@ import fs from 'node:fs/promises';
 import path from 'node:path';
 import test from 'node:test';
 import {distanceKm} from '../../rules/geo.js';
-import {ok} from '../../testing/api.js';
+import {ok, refused} from '../../testing/api.js';
 import {
   LONDON,
   kmNorth,
   openTown,
   queryOf,
-  refused,
 } from '../../testing/discovery/town.js';
+import {G62_ROW, MILNGAVIE, postalRow} from '../../testing/postalRow.js';
 import {tempFolder} from '../../testing/tempFolder.js';
 import {importPostcodes} from './importPostcodes.js';
 
 const CURRIE = {lat: 55.9, lon: -3.31};
 const THORNHILL = {lat: 55.24, lon: -3.77};
-const MILNGAVIE = {lat: 55.94, lon: -4.32};
 const KEITH = {lat: 57.54, lon: -2.95};
 const WAPPING = {lat: 51.5, lon: -0.06};
 const BERLIN = {lat: 52.53, lon: 13.38};
 const MANHATTAN = {lat: 40.75, lon: -74};
 const TORONTO = {lat: 43.65, lon: -79.38};
 
-const row = (country, code, name, {lat, lon}) =>
-  [country, code, name, 'Region', '', '', '', '', '', lat, lon, ''].join('\t');
-
 const EXPORT = [
-  row('GB', 'EH1', 'Edinburgh', {lat: 55.95, lon: -3.19}),
-  row('GB', 'EH14', 'Currie', CURRIE),
-  row('GB', 'DG3', 'Auchenbrack', THORNHILL),
-  row('GB', 'G62', 'Milngavie', MILNGAVIE),
-  row('GB', 'AB55', 'Keith', KEITH),
-  row('GB', 'E1W', 'Wapping', WAPPING),
-  row('DE', '10115', 'Berlin', BERLIN),
-  row('PT', '7000-001', 'Évora', {lat: 38.57, lon: -7.91}),
+  postalRow('GB', 'EH1', 'Edinburgh', {lat: 55.95, lon: -3.19}),
+  postalRow('GB', 'EH14', 'Currie', CURRIE),
+  postalRow('GB', 'DG3', 'Auchenbrack', THORNHILL),
+  G62_ROW,
+  postalRow('GB', 'AB55', 'Keith', KEITH),
+  postalRow('GB', 'E1W', 'Wapping', WAPPING),
+  postalRow('DE', '10115', 'Berlin', BERLIN),
+  postalRow('PT', '7000-001', 'Évora', {lat: 38.57, lon: -7.91}),
 ];
 
 async function withPlaces(t) {
@@ -182,11 +178,11 @@ test('a bad export names its line, and none of it is stored', async t => {
   const many = Array(1500).fill(EXPORT[1]);
   const cases = [
     [
-      [...many, row('GB', 'X1', 'Far', {lat: 95, lon: 0})].join('\n'),
+      [...many, postalRow('GB', 'X1', 'Far', {lat: 95, lon: 0})].join('\n'),
       /Line 1501: latitude can be at most 90/,
     ],
     [
-      [EXPORT[1], row('GB', 'X1', 'Lost', {lat: '', lon: ''})].join('\n'),
+      [EXPORT[1], postalRow('GB', 'X1', 'Lost', {lat: '', lon: ''})].join('\n'),
       /Line 2: latitude/,
     ],
     [EXPORT.join('\n').replaceAll('\t', ','), /Line 1: .*Tabs/],

@@ -1,12 +1,7 @@
 import assert from 'node:assert/strict';
 import test from 'node:test';
-import {ok} from '../../testing/api.js';
-import {
-  LONDON,
-  openTown,
-  refused,
-  startGame,
-} from '../../testing/discovery/town.js';
+import {ok, refused} from '../../testing/api.js';
+import {LONDON, openTown, startGame} from '../../testing/discovery/town.js';
 import {tempFolder} from '../../testing/tempFolder.js';
 
 async function weekly(t, fields) {

@@ -1,10 +1,9 @@
 import assert from 'node:assert/strict';
 import test from 'node:test';
 import {HOUR_MS} from '../../rules/time.js';
-import {ok} from '../../testing/api.js';
-import {openTown, refused, startGame} from '../../testing/discovery/town.js';
-
-const TONIGHT = {date: '2027-03-01', start: '09:00', end: '11:00'};
+import {ok, refused} from '../../testing/api.js';
+import {TONIGHT, openTown, startGame} from '../../testing/discovery/town.js';
+import {boardOf, lineup} from '../../testing/games.js';
 
 test('a session made from instants answers on the venue’s clock, with a board', async t => {
   const {addVenue, addSession, player} = await openTown(t);
@@ -216,8 +215,7 @@ test('an edit reaches the board, and one that it refuses changes nothing', async
   for (const attendanceId of ids) {
     await send('addGuest', {attendanceId, name: attendanceId});
   }
-  const sides = {sideA: ids.slice(0, 2), sideB: ids.slice(2)};
-  await send('startGame', {gameId: 'second-game', courtNumber: 2, ...sides});
+  await send('startGame', lineup('second-game', 2, ids));
   assert.equal(
     (await host.patch(url, {courtCount: 1, capacity: 30})).status,
     409,
@@ -256,7 +254,8 @@ test('a night with results is deleted only once that is confirmed', async t => {
 test('a night with a board device may hold unsent results, so it asks too', async t => {
   const {api, addSession, host} = await openTown(t);
   const {id} = await addSession(TONIGHT);
-  const op = {type: 'assignBoard', payload: {deviceId: 'hall-tablet'}};
-  await api.context.boards.submit(id, op, {userId: host.id});
+  await boardOf(api.context, id, host).send('assignBoard', {
+    deviceId: 'hall-tablet',
+  });
   await refused(host.delete(`/sessions/${id}`), 409, 'session_has_results');
 });

@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {DAY_MS} from '../../rules/time.js';
 import {apiFor} from '../../testing/api.js';
+import {WIN_FOR_A} from '../../testing/games.js';
 import {
-  guest,
-  lineup,
+  playersGame,
   sceneOptions,
   setScene,
 } from '../../testing/guards/scene.js';
@@ -16,14 +16,9 @@ test('stats follow a result, its correction and its voiding', async t => {
   );
   const stats = async () =>
     (await users.onlooker.get(`/users/${users.player.id}/stats`)).body;
-  const game = lineup('game-of-player', 2, [
-    users.player.id,
-    guest(0),
-    guest(1),
-    guest(2),
-  ]);
+  const game = playersGame({users});
   await send('startGame', game);
-  await send('finishGame', {...game, winner: 'A', scoreA: 21, scoreB: 17});
+  await send('finishGame', {...game, ...WIN_FOR_A});
   assert.deepEqual((await stats()).sessions, [
     {
       sessionId,

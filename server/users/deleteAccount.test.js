@@ -9,13 +9,8 @@ import {
   signInByCode,
   verdictOf,
 } from '../../testing/api.js';
-import {
-  lineup,
-  guest,
-  NIGHT,
-  sceneOptions,
-  setScene,
-} from '../../testing/guards/scene.js';
+import {boardOf, guestId, lineup} from '../../testing/games.js';
+import {NIGHT, sceneOptions, setScene} from '../../testing/guards/scene.js';
 import {uploadPhoto} from '../../testing/photo.js';
 import {tempFolder} from '../../testing/tempFolder.js';
 import {oweScrub} from '../db/scrub.js';
@@ -67,12 +62,12 @@ async function busyPlayer(t) {
   const game = lineup('game-of-zed', 2, [
     zed.id,
     users.player.id,
-    guest(0),
-    guest(1),
+    guestId(0),
+    guestId(1),
   ]);
   await send('startGame', game);
   await assert.rejects(
-    send('pairUp', {attendanceId: zed.id, partnerId: guest(2)}),
+    send('pairUp', {attendanceId: zed.id, partnerId: guestId(2)}),
   );
   await send('finishGame', {...game, winner: 'A', scoreA: 21, scoreB: 5});
   await send('leave', {attendanceId: zed.id}, zed);
@@ -110,13 +105,10 @@ test('nor does the board of a night that they never came to', async t => {
   const missed = await ok(
     users.host.post('/sessions', {...NIGHT, clubId, venueId}),
   );
-  await api.context.boards.submit(
-    missed.id,
-    {type: 'checkIn', payload: {}},
-    {userId: users.host.id},
-  );
+  const {send} = boardOf(api.context, missed.id, users.host);
+  await send('checkIn');
   await zed.delete('/me');
-  await api.context.boards.submit(missed.id, {type: 'endSession', payload: {}});
+  await send('endSession');
   assert.deepEqual(filesWithTraces(dataDir), []);
 });
 

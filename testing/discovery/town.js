@@ -1,6 +1,6 @@
-import assert from 'node:assert/strict';
 import {DAY_MS, HOUR_MS} from '../../rules/time.js';
 import {createTestApi, ok} from '../api.js';
+import {WIN_FOR_A, boardOf, lineup} from '../games.js';
 import {SETTINGS} from '../sessionSettings.js';
 import {createFakeClock} from '../sync/fakeClock.js';
 
@@ -9,6 +9,9 @@ export const LONDON = {lat: 51.5074, lon: -0.1278};
 // A Monday morning, four weeks before British clocks go forward.
 const NOW = '2027-03-01T09:00:00Z';
 
+// A session that is on at that moment.
+export const TONIGHT = {date: '2027-03-01', start: '09:00', end: '11:00'};
+
 export const kmNorth = (km, {lat, lon} = LONDON) => ({
   lat: lat + km / 111.195,
   lon,
@@ -16,12 +19,6 @@ export const kmNorth = (km, {lat, lon} = LONDON) => ({
 
 export const queryOf = (...parts) =>
   `?${new URLSearchParams(Object.assign({}, ...parts))}`;
-
-export async function refused(answer, status, code) {
-  const {status: actual, body} = await answer;
-  assert.deepEqual([actual, body.code], [status, code]);
-  return body;
-}
 
 // A server with a host, a player and a hall in London. It closes with the test `t`.
 export async function openTown(t, {now = NOW, ...options} = {}) {
@@ -73,27 +70,16 @@ export async function openTown(t, {now = NOW, ...options} = {}) {
 
 // Checks in four guests and starts a game on court 1; `finish` scores it.
 export async function startGame({api}, session) {
-  const send = (type, payload) =>
-    api.context.boards.submit(
-      session.id,
-      {type, payload},
-      {userId: session.hostId},
-    );
+  const {send} = boardOf(api.context, session.id, {id: session.hostId});
   const names = ['Ana', 'Ben', 'Cy', 'Di'];
   const ids = names.map(name => `guest-id-${name}`);
   for (const [index, name] of names.entries()) {
     await send('addGuest', {attendanceId: ids[index], name});
   }
-  const game = {
-    gameId: 'first-game',
-    courtNumber: 1,
-    sideA: ids.slice(0, 2),
-    sideB: ids.slice(2),
-  };
+  const game = lineup('first-game', 1, ids);
   await send('startGame', game);
   return {
     send,
-    finish: () =>
-      send('finishGame', {...game, winner: 'A', scoreA: 21, scoreB: 17}),
+    finish: () => send('finishGame', {...game, ...WIN_FOR_A}),
   };
 }

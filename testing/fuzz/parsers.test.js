@@ -3,7 +3,6 @@ import fs from 'node:fs';
 import path from 'node:path';
 import {test} from 'node:test';
 import fc from 'fast-check';
-import sharp from 'sharp';
 import {parseNameList} from '../../rules/index.js';
 import {parseInput} from '../../rules/input/parse.js';
 import {Refusal} from '../../rules/refusals/index.js';
@@ -12,6 +11,8 @@ import {readConfig} from '../../server/config.js';
 import {cleanPhoto} from '../../server/photos/cleanPhoto.js';
 import {importPostcodes} from '../../server/places/importPostcodes.js';
 import {apiFor} from '../api.js';
+import {picture} from '../photo.js';
+import {G62_ROW} from '../postalRow.js';
 import {tempFolder} from '../tempFolder.js';
 import {asText, junk, RUNS, samples} from './mangle.js';
 
@@ -124,7 +125,7 @@ test('settings', () => {
 test('a damaged postal export', async t => {
   const {context} = await apiFor(t);
   const file = path.join(tempFolder(), 'GB.txt');
-  const row = 'GB\tG62\tMilngavie\tScotland\tSCT\t\t\t\t\t55.94\t-4.32\t4\n';
+  const row = `${G62_ROW}\n`;
   await readsOrRefuses(damaged(Buffer.from(row.repeat(3))), bytes => {
     fs.writeFileSync(file, bytes);
     return importPostcodes(context, file);
@@ -132,11 +133,8 @@ test('a damaged postal export', async t => {
 });
 
 test('a damaged photo', async () => {
-  const picture = sharp({
-    create: {width: 8, height: 8, channels: 3, background: 'red'},
-  });
   for (const format of ['jpeg', 'png', 'webp']) {
-    const bytes = await picture.clone().toFormat(format).toBuffer();
+    const bytes = await picture(8, 8).toFormat(format).toBuffer();
     await readsOrRefuses(damaged(bytes), cleanPhoto, RUNS);
   }
 });

@@ -1,11 +1,5 @@
+import {NO_LIMITS} from '../api.js';
 import {copyScene} from '../guards/scene.js';
-
-const NO_LIMITS = Object.fromEntries(
-  ['ACCOUNT', 'ADDRESS', 'SIGN_IN', 'COSTLY'].map(name => [
-    `RATE_LIMIT_${name}`,
-    1e9,
-  ]),
-);
 
 // The club night, with `faults`: every error that the server has logged.
 export async function sceneToFuzz(t) {

@@ -1,5 +1,6 @@
+import {HALL} from '../sync/rows.js';
 import {HOST, SIGNED_IN} from './roles.js';
-import {HALL, NIGHT} from './scene.js';
+import {NIGHT} from './scene.js';
 
 const NEAR = {query: {...HALL, km: 20}};
 

@@ -2,12 +2,13 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {payloadSchemas} from '../../rules/input/ops.js';
 import {REFUSALS} from '../../rules/refusals/index.js';
+import {BOARD_DEVICE} from '../sync/rows.js';
 import {opOf} from '../sync/sockets.js';
 import {listRoutes} from './listRoutes.js';
 import {OP_TABLE} from './opTable.js';
 import {ANYONE, joinBoard, standIn, STRANGERS} from './roles.js';
 import {call, requestFor, ROUTE_TABLE} from './routeTable.js';
-import {BOARD_DEVICE, copyScene} from './scene.js';
+import {copyScene} from './scene.js';
 
 const namesIn = table => [...new Set(table.map(([name]) => name))].sort();
 

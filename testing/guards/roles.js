@@ -1,5 +1,5 @@
+import {BOARD_DEVICE} from '../sync/rows.js';
 import {nextEvent, plainSocket} from '../sync/sockets.js';
-import {BOARD_DEVICE} from './scene.js';
 
 export const HOST = ['board', 'host'];
 export const STRANGERS = ['onlooker', 'otherHost'];

@@ -1,22 +1,17 @@
 import assert from 'node:assert/strict';
 import {callerFor, createTestApi, ok} from '../api.js';
+import {WIN_FOR_A, boardOf, guest, guestId, lineup} from '../games.js';
 import {SETTINGS} from '../sessionSettings.js';
 import {createFakeClock} from '../sync/fakeClock.js';
 import {EVENING} from '../sync/hall.js';
+import {BOARD_DEVICE, HALL} from '../sync/rows.js';
 
-export const BOARD_DEVICE = 'device-tablet';
-export const HALL = {lat: 55.95, lon: -3.19};
-export const guest = number => `guest-00${number}`;
+export const FINISHED = lineup('game-finished', 1, [0, 1, 2, 3].map(guestId));
+export const PLAYING = lineup('game-playing', 1, [4, 5, 6, 7].map(guestId));
 
-export const lineup = (gameId, courtNumber, [a1, a2, b1, b2]) => ({
-  gameId,
-  courtNumber,
-  sideA: [a1, a2],
-  sideB: [b1, b2],
-});
-
-export const FINISHED = lineup('game-finished', 1, [0, 1, 2, 3].map(guest));
-export const PLAYING = lineup('game-playing', 1, [4, 5, 6, 7].map(guest));
+// The game that `player` would pick.
+export const playersGame = ({users}) =>
+  lineup('game-of-player', 2, [users.player.id, ...[0, 1, 2].map(guestId)]);
 
 export const NIGHT = {
   ...SETTINGS,
@@ -54,18 +49,11 @@ async function addClubs({host, otherHost, deputy, member}) {
   return {venueId, clubId, otherClubId, sessionId, checkInCode};
 }
 
-// `send` applies an op as the host; `board` reads the host's view.
-function withBoard(api, facts) {
-  const {boards} = api.context;
-  const {sessionId, users} = facts;
-  return {
-    ...facts,
-    api,
-    board: () => boards.view(sessionId, {userId: users.host.id}),
-    send: (type, payload, user = users.host) =>
-      boards.submit(sessionId, {type, payload}, {userId: user.id}),
-  };
-}
+const withBoard = (api, facts) => ({
+  ...facts,
+  api,
+  ...boardOf(api.context, facts.sessionId, facts.users.host),
+});
 
 // A club's night in progress, made through the API: one game finished and
 // disputed, one playing, and `player` to pick with four guests behind.
@@ -73,25 +61,12 @@ export async function setScene(api) {
   const users = await addPeople(api);
   const scene = withBoard(api, {users, ...(await addClubs(users))});
   for (let number = 0; number < 8; number++) {
-    await scene.send('addGuest', {
-      attendanceId: guest(number),
-      name: `Guest ${number}`,
-    });
+    await scene.send('addGuest', guest(number));
   }
   await scene.send('checkIn', {code: scene.checkInCode}, users.player);
   await scene.send('startGame', FINISHED);
-  await scene.send('finishGame', {
-    ...FINISHED,
-    winner: 'A',
-    scoreA: 21,
-    scoreB: 9,
-  });
-  await scene.send('finishGame', {
-    ...FINISHED,
-    winner: 'B',
-    scoreA: 9,
-    scoreB: 21,
-  });
+  await scene.send('finishGame', {...FINISHED, ...WIN_FOR_A});
+  await scene.send('finishGame', {...FINISHED, winner: 'B'});
   await scene.send('startGame', PLAYING);
   assert.equal((await scene.board()).turn.pickerId, users.player.id);
   return scene;

@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {guestId} from '../games.js';
 import {nextEvent, opOf} from '../sync/sockets.js';
 import {joinBoard} from './roles.js';
 import {ok} from '../api.js';
-import {copyScene, guest} from './scene.js';
+import {copyScene} from './scene.js';
 
 async function setUp(t, role) {
   const scene = await copyScene();
@@ -31,7 +32,7 @@ for (const [right, listOf] of Object.entries(RIGHTS)) {
     const setTier = () =>
       socket.emitWithAck(
         'op',
-        opOf('setTier', {attendanceId: guest(0), tier: 2}),
+        opOf('setTier', {attendanceId: guestId(0), tier: 2}),
       );
 
     await ok(users.host.put(url));
@@ -39,7 +40,7 @@ for (const [right, listOf] of Object.entries(RIGHTS)) {
     assert.match(JSON.stringify(heard.splice(0)), /"tier"/);
 
     await ok(users.host.delete(url));
-    await scene.send('setTier', {attendanceId: guest(1), tier: 4});
+    await scene.send('setTier', {attendanceId: guestId(1), tier: 4});
     assert.equal((await setTier()).code, 'forbidden');
     const [lastState] = heard
       .filter(([event]) => event === 'board:state')

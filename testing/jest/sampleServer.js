@@ -1,14 +1,11 @@
 // A process of its own, as Jest cannot load the server: serves the demo's
 // samples, and tells its parent where and as whom to look.
-import fs from 'node:fs/promises';
-import os from 'node:os';
-import path from 'node:path';
 import {readConfig} from '../../server/config.js';
 import {seedDemo} from '../../server/demo/index.js';
 import {createTestApi, signInByCode} from '../api.js';
+import {tempFolder} from '../tempFolder.js';
 
-const folder = await fs.mkdtemp(path.join(os.tmpdir(), 'pegboard-samples-'));
-const config = readConfig({DATA_DIR: folder}, 'demo');
+const config = readConfig({DATA_DIR: tempFolder()}, 'demo');
 await seedDemo(config);
 const api = await createTestApi({dataDir: config.dataDir});
 
@@ -33,8 +30,5 @@ const tonight = await api.context.db
   .where('state', '=', 'live')
   .executeTakeFirstOrThrow();
 
-process.once('disconnect', async () => {
-  await api.close();
-  await fs.rm(folder, {recursive: true});
-});
+process.once('disconnect', api.close);
 process.send({url: await api.listen(), accounts, ...tonight});

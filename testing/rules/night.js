@@ -7,6 +7,7 @@ import {
   gameOnCourt,
   nextDeadline,
 } from '../../rules/index.js';
+import {MINUTE_MS} from '../../rules/time.js';
 
 export const HOST = {role: 'host', userId: 'the-host'};
 export const BOARD = {role: 'board', userId: 'the-host'};
@@ -35,7 +36,7 @@ export function sidesOf(text) {
 export const textOf = ({sideA, sideB}) =>
   `${lettersOf(sideA)} ${lettersOf(sideB)}`;
 
-export function deepFreeze(value) {
+function deepFreeze(value) {
   if (typeof value === 'object' && value !== null && !Object.isFrozen(value)) {
     Object.values(Object.freeze(value)).forEach(deepFreeze);
   }
@@ -113,7 +114,7 @@ export function createNight({
       ),
     play(sides, result) {
       const gameId = night.start(sides);
-      night.wait(15 * 60000);
+      night.wait(15 * MINUTE_MS);
       night.finish(1, result);
       return gameId;
     },

@@ -1,5 +1,5 @@
+import {guest} from '../games.js';
 import {openHall} from '../sync/hall.js';
-import {insert} from '../sync/rows.js';
 import {checkNight} from './checks.js';
 import {MISHAPS} from './mishaps.js';
 import {ORGANISER, PLAYER} from './people.js';
@@ -15,11 +15,7 @@ async function setUp(random) {
     format: random.pick(['doubles', 'doubles', 'singles', 'mixed']),
     courtCount: 3,
   });
-  const deputy = await hall.addUser('Deputy');
-  await insert(hall.context.db, 'deputies', {
-    sessionId: hall.sessionId,
-    userId: deputy.id,
-  });
+  const deputy = await hall.addDeputy();
   const users = [];
   for (let count = 0; count < PHONES; count++) {
     users.push(
@@ -34,8 +30,7 @@ async function setUp(random) {
   }
   for (let count = 0; count < 6; count++) {
     await hall.submit('addGuest', {
-      attendanceId: `guest-000${count}`,
-      name: `Guest ${count}`,
+      ...guest(count),
       gender: count % 2 ? 'female' : 'male',
     });
   }

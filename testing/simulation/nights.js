@@ -1,16 +1,18 @@
 import {playNight} from './night.js';
 
+export function addCounts(totals, counts) {
+  for (const [name, count] of Object.entries(counts)) {
+    totals[name] = (totals[name] ?? 0) + count;
+  }
+}
+
 // Plays these seeds. Answers with the summed counts and each failure's message.
 export async function playNights(seeds, sabotage) {
   const totals = {};
   const failures = [];
   for (const seed of seeds) {
     try {
-      for (const [name, count] of Object.entries(
-        await playNight(seed, sabotage),
-      )) {
-        totals[name] = (totals[name] ?? 0) + count;
-      }
+      addCounts(totals, await playNight(seed, sabotage));
     } catch (error) {
       failures.push(error.message);
     }

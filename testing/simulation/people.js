@@ -1,3 +1,4 @@
+import {playingGames} from '../../rules/board/games.js';
 import {
   currentGameOf,
   finishPayload,
@@ -10,8 +11,6 @@ import {CODE} from '../sync/rows.js';
 
 // What people do, going only by what their own device shows. Each deed takes
 // {board, me, users, random, newId} and answers [type, payload, options] or nothing.
-
-const playing = board => board.games.filter(game => game.state === 'playing');
 
 function finish(game, random) {
   const winner = random.pick(['A', 'B']);
@@ -37,7 +36,7 @@ const BEHIND_THE_PIN = {unlocked: true};
 // [weight, deed]
 export const ORGANISER = [
   [22, start],
-  [26, ({board, random}) => finish(random.pick(playing(board)), random)],
+  [26, ({board, random}) => finish(random.pick(playingGames(board)), random)],
   [5, ({newId}) => ['addGuest', {attendanceId: newId(), name: 'Sam Lee'}]],
   [4, ({users, random}) => ['checkIn', {attendanceId: random.pick(users).id}]],
   [1, aboutSomeone('away')],
@@ -48,7 +47,7 @@ export const ORGANISER = [
   [
     2,
     ({board, random}) => {
-      const game = random.pick(playing(board));
+      const game = random.pick(playingGames(board));
       const reason = random.pick(['neverStarted', 'noResult']);
       return game && ['freeCourt', {gameId: game.id, reason}];
     },
@@ -57,7 +56,7 @@ export const ORGANISER = [
     2,
     ({board, random}) => {
       const [game, inId] = [
-        random.pick(playing(board)),
+        random.pick(playingGames(board)),
         random.pick(board.queue),
       ];
       return (

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {DAY_MS, HOUR_MS, MINUTE_MS} from '../../rules/time.js';
 import {
   finishOn,
   goOffline,
@@ -9,9 +10,7 @@ import {
   startOn,
 } from './night.js';
 
-const MINUTE = 60_000;
-const HOUR = 60 * MINUTE;
-const YEAR = 365 * 24 * HOUR;
+const YEAR_MS = 365 * DAY_MS;
 
 const timesOf = ({games}) =>
   games.flatMap(game => [game.startedAt, game.endedAt]).map(Date.parse);
@@ -22,16 +21,16 @@ test('a clock that is reset before the first op still gives a time from tonight'
   const tablet = await hall.tablet();
   await goOffline(hall, tablet);
   tablet.kill();
-  tablet.skew = -3 * HOUR;
+  tablet.skew = -3 * HOUR_MS;
   startOn(tablet.open());
   assert.ok(Date.parse(tablet.board().games[0].startedAt) >= heardAt);
 });
 
 for (const [name, skew] of Object.entries({
-  'three hours slow': -3 * HOUR,
-  'three hours fast': 3 * HOUR,
-  'in 1970': -57 * YEAR,
-  'ten years fast': 10 * YEAR,
+  'three hours slow': -3 * HOUR_MS,
+  'three hours fast': 3 * HOUR_MS,
+  'in 1970': -57 * YEAR_MS,
+  'ten years fast': 10 * YEAR_MS,
 })) {
   test(`a tablet whose clock is ${name} stores true times`, async t => {
     const hall = await hallFor(t);
@@ -39,13 +38,13 @@ for (const [name, skew] of Object.entries({
     await goOffline(hall, tablet);
     const startedAt = hall.clock.now();
     startOn(tablet.restart());
-    await hall.wait(12 * MINUTE);
+    await hall.wait(12 * MINUTE_MS);
     finishOn(tablet);
-    await hall.wait(30 * MINUTE);
+    await hall.wait(30 * MINUTE_MS);
     await goOnline(hall, tablet);
     assert.deepEqual(timesOf(await hall.board()), [
       startedAt,
-      startedAt + 12 * MINUTE,
+      startedAt + 12 * MINUTE_MS,
     ]);
   });
 
@@ -66,9 +65,9 @@ for (const [name, skew] of Object.entries({
     await goOffline(hall, tablet);
     playOn(tablet);
     tablet.skew = skew;
-    await hall.wait(MINUTE);
+    await hall.wait(MINUTE_MS);
     startOn(tablet.restart());
-    await hall.wait(12 * MINUTE);
+    await hall.wait(12 * MINUTE_MS);
     finishOn(tablet);
     await goOnline(hall, tablet);
     const times = timesOf(await hall.board());
@@ -77,6 +76,6 @@ for (const [name, skew] of Object.entries({
       all,
       [...all].sort((a, b) => a - b),
     );
-    assert.equal(times[3] - times[2], 12 * MINUTE);
+    assert.equal(times[3] - times[2], 12 * MINUTE_MS);
   });
 }

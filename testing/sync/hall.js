@@ -1,9 +1,10 @@
 import {createBoards} from '../../server/board/index.js';
 import {openDatabase} from '../../server/db/open.js';
 import {createEmitter} from '../emitter.js';
+import {boardOf} from '../games.js';
 import {createDevice} from './device.js';
 import {createFakeClock} from './fakeClock.js';
-import {addClub, addSession, addUser} from './rows.js';
+import {BOARD_DEVICE, addClub, addSession, addUser, insert} from './rows.js';
 
 export const EVENING = Date.parse('2027-01-12T19:00:00Z');
 
@@ -43,11 +44,15 @@ export async function openHall(session) {
     addUser: (name, fields) => addUser(context, name, fields),
     rows: table => context.db.selectFrom(table).selectAll().execute(),
 
-    board: (user = host, deviceId = undefined) =>
-      context.boards.view(sessionId, {userId: user.id, deviceId}),
+    board: boardOf(context, sessionId, host).board,
+    submit: (type, payload, user, id = sessionId) =>
+      boardOf(context, id, host).send(type, payload, user),
 
-    submit: (type, payload = {}, user = host, id = sessionId) =>
-      context.boards.submit(id, {type, payload}, {userId: user.id}),
+    async addDeputy() {
+      const user = await hall.addUser('Deputy');
+      await insert(context.db, 'deputies', {sessionId, userId: user.id});
+      return user;
+    },
 
     async device(user, name, options) {
       const device = createDevice(hall, user, name, options);
@@ -57,7 +62,7 @@ export async function openHall(session) {
 
     // The host's tablet, in board mode.
     async tablet(options) {
-      await hall.submit('assignBoard', {deviceId: 'device-tablet'});
+      await hall.submit('assignBoard', {deviceId: BOARD_DEVICE});
       return hall.device(host, 'tablet', options);
     },
 

@@ -1,17 +1,14 @@
-import {finishPayload, gameOnCourt, statusOf} from '../../rules/index.js';
+import {finishPayload, gameOnCourt} from '../../rules/index.js';
+import {waitingIds} from '../../rules/queue/queue.js';
+import {WIN_FOR_A, guest, lineup} from '../games.js';
 import {openHall} from './hall.js';
 
-export const guestId = number => `guest-${String(number).padStart(4, '0')}`;
-
-export const guest = number => ({
-  attendanceId: guestId(number),
-  name: `Guest ${number}`,
-});
+export {WIN_FOR_A, guest, guestId} from '../games.js';
 
 // A hall with guests checked in, which closes when the test `t` ends.
 export async function hallFor(t, {guests = 8, ...session} = {}) {
   const hall = await openHall(session);
-  t.after(hall.close);
+  t?.after(hall.close);
   for (let number = 1; number <= guests; number++) {
     await hall.submit('addGuest', guest(number));
   }
@@ -19,12 +16,8 @@ export async function hallFor(t, {guests = 8, ...session} = {}) {
 }
 
 // The first four who wait, as a `startGame` payload.
-export function nextGame(board, gameId, courtNumber = 1) {
-  const ids = board.queue.filter(id => statusOf(board, id) === 'waiting');
-  return {gameId, courtNumber, sideA: ids.slice(0, 2), sideB: ids.slice(2, 4)};
-}
-
-export const WIN_FOR_A = {winner: 'A', scoreA: 21, scoreB: 17};
+export const nextGame = (board, gameId, courtNumber = 1) =>
+  lineup(gameId, courtNumber, waitingIds(board));
 
 export const startOn = (device, court = 1) =>
   device.send('startGame', nextGame(device.board(), device.newId(), court));
@@ -49,7 +42,7 @@ export function boardsShownBy(device) {
 }
 
 // Long enough for both ends to notice a silent link, or to connect again.
-export const NOTICE_MS = 10_000;
+const NOTICE_MS = 10_000;
 
 export async function goOffline(hall, device) {
   device.line.cut();

@@ -1,34 +1,40 @@
-import {HOUR_MS} from '../../rules/time.js';
+import {utcDateOf} from '../../rules/sessions/calendar.js';
+import {HOUR_MS, toIso} from '../../rules/time.js';
 import {issueToken} from '../../server/auth/tokens.js';
-
-const iso = ms => new Date(ms).toISOString();
+import {isoNow} from '../../server/clock.js';
+import {SETTINGS} from '../sessionSettings.js';
 
 export const CODE = '4821';
+export const BOARD_DEVICE = 'device-tablet';
+export const HALL = {lat: 55.95, lon: -3.19};
 
 export const insert = (db, table, row) =>
   db.insertInto(table).values(row).execute();
 
-// {id, name, token}. The id is readable, and the same in every run.
+const readableId = name =>
+  `user-${name.toLowerCase().replace(/\W/g, '')}`.padEnd(16, '0');
+
+// The user's row, with their `name` and `token`. The id is the same in every run.
 export async function addUser(context, name, fields) {
-  const id = `user-${name.toLowerCase().replace(/\W/g, '')}`.padEnd(16, '0');
-  await insert(context.db, 'users', {
+  const id = fields?.id ?? readableId(name);
+  const user = {
     id,
     displayName: name,
     email: `${id}@example.test`,
-    createdAt: iso(context.clock.now()),
+    createdAt: isoNow(context.clock),
     ...fields,
-  });
-  return {id, name, token: await issueToken(context, id)};
+  };
+  await insert(context.db, 'users', user);
+  return {...user, name, token: await issueToken(context, id)};
 }
 
 // A club with this host, at a venue with the same id.
 export async function addClub({db, clock}, host, id = 'club-0001') {
-  const now = iso(clock.now());
+  const now = isoNow(clock);
   await insert(db, 'venues', {
     id,
     name: 'Meadow Hall',
-    lat: 55.95,
-    lon: -3.19,
+    ...HALL,
     timeZone: 'Europe/London',
   });
   await insert(db, 'clubs', {
@@ -57,16 +63,12 @@ export async function addSession({db, clock}, club, options = {}) {
     clubId: club.id,
     hostId: club.hostId,
     venueId: club.id,
-    sport: 'badminton',
-    startsAt: iso(startsAt),
-    endsAt: iso(startsAt + 3 * HOUR_MS),
-    localDate: iso(startsAt).slice(0, 10),
+    startsAt: toIso(startsAt),
+    endsAt: toIso(startsAt + 3 * HOUR_MS),
+    localDate: utcDateOf(startsAt),
+    ...SETTINGS,
     courtCount: 2,
-    format: 'doubles',
-    levelMin: 'beginner',
-    levelMax: 'advanced',
     pickMode: 'manual',
-    scoreMode: 'full',
     capacity: 200,
     checkInCode: CODE,
     ...fields,

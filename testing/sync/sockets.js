@@ -5,6 +5,7 @@ import {socketOptions} from '../../src/sync/core/socketOptions.js';
 import {systemClock} from '../../server/clock.js';
 import {newId} from '../../server/ids.js';
 import {createStorage} from './device.js';
+import {BOARD_DEVICE} from './rows.js';
 
 // Real sockets, to a server that the caller has started.
 
@@ -31,7 +32,7 @@ export function realClient(
   url,
   {user, sessionId, storage = createStorage(), socket},
 ) {
-  const deviceId = 'device-tablet';
+  const deviceId = BOARD_DEVICE;
   return createBoardClient({
     sessionId,
     userId: user.id,

@@ -9,16 +9,8 @@ import {
   playOn,
   startOn,
 } from './night.js';
-import {insert} from './rows.js';
 
-async function deputyPhone(hall) {
-  const user = await hall.addUser('Deputy');
-  await insert(hall.context.db, 'deputies', {
-    sessionId: hall.sessionId,
-    userId: user.id,
-  });
-  return hall.device(user, 'deputy');
-}
+const deputyPhone = async hall => hall.device(await hall.addDeputy(), 'deputy');
 
 const done = (hall, request) => Promise.all([request, hall.wait()]);
 
