@@ -10,6 +10,21 @@ import {isRepeat} from '../sessions/isRepeat.js';
 import {venueById} from '../venues/venues.js';
 import {addMember} from './members.js';
 
+// A player's consent to be added names a host or a club by one id, so a club
+// with a user's id, or a deleted club's, would gain what was given to them.
+async function refuseOrganiserId(db, id) {
+  const taken = await db
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', id)
+    .unionAll(db.selectFrom('consents').select('toId').where('toId', '=', id))
+    .limit(1)
+    .executeTakeFirst();
+  if (taken) {
+    throw new Refusal('id_taken');
+  }
+}
+
 export function createClub({db, clock}, ownerId, input) {
   const {id = newId(), name, sports, venueId} = input;
   const createdAt = isoNow(clock);
@@ -17,6 +32,7 @@ export function createClub({db, clock}, ownerId, input) {
     if (await isRepeat(transaction, 'clubs', id, 'ownerId', ownerId)) {
       return id;
     }
+    await refuseOrganiserId(transaction, id);
     await venueById(transaction, venueId);
     await transaction
       .insertInto('clubs')

@@ -169,3 +169,16 @@ test('when a host’s account goes, club nights carry on and their own are cance
     [[clubId, host.id]],
   );
 });
+
+test('a new club cannot take an id by which players let an organiser add them', async t => {
+  const {api, addSession, hall, host, player, url, clubId} = await withClub(t);
+  await ok(player.post(`/sessions/${(await addSession({clubId})).id}/join`));
+  await ok(host.delete(url));
+  const stranger = await api.signUp('Sol');
+  const club = {name: 'Rivals', sports: ['padel'], venueId: hall.id};
+
+  // The last could still become a host.
+  for (const id of [clubId, host.id, player.id]) {
+    await refused(stranger.post('/clubs', {...club, id}), 409, 'id_taken');
+  }
+});
