@@ -6,10 +6,17 @@ import {memoised, withChanges} from './plain.js';
 export const playersIn = ({sideA, sideB}) =>
   [...sideA, ...sideB].filter(Boolean);
 
-export const isIn = (game, id) =>
-  game.sideA.includes(id) || game.sideB.includes(id);
+// 'A', 'B' or undefined.
+export function sideOf({sideA, sideB}, id) {
+  if (sideA.includes(id)) {
+    return 'A';
+  }
+  return sideB.includes(id) ? 'B' : undefined;
+}
 
-export const isSameSide = (first, second) =>
+export const isIn = (game, id) => sideOf(game, id) !== undefined;
+
+const isSameSide = (first, second) =>
   first.length === second.length && first.every(id => second.includes(id));
 
 export const hasSameSides = (first, second) =>
@@ -19,6 +26,9 @@ export const hasSameSides = (first, second) =>
 // Searches run from the end, where tonight's unfinished games are.
 export const gameById = (board, id) =>
   board.games.findLast(game => game.id === id);
+
+export const gameFinishedBy = (board, opId) =>
+  board.games.findLast(game => game.finishOpId === opId);
 
 export function requireGame(board, id) {
   const game = gameById(board, id);
@@ -65,7 +75,7 @@ export function changeGame(board, game, changes) {
 
 export const addGame = (board, game) => ({
   ...board,
-  games: board.games.concat({id: game.id, sessionId: board.sessionId, ...game}),
+  games: [...board.games, {id: game.id, sessionId: board.sessionId, ...game}],
 });
 
 export const wasPlayed = game => game.voidReason !== 'neverStarted';

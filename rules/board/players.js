@@ -1,8 +1,10 @@
 import {openingStanding} from '../ratings/strength.js';
 import {Refusal} from '../refusals/index.js';
+import {MAX_CAPACITY} from '../sessions/limits.js';
+import {toIso} from '../time.js';
 import {own, withChanges} from './plain.js';
 
-export const MAX_PLAYERS = 500;
+export const UNNAMED = 'Player';
 
 export const playerOf = (board, id) => own(board.players, id);
 
@@ -21,6 +23,13 @@ export function statusOf(board, id) {
   }
   return board.queue.includes(id) ? 'waiting' : 'playing';
 }
+
+// Whether a `statusOf` means that someone is in the hall.
+export const isHere = status =>
+  status === 'waiting' || status === 'playing' || status === 'away';
+
+// The first arrival of the night is the one that counts.
+export const arrivalTime = (player, at) => player.checkedInAt ?? toIso(at);
 
 export const placesTaken = board =>
   Object.values(board.players).filter(player => player.state !== 'left').length;
@@ -43,14 +52,14 @@ export const changePlayer = (board, id, changes) =>
 
 export function addPerson(board, id, person) {
   const others = Object.values(board.players);
-  if (others.length >= MAX_PLAYERS) {
-    throw new Refusal('too_many_players', {limit: MAX_PLAYERS});
+  if (others.length >= MAX_CAPACITY) {
+    throw new Refusal('too_many_players', {limit: MAX_CAPACITY});
   }
   const player = {
     id,
     number: Math.max(0, ...others.map(other => other.number)) + 1,
     guest: person.guest ?? false,
-    name: person.name ?? 'Player',
+    name: person.name ?? UNNAMED,
     nickname: person.nickname ?? null,
     sayAs: person.sayAs ?? null,
     state: 'joined',

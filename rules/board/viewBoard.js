@@ -1,45 +1,43 @@
 import {poolWith} from '../picking/chooseGame.js';
 import {isGendered, isWoman} from '../picking/formats.js';
-import {memoised, without} from './plain.js';
-
-const NOT_FOR_PLAYERS = [
-  'checkInCode',
-  'boardDeviceId',
-  'members',
-  'keepApart',
-  'disputes',
-  'undo',
-];
+import {isOrganiser} from '../ops/rights.js';
+import {diff} from '../sync/diff.js';
+import {hiding, masked, maskedChange} from '../sync/mask.js';
 
 // A rating gives a tier away, and so does the change that a game made to it.
-const publicPlayer = memoised(player =>
-  without(player, [
-    'gender',
-    'tier',
-    'hasOwnTier',
-    'rating',
-    'ratedGames',
-    'startRating',
-    'startGames',
-  ]),
-);
-const publicGame = memoised(game => without(game, ['ratingChange', 'passed']));
+const FOR_PLAYERS = {
+  keys: {
+    ...hiding([
+      'checkInCode',
+      'boardDeviceId',
+      'members',
+      'keepApart',
+      'disputes',
+      'undo',
+    ]),
+    players: {
+      values: {
+        keys: hiding([
+          'gender',
+          'tier',
+          'hasOwnTier',
+          'rating',
+          'ratedGames',
+          'startRating',
+          'startGames',
+        ]),
+      },
+    },
+    games: {items: {keys: hiding(['ratingChange', 'passed'])}},
+  },
+};
 
-const publicPlayers = memoised(players => {
-  const shown = {};
-  for (const id in players) {
-    shown[id] = publicPlayer(players[id]);
-  }
-  return shown;
-});
-const publicGames = memoised(games => games.map(publicGame));
-
-const playerView = memoised(board => ({
-  ...without(board, NOT_FOR_PLAYERS),
-  view: 'player',
-  players: publicPlayers(board.players),
-  games: publicGames(board.games),
-}));
+const MASKS = {
+  player: FOR_PLAYERS,
+  picker: FOR_PLAYERS,
+  organiser: {keys: hiding(['keepApart'])},
+  board: undefined,
+};
 
 const isGenderedPick = board =>
   isGendered(board.format) && board.turn?.kind === 'pick';
@@ -47,30 +45,36 @@ const isGenderedPick = board =>
 // A picker's phone needs to know who fits the women's places, as far back as
 // the pick reaches.
 function womenToPickFrom(board) {
+  if (!isGenderedPick(board)) {
+    return [];
+  }
   const reach = board.queue.indexOf(poolWith(board, board.turn).at(-1));
   return board.queue.slice(0, reach + 1).filter(id => isWoman(board, id));
 }
 
-const pickerView = board => ({
-  ...playerView(board),
-  view: 'picker',
-  women: isGenderedPick(board) ? womenToPickFrom(board) : [],
+const pickersExtras = board => ({women: womenToPickFrom(board)});
+
+export const viewBoard = (board, kind) => ({
+  ...masked(board, MASKS[kind]),
+  view: kind,
+  ...(kind === 'picker' && pickersExtras(board)),
 });
 
-const VIEWS = {
-  player: playerView,
-  picker: memoised(pickerView),
-  organiser: memoised(board => ({
-    ...without(board, ['keepApart']),
-    view: 'organiser',
-  })),
-  board: memoised(board => ({...board, view: 'board'})),
-};
-
-export const viewBoard = (board, kind) => VIEWS[kind](board);
+// Compares two boards once. The result gives, for a kind of viewer, the change
+// between their views of them.
+export function viewChanges(before, after) {
+  const change = diff(before, after);
+  return kind => {
+    const shown = maskedChange(change, MASKS[kind]);
+    return kind === 'picker'
+      ? {...shown, ...diff(pickersExtras(before), pickersExtras(after))}
+      : shown;
+  };
+}
 
 // Which view this user gets while they act in this role.
-export function viewKindFor(board, {role, userId}) {
+export function viewKindFor(board, viewer) {
+  const {role, userId} = viewer;
   if (
     role === 'player' &&
     isGenderedPick(board) &&
@@ -78,5 +82,5 @@ export function viewKindFor(board, {role, userId}) {
   ) {
     return 'picker';
   }
-  return role === 'host' || role === 'deputy' ? 'organiser' : role;
+  return isOrganiser(viewer) ? 'organiser' : role;
 }

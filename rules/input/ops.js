@@ -1,20 +1,14 @@
 import * as z from 'zod';
-import {
-  FORMATS,
-  GENDERS,
-  MAX_COURTS,
-  PICK_MODES,
-  SCORE_MODES,
-  SPORTS,
-  TIERS,
-} from '../vocabulary.js';
+import {GENDERS, SPORTS, TIERS} from '../vocabulary.js';
 import {
   MAX_NAME_LENGTH,
   id,
+  instant,
   latitude,
   longitude,
   name,
   optionalLine,
+  playSettings,
 } from './fields.js';
 
 const MAX_NICKNAME_LENGTH = 30;
@@ -22,9 +16,8 @@ const MAX_NICKNAME_LENGTH = 30;
 // Names something that already exists, so the board is what checks it.
 const ref = z.string().min(1).max(64);
 
-const time = z.iso.datetime({offset: true});
 const tier = z.literal(TIERS).nullable();
-const courtNumber = z.int().min(1).max(MAX_COURTS);
+const courtNumber = playSettings.courtCount;
 const side = z.array(ref).min(1).max(2);
 const places = z.array(ref.nullable()).min(1).max(2);
 const winner = z.enum(['A', 'B']);
@@ -44,15 +37,7 @@ const personFields = {
 
 export const guestFields = {...personFields, tier: tier.optional()};
 
-const settings = z
-  .object({
-    pickMode: z.enum(PICK_MODES),
-    scoreMode: z.enum(SCORE_MODES),
-    format: z.enum(FORMATS),
-    winnersFirst: z.boolean(),
-    courtCount: courtNumber,
-  })
-  .partial();
+const settings = z.object(playSettings).partial();
 
 const spot = z.object({lat: latitude, lon: longitude});
 
@@ -67,8 +52,8 @@ const profile = z.object({
 const context = settings
   .extend({
     sport: z.enum(SPORTS),
-    startsAt: time.nullable(),
-    endsAt: time.nullable(),
+    startsAt: instant.nullable(),
+    endsAt: instant.nullable(),
     venue: spot.nullable(),
     capacity: z.int().nullable(),
     accepting: z.boolean(),
@@ -112,7 +97,7 @@ export const payloadSchemas = {
     ...lineup,
     winner,
     ...scores,
-    startedAt: time.optional(),
+    startedAt: instant.optional(),
   }),
   freeCourt: aboutGame.extend({reason: z.enum(['neverStarted', 'noResult'])}),
   swapPlayer: aboutGame.extend({outId: ref, inId: ref}),

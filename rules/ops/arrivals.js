@@ -1,21 +1,20 @@
 import {own, withChanges, without} from '../board/plain.js';
 import {
   addPerson,
+  arrivalTime,
   changePlayer,
+  isHere,
   placesTaken,
   playerOf,
   refreshStanding,
+  statusOf,
 } from '../board/players.js';
 import {checkCode, checkPresence} from '../checkIn/presence.js';
 import {toTail} from '../queue/queue.js';
 import {Refusal} from '../refusals/index.js';
 import {leave} from './pegs.js';
 import {FORMER_PLAYER} from './people.js';
-import {checkOwnAction, isPlayer} from './rights.js';
-import {toIso} from '../time.js';
-
-const isHere = player =>
-  player?.state === 'checkedIn' || player?.state === 'away';
+import {checkOwnAction, isPlayer, revToBeHeard} from './rights.js';
 
 function checkRoom(board, actor) {
   if (!board.accepting) {
@@ -46,16 +45,16 @@ function enrol(board, id, {actor, payload}) {
 // A late arrival counts as attendance, but there is no queue left for it to join.
 function pegOn(board, id, {actor, at, isLate}) {
   const player = board.players[id];
-  if (isHere(player)) {
+  if (isHere(statusOf(board, id))) {
     return player.after === 'left' && !isLate
       ? changePlayer(board, id, {after: undefined})
       : board;
   }
-  const checkedInAt = player.checkedInAt ?? toIso(at);
+  const checkedInAt = arrivalTime(player, at);
   if (isLate) {
     return changePlayer(board, id, {checkedInAt});
   }
-  const pegRev = actor.role === 'board' ? undefined : board.rev + 1;
+  const pegRev = revToBeHeard(board, actor);
   const arrived = changePlayer(board, id, {
     state: 'checkedIn',
     checkedInAt,
@@ -99,7 +98,7 @@ export function checkIn(board, op) {
   if (payload.code !== undefined) {
     checkCode(board, payload.code);
   }
-  if (isPlayer(actor) && !isHere(player)) {
+  if (isPlayer(actor) && !isHere(statusOf(board, id))) {
     checkPresence(board, payload, op.at);
   }
   const gaveUpPlace = player?.state === 'left' && !player.checkedInAt;

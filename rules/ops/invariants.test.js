@@ -17,6 +17,8 @@ import {
 import {replayRatings} from '../ratings/rate.js';
 import {Refusal} from '../refusals/index.js';
 import {FORMATS, PICK_MODES} from '../vocabulary.js';
+import {patchChanges, withPatch} from '../sync/boardPatch.js';
+import {expand} from '../sync/shorthand.js';
 import {MINUTE_MS} from '../time.js';
 
 const RUNS = {
@@ -192,5 +194,21 @@ test('a device’s view accepts what the server accepts, and its selectors work'
         ),
       );
     }
+  });
+});
+
+test('a patch turns each view into the next, and names nothing that the view hides', () => {
+  forAllNights((board, before, {opId}) => {
+    const after = {...board, rev: before.rev + 1};
+    const changesFor = patchChanges(before, after, opId);
+    for (const kind of ['player', 'picker', 'organiser', 'board']) {
+      const [was, is] = [before, after].map(each => viewBoard(each, kind));
+      const changes = JSON.parse(JSON.stringify(changesFor(kind)));
+      assert.deepEqual(withPatch(was, {rev: after.rev, opId, changes}), is);
+    }
+    assert.doesNotMatch(
+      JSON.stringify(expand(changesFor('player'), opId)),
+      /"(tier|gender|rat\w+|startRating|undo|keepApart|disputes)":|:\{\}/,
+    );
   });
 });

@@ -1,5 +1,5 @@
 import {addGame, playersIn} from '../board/games.js';
-import {changePlayers} from '../board/players.js';
+import {arrivalTime, changePlayers} from '../board/players.js';
 import {rateGame} from '../ratings/rate.js';
 import {agreesWith, facing} from '../scoring/results.js';
 import {MINUTE_MS, toIso} from '../time.js';
@@ -9,7 +9,7 @@ const ASSUMED_LENGTH = 5 * MINUTE_MS;
 
 export const markAttended = (board, result, at) =>
   changePlayers(board, playersIn(result), player => ({
-    checkedInAt: player.checkedInAt ?? toIso(at),
+    checkedInAt: arrivalTime(player, at),
   }));
 
 export function keepUncounted(board, kind, clash, result, {opId, at, payload}) {

@@ -7,9 +7,9 @@ import {
 } from '../board/players.js';
 import {nameParams} from '../names/labels.js';
 import {withPartner} from '../queue/pairs.js';
-import {FOR_ONE_WAIT, markLeft, moveBefore} from '../queue/queue.js';
+import {FOR_ONE_WAIT, moveBefore, takeOff} from '../queue/queue.js';
 import {Refusal} from '../refusals/index.js';
-import {checkOwnAction, isPlayer} from './rights.js';
+import {checkOwnAction, checkPicker} from './rights.js';
 import {remember} from './undoRecords.js';
 
 function subjectOf(board, {actor, payload}) {
@@ -44,18 +44,17 @@ export function leave(board, op) {
   }
   const onCourt = statusOf(board, player.id) === 'playing';
   const was = only(player, ['state', 'queuePos', ...Object.keys(FOR_ONE_WAIT)]);
-  return remember(
-    onCourt
-      ? changePlayer(board, player.id, {after: 'left'})
-      : markLeft(board, [player.id]),
-    {opId: op.opId, type: 'leave', attendanceId: player.id, onCourt, was},
-  );
+  return remember(takeOff(board, player.id), {
+    opId: op.opId,
+    type: 'leave',
+    attendanceId: player.id,
+    onCourt,
+    was,
+  });
 }
 
 export function call(board, {opId, at, actor, payload: {attendanceId}}) {
-  if (isPlayer(actor) && board.turn?.pickerId !== actor.userId) {
-    throw new Refusal('not_your_turn');
-  }
+  checkPicker(board, actor);
   requirePlayer(board, attendanceId);
   return {...board, call: {id: opId, attendanceId, at}};
 }

@@ -1,11 +1,6 @@
 import {keeping, only, withChanges, without} from '../board/plain.js';
-import {
-  changePlayer,
-  playerOf,
-  requirePlayer,
-  statusOf,
-} from '../board/players.js';
-import {markLeft} from '../queue/queue.js';
+import {changePlayer, playerOf, requirePlayer} from '../board/players.js';
+import {takeOff} from '../queue/queue.js';
 import {openingRating} from '../ratings/strength.js';
 import {Refusal} from '../refusals/index.js';
 import {checkOwnAction} from './rights.js';
@@ -56,8 +51,5 @@ export function forgetPlayer(board, {payload: {attendanceId}}) {
   if (!playerOf(board, attendanceId)) {
     return next;
   }
-  const anonymous = changePlayer(next, attendanceId, FORMER_PLAYER);
-  return statusOf(board, attendanceId) === 'playing'
-    ? changePlayer(anonymous, attendanceId, {after: 'left'})
-    : markLeft(anonymous, [attendanceId]);
+  return takeOff(changePlayer(next, attendanceId, FORMER_PLAYER), attendanceId);
 }

@@ -9,14 +9,9 @@ import {boundPartner, pickWindow} from '../picking/window.js';
 import {withPartner} from '../queue/pairs.js';
 import {shareOutPlaces} from '../queue/queue.js';
 import {Refusal} from '../refusals/index.js';
-import {isPlayer} from './rights.js';
+import {checkPlayers} from '../scoring/results.js';
+import {checkPicker, isPlayer} from './rights.js';
 import {remember} from './undoRecords.js';
-
-export function checkPicker({turn}, actor) {
-  if (isPlayer(actor) && turn?.pickerId !== actor.userId) {
-    throw new Refusal('not_your_turn');
-  }
-}
 
 export function checkSideSizes({format}, {sideA, sideB}) {
   const size = sideSize(format);
@@ -60,13 +55,9 @@ export function setPick(board, {actor, payload: {turnId, ...places}}) {
     }
     throw new Refusal('turn_over');
   }
-  const ids = playersIn(places);
   checkPicker(board, actor);
   checkSideSizes(board, places);
-  if (new Set(ids).size < ids.length) {
-    throw new Refusal('player_twice');
-  }
-  ids.forEach(id => requirePlayer(board, id));
+  checkPlayers(board, playersIn(places));
   if (isPlayer(actor)) {
     checkFairPick(board, places);
   }

@@ -1,6 +1,7 @@
 import {courtOf, occupyCourt, vacateCourt} from '../board/courts.js';
 import {
   changeGame,
+  gameFinishedBy,
   gamesAfter,
   isIn,
   playersIn,
@@ -13,6 +14,7 @@ import {
   statusOf,
 } from '../board/players.js';
 import {offCourtToOwnPlaces} from '../queue/offCourt.js';
+import {stateAfterGame} from '../queue/onCourt.js';
 import {dequeue, toOwnPlaces} from '../queue/queue.js';
 import {replayRatings} from '../ratings/rate.js';
 import {NO_RESULT} from '../scoring/results.js';
@@ -21,7 +23,7 @@ import {NO_RESULT} from '../scoring/results.js';
 // depends on that op, and otherwise {apply} with the game or player concerned.
 
 function finishGame(board, {opId, places, marks}) {
-  const game = board.games.findLast(({finishOpId}) => finishOpId === opId);
+  const game = gameFinishedBy(board, opId);
   if (!game || courtOf(board, game.courtNumber)?.state !== 'free') {
     return null;
   }
@@ -41,11 +43,11 @@ function finishGame(board, {opId, places, marks}) {
     const onCourt = changePlayers(
       dequeue(occupyCourt(resumed, game), ids),
       ids,
-      ({state}, index) => ({
+      (player, index) => ({
         ...marks?.[index],
         state: 'checkedIn',
         queuePos: places[index],
-        after: state === 'away' || state === 'left' ? state : undefined,
+        after: stateAfterGame(player),
       }),
     );
     return replayRatings(onCourt);

@@ -14,3 +14,13 @@ export function checkOwnAction(actor, attendanceId) {
     throw new Refusal('only_yourself');
   }
 }
+
+export function checkPicker({turn}, actor) {
+  if (isPlayer(actor) && turn?.pickerId !== actor.userId) {
+    throw new Refusal('not_your_turn');
+  }
+}
+
+// The revision at which the board device will hear of this op, unless it made it.
+export const revToBeHeard = (board, actor) =>
+  actor.role === 'board' ? undefined : board.rev + 1;

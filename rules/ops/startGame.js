@@ -16,8 +16,8 @@ import {abandonGame} from '../queue/offCourt.js';
 import {sendOnCourt} from '../queue/onCourt.js';
 import {Refusal} from '../refusals/index.js';
 import {checkSides} from '../scoring/results.js';
-import {checkFairPick, checkPicker, checkSideSizes} from './picks.js';
-import {isOrganiser, isPlayer} from './rights.js';
+import {checkFairPick, checkSideSizes} from './picks.js';
+import {checkPicker, isOrganiser, isPlayer, revToBeHeard} from './rights.js';
 import {remember} from './undoRecords.js';
 import {toIso} from '../time.js';
 
@@ -133,7 +133,7 @@ export function startGame(before, op) {
     {
       passed: passed.length ? passed : undefined,
       open: fitsFormat(board, payload) ? undefined : true,
-      startRev: actor.role === 'board' ? undefined : board.rev + 1,
+      startRev: revToBeHeard(board, actor),
     },
   );
   const started = addGame(

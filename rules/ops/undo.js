@@ -1,4 +1,4 @@
-import {changeGame} from '../board/games.js';
+import {changeGame, gameFinishedBy} from '../board/games.js';
 import {replayRatings} from '../ratings/rate.js';
 import {Refusal} from '../refusals/index.js';
 import {NO_RESULT} from '../scoring/results.js';
@@ -21,7 +21,7 @@ function withdrawResult(board, opId, isLate) {
   if (board.disputes.some(({id}) => id === opId)) {
     return {...board, disputes: board.disputes.filter(({id}) => id !== opId)};
   }
-  const game = board.games.findLast(({finishOpId}) => finishOpId === opId);
+  const game = gameFinishedBy(board, opId);
   if (!game || !(isLate || game.late)) {
     throw new Refusal('cannot_undo');
   }

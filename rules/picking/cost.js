@@ -1,6 +1,5 @@
+import {TIER_STEP} from '../ratings/strength.js';
 import {MINUTE_MS} from '../time.js';
-
-const TIER_STEP = 250;
 
 // What a fresh partnership may cost against the most even split of the same players.
 const MAX_GAP_FOR_VARIETY = 500;

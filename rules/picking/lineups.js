@@ -2,7 +2,7 @@ import {sideFitsFormat, sideSize} from './formats.js';
 import {boundPartner} from './window.js';
 
 // Every side that the format and the pairs allow, earliest in the pool first.
-export function sidesFrom(board, pool) {
+function sidesFrom(board, pool) {
   if (sideSize(board.format) === 1) {
     return pool.map(id => [id]);
   }
@@ -41,4 +41,10 @@ export function lineupsKeeping(board, pool, chosen) {
       .filter(sideB => areApart(sideA, sideB))
       .map(sideB => ({sideA, sideB})),
   );
+}
+
+// The places of a turn, with those emptied whose player is not kept.
+export function placesKeeping({sideA, sideB}, isKept) {
+  const places = side => side.map(id => (id && isKept(id) ? id : null));
+  return {sideA: places(sideA), sideB: places(sideB)};
 }

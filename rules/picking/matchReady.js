@@ -1,6 +1,6 @@
 import {MINUTE_MS, SECOND_MS} from '../time.js';
 
-export const PICK_TIME = 3 * MINUTE_MS;
+const PICK_TIME = 3 * MINUTE_MS;
 export const PROPOSAL_TIME = 10 * SECOND_MS;
 const CARD_TIME = 8 * SECOND_MS;
 

@@ -1,10 +1,10 @@
-import {isIn, playersIn} from '../board/games.js';
+import {isIn, playersIn, sideOf} from '../board/games.js';
 import {isOrganiser} from '../ops/rights.js';
 import {waitingIds} from '../queue/queue.js';
 import {poolWith} from './chooseGame.js';
-import {lineupsKeeping} from './lineups.js';
+import {lineupsKeeping, placesKeeping} from './lineups.js';
 import {isComplete} from './suggestGame.js';
-import {boundPartner, pickWindow} from './window.js';
+import {pickWindow, unitOf} from './window.js';
 
 const RECENT_GAMES = 2;
 
@@ -14,12 +14,8 @@ export const isBeingPicked = turn =>
 export const canBeCompleted = (board, places) =>
   lineupsKeeping(board, poolWith(board, places), places).length > 0;
 
-const unitOf = (board, id) => [id, boundPartner(board, id)].filter(Boolean);
-
-function withoutPlayers({sideA, sideB}, ids) {
-  const places = side => side.map(id => (ids.includes(id) ? null : id));
-  return {sideA: places(sideA), sideB: places(sideB)};
-}
+const withoutPlayers = (turn, ids) =>
+  placesKeeping(turn, id => !ids.includes(id));
 
 // Each way to seat these players together, side A first.
 function placements(turn, ids, side) {
@@ -54,9 +50,9 @@ function recentFlags(board, pickerId) {
     game => game.state !== 'void' && isIn(game, pickerId),
   );
   for (const game of games.slice(-RECENT_GAMES)) {
-    const ownSide = game.sideA.includes(pickerId) ? game.sideA : game.sideB;
+    const ownSide = sideOf(game, pickerId);
     playersIn(game).forEach(id =>
-      flags.set(id, ownSide.includes(id) ? 'partner' : 'opponent'),
+      flags.set(id, sideOf(game, id) === ownSide ? 'partner' : 'opponent'),
     );
   }
   flags.delete(pickerId);

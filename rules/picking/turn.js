@@ -6,30 +6,28 @@ import {statusOf} from '../board/players.js';
 import {waitingIds} from '../queue/queue.js';
 import {chooseBySkill, chooseInOrder} from './chooseGame.js';
 import {isGendered, missingAmong, sideSize} from './formats.js';
-import {headOf} from './lineups.js';
+import {headOf, placesKeeping} from './lineups.js';
 import {PROPOSAL_TIME, pickDeadline} from './matchReady.js';
 import {boundPartner, playersShort, windowOf} from './window.js';
 
 const isWaiting = (board, id) => statusOf(board, id) === 'waiting';
 
 export function openingPlaces(board, pickerId) {
-  const places = ids =>
-    Array.from(
-      {length: sideSize(board.format)},
-      (_, place) => ids[place] ?? null,
-    );
+  const places = (first = null, second = null) =>
+    [first, second].slice(0, sideSize(board.format));
   return {
-    sideA: places(pickerId ? [pickerId, boundPartner(board, pickerId)] : []),
-    sideB: places([]),
+    sideA: pickerId
+      ? places(pickerId, boundPartner(board, pickerId))
+      : places(),
+    sideB: places(),
   };
 }
 
 // The place of anyone who has stopped waiting reopens.
-function stillChosen(board, turn) {
-  const places = side =>
-    side.map(id => (id && isWaiting(board, id) ? id : null));
-  return {...turn, sideA: places(turn.sideA), sideB: places(turn.sideB)};
-}
+const stillChosen = (board, turn) => ({
+  ...turn,
+  ...placesKeeping(turn, id => isWaiting(board, id)),
+});
 
 function manualTurn(board, {opId}) {
   return board.turn?.kind === 'manual'

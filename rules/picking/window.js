@@ -8,7 +8,7 @@ import {
   sideFitsFormat,
 } from './formats.js';
 
-export const WINDOW = 8;
+const WINDOW = 8;
 
 // The partner whom this player must be picked with. A pair binds nobody while
 // one of them is away, or when it is no side for this format.
@@ -21,6 +21,10 @@ export function boundPartner(board, id) {
     sideFitsFormat(board, [id, partnerId]);
   return binds ? partnerId : null;
 }
+
+// The player, with any partner whom they must be picked with.
+export const unitOf = (board, id) =>
+  [id, boundPartner(board, id)].filter(Boolean);
 
 function isNeeded(board, window, id) {
   if (!isGendered(board.format)) {
@@ -48,7 +52,7 @@ export function windowOf(board, size = WINDOW) {
   }
   for (const id of eligible) {
     if (!window.includes(id) && isNeeded(board, window, id)) {
-      window.push(...[id, boundPartner(board, id)].filter(Boolean));
+      window.push(...unitOf(board, id));
     }
   }
   return eligible.filter(id => window.includes(id));

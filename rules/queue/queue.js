@@ -1,5 +1,5 @@
 import {keeping, withChanges} from '../board/plain.js';
-import {changePlayers} from '../board/players.js';
+import {changePlayer, changePlayers, statusOf} from '../board/players.js';
 
 // What holds only until a player next goes to the tail or leaves.
 export const FOR_ONE_WAIT = {
@@ -64,3 +64,9 @@ export const markLeft = (board, ids) =>
     state: 'left',
     queuePos: null,
   }));
+
+// Someone on court leaves once their game is over.
+export const takeOff = (board, id) =>
+  statusOf(board, id) === 'playing'
+    ? changePlayer(board, id, {after: 'left'})
+    : markLeft(board, [id]);

@@ -1,4 +1,4 @@
-import {playersIn} from '../board/games.js';
+import {playersIn, sideOf} from '../board/games.js';
 
 const K = 32;
 
@@ -19,7 +19,7 @@ export function ratingChangesOf(game) {
     return [];
   }
   return playersIn(game).map(attendanceId => {
-    const side = game.sideA.includes(attendanceId) ? 'A' : 'B';
+    const side = sideOf(game, attendanceId);
     return {
       attendanceId,
       change: side === 'A' ? game.ratingChange : 0 - game.ratingChange,

@@ -3,7 +3,9 @@ export const DEFAULT_RATING = 1000;
 // A rating is trusted, and shown to others, from this many games.
 export const RATED_AFTER = 5;
 
-export const tierStrength = tier => 1750 - 250 * tier;
+export const TIER_STEP = 250;
+
+export const tierStrength = tier => 1750 - TIER_STEP * tier;
 
 export const openingRating = tier =>
   tier ? tierStrength(tier) : DEFAULT_RATING;

@@ -1,11 +1,14 @@
-import {diff} from './diff.js';
+import {viewChanges} from '../board/viewBoard.js';
 import {patch} from './patch.js';
 import {expand, shorten} from './shorthand.js';
 
-// The {rev, opId, changes} of a `board:patch` between two views of a board.
-export function patchBetween(before, after, opId) {
-  const {rev, ...changes} = diff(before, after);
-  return {rev, opId, changes: shorten(changes, opId)};
+// Gives, for a kind of viewer, the `changes` of the `board:patch` between two boards.
+export function patchChanges(before, after, opId) {
+  const changeFor = viewChanges(before, after);
+  return kind => {
+    const {rev: _, ...change} = changeFor(kind);
+    return shorten(change, opId);
+  };
 }
 
 export const withPatch = (view, {rev, opId, changes}) =>

@@ -8,7 +8,7 @@
 
 import {own} from '../board/plain.js';
 
-const isNested = value => typeof value === 'object' && value !== null;
+export const isNested = value => typeof value === 'object' && value !== null;
 
 const areAlike = (before, after) =>
   isNested(before) &&

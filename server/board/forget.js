@@ -2,6 +2,7 @@ import {setImmediate} from 'node:timers/promises';
 import {anonymiseOp, applyOp} from '../../rules/index.js';
 import {SERVER, commit, opOfServer} from './room/commit.js';
 import {knows} from './room/refresh.js';
+import {runQuery} from './store/prepared.js';
 
 async function anonymiseOps(trx, userId) {
   const rows = await trx
@@ -25,27 +26,29 @@ async function anonymiseOps(trx, userId) {
 }
 
 // A stored refusal may name them by any label that they had that night.
-async function anonymiseRefusals(trx, sessionId) {
-  const rows = await trx
-    .selectFrom('ops')
-    .select(['opId', 'refusal'])
-    .where('sessionId', '=', sessionId)
-    .where('refusal', 'like', '%"name":%')
-    .execute();
+function anonymiseRefusals(storage, sessionId) {
+  const rows = runQuery(storage, db =>
+    db
+      .selectFrom('ops')
+      .select(['opId', 'refusal'])
+      .where('sessionId', '=', sessionId)
+      .where('refusal', 'like', '%"name":%'),
+  );
   for (const {opId, refusal} of rows) {
     const {code, params} = JSON.parse(refusal);
-    await trx
-      .updateTable('ops')
-      .set({refusal: JSON.stringify({code, params: {...params, name: '…'}})})
-      .where(eb => eb.and({sessionId, opId}))
-      .execute();
+    runQuery(storage, db =>
+      db
+        .updateTable('ops')
+        .set({refusal: JSON.stringify({code, params: {...params, name: '…'}})})
+        .where(eb => eb.and({sessionId, opId})),
+    );
   }
 }
 
 function forgetOnBoard(room, userId) {
   const op = opOfServer(room, 'forgetPlayer', {attendanceId: userId});
-  return commit(room, applyOp(room.board, op, SERVER), op, trx =>
-    anonymiseRefusals(trx, room.sessionId),
+  return commit(room, applyOp(room.board, op, SERVER), op, () =>
+    anonymiseRefusals(room.context, room.sessionId),
   );
 }
 

@@ -9,32 +9,18 @@ export function createServerEnd() {
   io.use = middleware => {
     admit = middleware;
   };
-  io.to = channel => ({
-    emit(event, value) {
-      const text = JSON.stringify(value);
-      for (const socket of sockets) {
-        if (socket.channels.has(channel)) {
-          socket.send(event, text);
-        }
-      }
-    },
-  });
 
   // `peer` is {send(event, json), close(reason)}. Answers (error, socket).
   io.accept = (auth, peer, answer) => {
     const handlers = new EventEmitter();
-    const channels = new Set();
     const socket = {
       handshake: {auth},
       data: {},
       connected: true,
-      channels,
-      send: peer.send,
+      conn: {write: packet => socket.emit(...JSON.parse(packet.slice(1)))},
       on: (event, handler) => handlers.on(event, handler),
       receive: (...args) => socket.connected && handlers.emit(...args),
       emit: (event, value = null) => peer.send(event, JSON.stringify(value)),
-      join: channel => channels.add(channel),
-      leave: channel => channels.delete(channel),
       disconnect: () => socket.end('io server disconnect'),
       end(reason) {
         if (sockets.delete(socket)) {

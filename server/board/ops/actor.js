@@ -1,7 +1,7 @@
 import {roleOf} from '../room/viewers.js';
 import {hasConsented} from '../store/consent.js';
 import {isClubClosedTo} from '../store/memberships.js';
-import {isDeleted, loadProfiles} from '../store/profiles.js';
+import {isDeleted, loadProfile} from '../store/profiles.js';
 
 const ARRIVALS = ['join', 'checkIn', 'addPlayer'];
 
@@ -31,25 +31,21 @@ export function arrivalOf(op, {userId}) {
   return ARRIVALS.includes(op.type) && typeof id === 'string' ? id : undefined;
 }
 
-export async function actorFor(room, op, caller) {
+export function actorFor(room, op, caller) {
   const {context, session} = room;
-  const actor = {...standingOf(room, op, caller), userId: caller.userId};
+  const actor = {userId: caller.userId, ...standingOf(room, op, caller)};
   const id = arrivalOf(op, caller);
   const mayAdd =
     id &&
     (id === actor.userId ||
       actor.role === 'server' ||
-      (actor.role !== 'player' &&
-        (await hasConsented(context.db, session, id))));
+      (actor.role !== 'player' && hasConsented(context, session, id)));
   if (mayAdd) {
-    const [profile] = Object.values(
-      await loadProfiles(context.db, session, [id]),
-    );
-    actor.profile = profile;
-    actor.clubClosed = await isClubClosedTo(context.db, session, id);
+    actor.profile = loadProfile(context, session, id);
+    actor.clubClosed = isClubClosedTo(context, session, id);
   }
   // The others' games with someone who has since deleted their account must stand.
-  if (id && !actor.profile && (await isDeleted(context.db, id))) {
+  if (id && !actor.profile && isDeleted(context, id)) {
     actor.profile = {former: true};
   }
   return actor;

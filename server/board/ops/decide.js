@@ -7,12 +7,14 @@ import {
   playerOf,
 } from '../../../rules/index.js';
 import {Refusal} from '../../../rules/refusals/index.js';
+import {asRefusal} from '../asRefusal.js';
 import {MAX_OP_BYTES} from '../limits.js';
 import {commit} from '../room/commit.js';
 import {knows} from '../room/refresh.js';
 import {loadLock, saveLock} from '../store/codeLocks.js';
 import {saveConsent} from '../store/consent.js';
 import {saveOwnChoice} from '../store/parts.js';
+import {transact} from '../store/transact.js';
 import {saveAccepted, saveRejected} from '../store/verdicts.js';
 import {actorFor, arrivalOf} from './actor.js';
 import {timeOf} from './opTime.js';
@@ -31,10 +33,10 @@ async function reject(room, key, cause, lock) {
   const nextLock =
     lock && cause.code === 'wrong_code' && afterWrongCode(lock, now);
   const refusal = (nextLock && lockedOut(nextLock, now)) || cause;
-  await room.context.db.transaction().execute(async trx => {
-    await saveRejected(trx, key, refusal);
+  await transact(room.context, () => {
+    saveRejected(room.context, key, refusal);
     if (nextLock) {
-      await saveLock(trx, key, nextLock);
+      saveLock(room.context, key, nextLock);
     }
   });
   return refusal;
@@ -53,11 +55,7 @@ function attempt({board, context}, op, actor, lock) {
     }
     return {next: applyOp(board, op, actor)};
   } catch (error) {
-    if (error instanceof Refusal) {
-      return {refusal: error};
-    }
-    context.log.error(error);
-    return {refusal: new Refusal('op_failed')};
+    return {refusal: asRefusal(error, context.log, 'op_failed')};
   }
 }
 
@@ -73,25 +71,25 @@ function withoutFormerName(board, op) {
 export async function decide(room, sent, caller) {
   const {context, sessionId} = room;
   const {userId} = caller;
-  const actor = await actorFor(room, sent, caller);
+  const actor = actorFor(room, sent, caller);
   const {opId, type, payload, rev} = sent;
   const op = {opId, type, payload, rev, at: timeOf(room, sent, actor)};
   const key = {sessionId, opId, userId: userId ?? 'server'};
-  const lock = typesCode(op, actor) && (await loadLock(context.db, key));
+  const lock = typesCode(op, actor) && loadLock(context, key);
   const {next, refusal} = attempt(room, op, actor, lock);
   if (refusal) {
     return reject(room, key, refusal, lock);
   }
   const arrival = arrivalOf(op, caller);
   const isKnown = !arrival || knows(room, arrival);
-  await commit(room, next, op, async (trx, newRev) => {
-    await saveAccepted(trx, key, withoutFormerName(next, op), newRev);
+  await commit(room, next, op, newRev => {
+    saveAccepted(context, key, withoutFormerName(next, op), newRev);
     if (arrival && arrival === userId) {
-      await saveOwnChoice(trx, sessionId, userId);
-      await saveConsent(trx, room.session, userId);
+      saveOwnChoice(context, sessionId, userId);
+      saveConsent(context, room.session, userId);
     }
     if (lock) {
-      await saveLock(trx, key, OPEN_LOCK);
+      saveLock(context, key, OPEN_LOCK);
     }
   });
   room.lastOpAt = Math.max(room.lastOpAt, op.at);

@@ -24,7 +24,11 @@ test('results sent after the end keep their times, so a rematch is no duplicate'
   const game = {...nextGame(await hall.board()), ...WIN_FOR_A};
   await hall.wait(60 * MINUTE_MS);
   await hall.submit('endSession');
-  const watcher = {userId: hall.host.id, onState() {}};
+  const watcher = {
+    userId: hall.host.id,
+    socket: {connected: false},
+    onState() {},
+  };
   const {send} = await hall.context.boards.watch(hall.sessionId, watcher, []);
   for (const minutes of [20, 40]) {
     await send({

@@ -12,7 +12,7 @@ const envelope = opSchema.extend({
   role: z.enum(['host', 'deputy', 'board', 'player']).optional(),
 });
 
-function secondsToWait({rateCounters, context}, {userId, accountRole}) {
+function countOp({rateCounters, context}, {userId, accountRole}) {
   if (!rateCounters.has(userId)) {
     rateCounters.set(userId, createRateCounter(context.clock));
   }
@@ -23,17 +23,14 @@ function secondsToWait({rateCounters, context}, {userId, accountRole}) {
 // An op from a device. However often it comes, it is decided once.
 export async function receiveOp(room, watcher, sent) {
   const op = parseInput(envelope, sent);
-  const {db} = room.context;
-  const seconds = secondsToWait(room, watcher);
-  if (seconds) {
-    return retryVerdict({code: 'too_many_requests', params: {seconds}});
-  }
-  const first = await findVerdict(db, room.sessionId, op.opId);
-  if (first) {
-    return first;
+  const {context, sessionId} = room;
+  const known =
+    countOp(room, watcher) ?? findVerdict(context, sessionId, op.opId);
+  if (known) {
+    return known;
   }
   // Ops travel several at a time; none may overtake one that was lost or failed.
-  if (op.after && !(await findVerdict(db, room.sessionId, op.after))) {
+  if (op.after && !findVerdict(context, sessionId, op.after)) {
     return retryVerdict({code: 'earlier_op_missing'});
   }
   const refusal = await decide(room, op, watcher);
@@ -41,10 +38,10 @@ export async function receiveOp(room, watcher, sent) {
 }
 
 // The verdicts already given to the ops at the head of a device's outbox.
-export async function verdictsOf({context, sessionId}, opIds) {
+export function verdictsOf({context, sessionId}, opIds) {
   const verdicts = [];
   for (const opId of opIds) {
-    const verdict = await findVerdict(context.db, sessionId, opId);
+    const verdict = findVerdict(context, sessionId, opId);
     if (!verdict) {
       break;
     }

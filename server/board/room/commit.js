@@ -1,6 +1,7 @@
 import {applyOp, placesTaken} from '../../../rules/index.js';
 import {newId} from '../../ids.js';
 import {saveBoard, saveReplacedDevice} from '../store/saveBoard.js';
+import {transact} from '../store/transact.js';
 import {publishChange} from './watchers.js';
 
 export const SERVER = {role: 'server'};
@@ -16,7 +17,7 @@ const freesPlace = (before, after) =>
   placesTaken(before) >= before.capacity &&
   placesTaken(after) < before.capacity;
 
-// Stores the next board, with whatever `saveMore(trx, rev)` writes, in one
+// Stores the next board, with whatever `saveMore(rev)` writes, in one
 // transaction. Only then does the room change, so a failed write changes nothing.
 export async function commit(room, next, op, saveMore) {
   const {board: before, context, session} = room;
@@ -24,14 +25,14 @@ export async function commit(room, next, op, saveMore) {
   if (after === before && !saveMore) {
     return;
   }
-  await context.db.transaction().execute(async trx => {
+  await transact(context, () => {
     if (after !== before) {
-      await saveBoard(trx, session, before, after);
+      saveBoard(context, session, before, after);
     }
     if (isTakeover(before, after)) {
-      await saveReplacedDevice(trx, session.id, before.boardDeviceId);
+      saveReplacedDevice(context, session.id, before.boardDeviceId);
     }
-    await saveMore?.(trx, after.rev);
+    saveMore?.(after.rev);
   });
   if (after === before) {
     return;

@@ -1,11 +1,11 @@
-import {viewBoard, viewKindFor} from '../../../rules/index.js';
-import {patchBetween} from '../../../rules/sync/boardPatch.js';
+import {viewKindFor} from '../../../rules/index.js';
+import {patchChanges} from '../../../rules/sync/boardPatch.js';
 import {roleIn} from '../../sessions/roleIn.js';
 import {roleOf, stateFor} from './viewers.js';
 
 // A watcher is a caller who follows a room:
-//   onState(state, kind)  it must show this board, then that kind's patches
-//   onGone()              the session was deleted
+//   onState(state)  it must show this board, then that kind's patches
+//   onGone()        the session was deleted
 
 // An op this old was made offline, so nobody is alerted about it.
 const OLD_NEWS_MS = 20_000;
@@ -15,7 +15,7 @@ export function showState(room, watcher, extras) {
   watcher.role = state.viewer.role;
   watcher.accountRoleShown = watcher.accountRole;
   watcher.kind = state.view;
-  watcher.onState(Object.assign(state, extras), watcher.kind);
+  watcher.onState(Object.assign(state, extras));
 }
 
 function showChangedViews(room) {
@@ -38,20 +38,28 @@ export async function refreshRights(room) {
   showChangedViews(room);
 }
 
+function byKind(watchers) {
+  const groups = new Map();
+  for (const watcher of watchers) {
+    if (groups.has(watcher.kind)) {
+      groups.get(watcher.kind).push(watcher);
+    } else {
+      groups.set(watcher.kind, [watcher]);
+    }
+  }
+  return groups;
+}
+
 // One patch for each kind of viewer who is there.
 export function publishChange(room, before, {opId, at}) {
   const {board, context, events} = room;
   const now = context.clock.now();
-  const kinds = new Set();
-  room.watchers.forEach(watcher => kinds.add(watcher.kind));
-  for (const kind of kinds) {
-    const patch = patchBetween(
-      viewBoard(before, kind),
-      viewBoard(board, kind),
-      opId,
-    );
-    const old = at < now - OLD_NEWS_MS || undefined;
-    events.emit('patch', room.sessionId, {...patch, kind, now, old});
+  const {rev} = board;
+  const old = at < now - OLD_NEWS_MS || undefined;
+  const changesFor = patchChanges(before, board, opId);
+  for (const [kind, watchers] of byKind(room.watchers)) {
+    const patch = {rev, opId, changes: changesFor(kind), kind, now, old};
+    events.emit('patch', watchers, patch);
   }
   showChangedViews(room);
 }

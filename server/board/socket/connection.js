@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import {parseInput} from '../../../rules/input/parse.js';
 import {Refusal} from '../../../rules/refusals/index.js';
-import {MAX_JOIN_OP_IDS, retryVerdict} from '../../../rules/sync/protocol.js';
+import {MAX_JOIN_OP_IDS} from '../../../rules/sync/protocol.js';
 import {JOINS_PER_MINUTE, createRateCounter} from '../limits.js';
 import {createEventQueue} from './eventQueue.js';
 
@@ -10,30 +10,16 @@ const joinInput = z.object({
   opIds: z.array(z.string().max(64)).max(MAX_JOIN_OP_IDS).default([]),
 });
 
-export const channelOf = (sessionId, kind) => `${kind}:${sessionId}`;
-
 // What one socket can ask, and what it is sent.
 export function serveConnection(socket, context) {
   const {boards, clock} = context;
   const {serve, afterAll} = createEventQueue(socket, context);
-  const waitToJoin = createRateCounter(clock);
+  const countJoin = createRateCounter(clock);
   let watching;
-  let channel;
-
-  function listenTo(next) {
-    if (channel) {
-      socket.leave(channel);
-    }
-    channel = next;
-    if (channel) {
-      socket.join(channel);
-    }
-  }
 
   function leave() {
     watching?.stop();
     watching = undefined;
-    listenTo(undefined);
   }
 
   function joined() {
@@ -46,10 +32,8 @@ export function serveConnection(socket, context) {
   const watcher = {
     userId: socket.data.userId,
     deviceId: socket.data.deviceId,
-    onState(state, kind) {
-      listenTo(channelOf(state.sessionId, kind));
-      socket.emit('board:state', state);
-    },
+    socket,
+    onState: state => socket.emit('board:state', state),
     onGone() {
       leave();
       socket.emit('board:gone');
@@ -57,9 +41,9 @@ export function serveConnection(socket, context) {
   };
 
   async function join(input) {
-    const seconds = waitToJoin(JOINS_PER_MINUTE);
-    if (seconds) {
-      return retryVerdict({code: 'too_many_requests', params: {seconds}});
+    const tooSoon = countJoin(JOINS_PER_MINUTE);
+    if (tooSoon) {
+      return tooSoon;
     }
     const {sessionId, opIds} = parseInput(joinInput, input);
     if (watching?.sessionId !== sessionId) {

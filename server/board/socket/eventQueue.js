@@ -1,6 +1,6 @@
 import {setImmediate} from 'node:timers/promises';
-import {Refusal} from '../../../rules/refusals/index.js';
 import {refusedVerdict, retryVerdict} from '../../../rules/sync/protocol.js';
+import {asRefusal} from '../asRefusal.js';
 
 // How long one socket's backlog may keep the others waiting.
 const TURN_MS = 10;
@@ -16,11 +16,8 @@ export function createEventQueue(socket, {clock, log}) {
   }
 
   function verdictOfError(error) {
-    if (error instanceof Refusal) {
-      return refusedVerdict(error);
-    }
-    log.error(error);
-    return retryVerdict({code: 'server_fault'});
+    const refusal = asRefusal(error, log);
+    return refusal === error ? refusedVerdict(refusal) : retryVerdict(refusal);
   }
 
   // `handle(input)` resolves to the ack; `beforeAck(verdict, input)` is optional.

@@ -2,6 +2,7 @@ import {id} from '../../../rules/input/fields.js';
 import {Refusal} from '../../../rules/refusals/index.js';
 import {DAY_MS} from '../../../rules/time.js';
 import {findToken} from '../../auth/tokens.js';
+import {asRefusal} from '../asRefusal.js';
 import {MAX_SOCKETS_PER_ACCOUNT} from '../limits.js';
 
 const LONGEST_WAIT_MS = DAY_MS;
@@ -45,8 +46,7 @@ export function guardSignIns(io, context) {
 
   io.use((socket, next) =>
     admit(socket).then(next, error => {
-      const {code, params, message} =
-        error instanceof Refusal ? error : new Refusal('server_fault');
+      const {code, params, message} = asRefusal(error, log);
       next(Object.assign(new Error(message), {data: {code, params}}));
     }),
   );

@@ -1,20 +1,22 @@
 import {OPEN_LOCK} from '../../../rules/index.js';
-import {preparedUpsert} from './prepared.js';
+import {prepared, preparedUpsert} from './prepared.js';
 
 // Wrong codes count for each session, or a right one elsewhere would wipe them out.
-const writeLock = preparedUpsert('codeLocks', {
-  key: ['userId', 'sessionId'],
-  updated: ['data'],
-});
+const KEY = ['userId', 'sessionId'];
 
-export async function loadLock(db, {userId, sessionId}) {
-  const row = await db
+const readLock = prepared(KEY, (db, key) =>
+  db
     .selectFrom('codeLocks')
     .select('data')
-    .where(eb => eb.and({userId, sessionId}))
-    .executeTakeFirst();
+    .where(eb => eb.and(key)),
+);
+
+const writeLock = preparedUpsert('codeLocks', {key: KEY, updated: ['data']});
+
+export function loadLock(storage, key) {
+  const [row] = readLock(storage, key);
   return row ? JSON.parse(row.data) : OPEN_LOCK;
 }
 
-export const saveLock = (trx, {userId, sessionId}, lock) =>
-  writeLock(trx, {userId, sessionId, data: JSON.stringify(lock)});
+export const saveLock = (storage, {userId, sessionId}, lock) =>
+  writeLock(storage, {userId, sessionId, data: JSON.stringify(lock)});

@@ -1,3 +1,5 @@
+import {prepared} from './prepared.js';
+
 const organisersOf = ({hostId, clubId}) => [hostId, clubId].filter(Boolean);
 
 // Nobody may put a stranger on a board, where a result would move their rating.
@@ -23,21 +25,25 @@ export const mayBeAdded = session => eb =>
     ),
   ]);
 
-export async function hasConsented(db, session, userId) {
-  const user = await db
+const readConsenting = prepared(['hostId', 'clubId', 'userId'], (db, slots) =>
+  db
     .selectFrom('users')
     .select('id')
-    .where('id', '=', userId)
-    .where(mayBeAdded(session))
-    .executeTakeFirst();
-  return Boolean(user);
-}
+    .where('id', '=', slots.userId)
+    .where(mayBeAdded(slots)),
+);
+
+export const hasConsented = (storage, {hostId, clubId}, userId) =>
+  readConsenting(storage, {hostId, clubId, userId}).length > 0;
+
+const writeConsent = prepared(['userId', 'toId'], (db, slots) =>
+  db
+    .insertInto('consents')
+    .values(slots)
+    .onConflict(conflict => conflict.doNothing()),
+);
 
 // It outlasts the user's place in that session, because an offline board may
 // have checked them in since.
-export const saveConsent = (trx, session, userId) =>
-  trx
-    .insertInto('consents')
-    .values(organisersOf(session).map(toId => ({userId, toId})))
-    .onConflict(conflict => conflict.doNothing())
-    .execute();
+export const saveConsent = (storage, session, userId) =>
+  organisersOf(session).forEach(toId => writeConsent(storage, {userId, toId}));

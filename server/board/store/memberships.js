@@ -1,52 +1,47 @@
+import {isShutOut} from '../../clubs/find.js';
+import {prepared} from './prepared.js';
 import {isRegistered} from './roster.js';
 
-export async function isClubClosedTo(db, {clubId}, userId) {
-  if (!clubId) {
-    return false;
-  }
-  const club = await db
-    .selectFrom('clubs')
-    .leftJoin('clubMembers', join =>
-      join.onRef('clubId', '=', 'id').on('userId', '=', userId),
-    )
-    .select(['accepting', 'userId'])
-    .where('id', '=', clubId)
-    .executeTakeFirstOrThrow();
-  return !club.accepting && !club.userId;
-}
+const KEY = ['clubId', 'userId'];
 
-async function addMember(trx, session, player) {
-  if (!(await isClubClosedTo(trx, session, player.id))) {
-    await trx
-      .insertInto('clubMembers')
-      .values({
-        clubId: session.clubId,
-        userId: player.id,
-        role: 'member',
-        source: 'auto',
-        tier: player.tier ?? null,
-        joinedAt: player.checkedInAt,
-      })
-      .onConflict(conflict => conflict.doNothing())
-      .execute();
-  }
-}
+const readAdmission = prepared(KEY, (db, {clubId, userId}) =>
+  db
+    .selectFrom('clubs')
+    .select(isShutOut(userId).as('shutOut'))
+    .where('id', '=', clubId),
+);
+
+const addMember = prepared([...KEY, 'tier', 'joinedAt'], (db, slots) =>
+  db
+    .insertInto('clubMembers')
+    .values({...slots, role: 'member', source: 'auto'})
+    .onConflict(conflict => conflict.doNothing()),
+);
+
+const writeTier = prepared([...KEY, 'tier'], (db, {tier, ...key}) =>
+  db
+    .updateTable('clubMembers')
+    .set({tier})
+    .where(eb => eb.and(key)),
+);
+
+export const isClubClosedTo = (storage, {clubId}, userId) =>
+  Boolean(readAdmission(storage, {clubId, userId})[0]?.shutOut);
 
 // A check-in makes a member of the club, and the club remembers their tier.
-export async function saveMemberships(trx, session, changedPlayers) {
-  for (const [was, player] of session.clubId ? changedPlayers : []) {
+export function saveMemberships(storage, session, changedPlayers) {
+  const {clubId} = session;
+  for (const [was, player] of clubId ? changedPlayers : []) {
     if (!player || !isRegistered(player)) {
       continue;
     }
-    if (player.checkedInAt && !was?.checkedInAt) {
-      await addMember(trx, session, player);
+    const {id: userId, tier = null, checkedInAt: joinedAt} = player;
+    const hasArrived = joinedAt && !was?.checkedInAt;
+    if (hasArrived && !isClubClosedTo(storage, session, userId)) {
+      addMember(storage, {clubId, userId, tier, joinedAt});
     }
     if (was && was.tier !== player.tier) {
-      await trx
-        .updateTable('clubMembers')
-        .set({tier: player.tier ?? null})
-        .where(eb => eb.and({clubId: session.clubId, userId: player.id}))
-        .execute();
+      writeTier(storage, {clubId, userId, tier});
     }
   }
 }

@@ -20,24 +20,28 @@ const removerFrom = table =>
 
 const [removePlayer, removeGame] = ['attendance', 'games'].map(removerFrom);
 
-const updatePlayer = (trx, key, columns) =>
-  trx
-    .updateTable('attendance')
-    .set(columns)
-    .where(eb => eb.and(key))
-    .execute();
+const playerSetter = columns =>
+  prepared(KEY, (db, key) =>
+    db
+      .updateTable('attendance')
+      .set(columns)
+      .where(eb => eb.and(key)),
+  );
 
-export const saveOwnChoice = (trx, sessionId, id) =>
-  updatePlayer(trx, {sessionId, id}, {ownChoice: 1});
+const markOwnChoice = playerSetter({ownChoice: 1});
+const unlinkAccount = playerSetter({userId: null});
 
-export async function savePlayers(trx, {sessionId, rev}, changes) {
+export const saveOwnChoice = (storage, sessionId, id) =>
+  markOwnChoice(storage, {sessionId, id});
+
+export function savePlayers(storage, {sessionId, rev}, changes) {
   for (const [was, player] of changes) {
     const {id} = player ?? was;
     if (!player) {
-      await removePlayer(trx, {sessionId, id});
+      removePlayer(storage, {sessionId, id});
       continue;
     }
-    await writePlayer(trx, {
+    writePlayer(storage, {
       sessionId,
       id,
       userId: isRegistered(player) ? id : null,
@@ -48,20 +52,18 @@ export async function savePlayers(trx, {sessionId, rev}, changes) {
       data: JSON.stringify(player),
     });
     if (player.former) {
-      await updatePlayer(trx, {sessionId, id}, {userId: null});
+      unlinkAccount(storage, {sessionId, id});
     }
   }
 }
 
-export async function saveGames(trx, {sessionId, rev}, changes) {
+export function saveGames(storage, {sessionId, rev}, changes) {
   for (const [was, game] of changes) {
-    await (game
-      ? writeGame(trx, {
-          sessionId,
-          id: game.id,
-          addedAtRev: rev,
-          data: JSON.stringify(game),
-        })
-      : removeGame(trx, {sessionId, id: was.id}));
+    if (game) {
+      const data = JSON.stringify(game);
+      writeGame(storage, {sessionId, id: game.id, addedAtRev: rev, data});
+    } else {
+      removeGame(storage, {sessionId, id: was.id});
+    }
   }
 }

@@ -1,20 +1,35 @@
-// Compiles a query once, because building one costs more than running it and
-// these run for every op. `build(db, slots)` writes the query with a slot for
-// each name; the result is `(db, values) => Promise of {rows}`.
+import {memoised} from '../../../rules/board/plain.js';
+
+// An op's queries are written with Kysely but run straight on SQLite, because
+// building and awaiting a query costs more than running it. `storage` is {db, sqlite}.
+
+const execute = (statement, parameters) =>
+  statement.reader ? statement.all(parameters) : statement.run(parameters);
+
+// For a query that is seldom run, or whose shape varies.
+export function runQuery({db, sqlite}, build) {
+  const {sql, parameters} = build(db).compile();
+  return execute(sqlite.prepare(sql), parameters);
+}
+
+// `build(db, slots)` writes the query with a slot for each name. The result is
+// `(storage, values) => rows`.
 export function prepared(names, build) {
-  let compiled;
-  let readers;
-  return (db, values) => {
-    if (!compiled) {
-      const slots = Object.fromEntries(names.map(name => [name, `:${name}`]));
-      compiled = build(db, slots).compile();
-      readers = compiled.parameters.map(slot => {
-        const name = names.find(other => slots[other] === slot);
-        return name ? given => given[name] : () => slot;
-      });
-    }
-    const parameters = readers.map(read => read(values));
-    return db.executeQuery({...compiled, parameters});
+  const slots = Object.fromEntries(names.map(name => [name, `:${name}`]));
+  const queryFor = memoised(({db, sqlite}) => {
+    const {sql, parameters} = build(db, slots).compile();
+    const readers = parameters.map(slot => {
+      const name = names.find(other => slots[other] === slot);
+      return name ? values => values[name] : () => slot;
+    });
+    return {statement: sqlite.prepare(sql), readers};
+  });
+  return (storage, values) => {
+    const {statement, readers} = queryFor(storage);
+    return execute(
+      statement,
+      readers.map(read => read(values)),
+    );
   };
 }
 

@@ -1,46 +1,41 @@
+import {UNNAMED} from '../../../rules/board/players.js';
 import {DEFAULT_RATING} from '../../../rules/index.js';
 import {selectRatings} from '../ratings.js';
+import {prepared} from './prepared.js';
 
-// User id → {name, gender, tier, rating, ratedGames}, as they stand without
-// this session's games.
-export async function loadProfiles(db, session, userIds) {
-  if (userIds.length === 0) {
-    return {};
-  }
-  const users = await db
+const readUser = prepared(['userId', 'clubId'], (db, {userId, clubId}) =>
+  db
     .selectFrom('users')
     .leftJoin('clubMembers', join =>
-      join.onRef('userId', '=', 'id').on('clubId', '=', session.clubId),
+      join.onRef('userId', '=', 'id').on('clubId', '=', clubId),
     )
-    .select(['id', 'displayName', 'gender', 'tier'])
-    .where('id', 'in', userIds)
-    .where('deletedAt', 'is', null)
-    .execute();
-  const ratings = await selectRatings(db)
-    .where('results.userId', 'in', userIds)
-    .where('results.sport', '=', session.sport)
-    .where('sessionId', '!=', session.id)
-    .execute();
-  const ratingOf = new Map(ratings.map(row => [row.userId, row]));
-  return Object.fromEntries(
-    users.map(({id, displayName, gender, tier}) => [
-      id,
-      {
-        name: displayName ?? 'Player',
-        gender,
-        tier,
-        rating: ratingOf.get(id)?.rating ?? DEFAULT_RATING,
-        ratedGames: ratingOf.get(id)?.games ?? 0,
-      },
-    ]),
-  );
+    .select(['displayName', 'gender', 'tier', 'deletedAt'])
+    .where('id', '=', userId),
+);
+
+const readRating = prepared(['userId', 'sport', 'sessionId'], (db, slots) =>
+  selectRatings(db)
+    .where('results.userId', '=', slots.userId)
+    .where('results.sport', '=', slots.sport)
+    .where('sessionId', '!=', slots.sessionId),
+);
+
+// {name, gender, tier, rating, ratedGames}, as they stand without this session's
+// games. It is undefined for an unknown or deleted account.
+export function loadProfile(storage, {id: sessionId, clubId, sport}, userId) {
+  const [user] = readUser(storage, {userId, clubId});
+  if (!user || user.deletedAt) {
+    return undefined;
+  }
+  const [rated] = readRating(storage, {userId, sport, sessionId});
+  return {
+    name: user.displayName ?? UNNAMED,
+    gender: user.gender,
+    tier: user.tier,
+    rating: rated?.rating ?? DEFAULT_RATING,
+    ratedGames: rated?.games ?? 0,
+  };
 }
 
-export async function isDeleted(db, userId) {
-  const user = await db
-    .selectFrom('users')
-    .select('deletedAt')
-    .where('id', '=', userId)
-    .executeTakeFirst();
-  return Boolean(user?.deletedAt);
-}
+export const isDeleted = (storage, userId) =>
+  Boolean(readUser(storage, {userId, clubId: null})[0]?.deletedAt);

@@ -75,20 +75,19 @@ function netChanges(changedGames) {
 }
 
 // Keeps each registered player's wins, losses and rating in step with the games.
-export async function saveResults(trx, board, changedGames) {
+export function saveResults(storage, board, changedGames) {
+  const {sport, sessionId} = board;
   for (const [userId, totals] of netChanges(changedGames)) {
     const player = playerOf(board, userId);
     if (isRegistered(player)) {
-      const key = {userId, sport: board.sport, sessionId: board.sessionId};
-      await addToResult(trx, {...key, ...totals});
-      if (totals.wins + totals.losses <= 0) {
-        await removeIfEmpty(trx, key);
+      const {wins, losses, ratingChange} = totals;
+      const row = {userId, sport, sessionId, wins, losses, ratingChange};
+      addToResult(storage, row);
+      if (wins + losses <= 0) {
+        removeIfEmpty(storage, row);
       }
-      if (
-        player.startGames === 0 &&
-        player.ratedGames <= totals.wins + totals.losses
-      ) {
-        await writeStart(trx, {...key, rating: player.startRating});
+      if (player.startGames === 0 && player.ratedGames <= wins + losses) {
+        writeStart(storage, {...row, rating: player.startRating});
       }
     }
   }

@@ -1,3 +1,4 @@
+import {without} from '../../../rules/board/plain.js';
 import {nextDeadline} from '../../../rules/index.js';
 import {toIso} from '../../../rules/time.js';
 import {changedGames, changedPlayers} from './changes.js';
@@ -12,43 +13,38 @@ const writeBoard = preparedUpsert('boards', {
   updated: ['data'],
 });
 
-const writeDueAt = prepared(['sessionId', 'dueAt'], (db, {sessionId, dueAt}) =>
-  db.updateTable('boards').set({dueAt}).where('sessionId', '=', sessionId),
-);
+const columnWriter = column =>
+  prepared(['sessionId', column], (db, {sessionId, ...value}) =>
+    db.updateTable('boards').set(value).where('sessionId', '=', sessionId),
+  );
 
-const STORED_APART = {
-  players: undefined,
-  games: undefined,
-  members: undefined,
-  keepApart: undefined,
-};
+const writeDueAt = columnWriter('dueAt');
+const writeReplacedDevice = columnWriter('replacedDeviceId');
+
+const STORED_APART = ['players', 'games', 'members', 'keepApart'];
 
 // Writes only the rows that differ between two boards.
-export async function saveBoard(trx, session, before, after) {
+export function saveBoard(storage, session, before, after) {
   const sessionId = session.id;
-  await writeBoard(trx, {
+  writeBoard(storage, {
     sessionId,
-    data: JSON.stringify({...after, ...STORED_APART}),
+    data: JSON.stringify(without(after, STORED_APART)),
   });
   const due = nextDeadline(after, 'server');
   if (before.rev === 0 || due !== nextDeadline(before, 'server')) {
-    await writeDueAt(trx, {
+    writeDueAt(storage, {
       sessionId,
       dueAt: due === null ? null : toIso(due),
     });
   }
   const players = changedPlayers(before, after);
   const games = changedGames(before, after);
-  await savePlayers(trx, after, players);
-  await saveGames(trx, after, games);
-  await saveResults(trx, after, games);
-  await saveMemberships(trx, session, players);
-  await saveSession(trx, before, after, players);
+  savePlayers(storage, after, players);
+  saveGames(storage, after, games);
+  saveResults(storage, after, games);
+  saveMemberships(storage, session, players);
+  saveSession(storage, before, after, players);
 }
 
-export const saveReplacedDevice = (trx, sessionId, replacedDeviceId) =>
-  trx
-    .updateTable('boards')
-    .set({replacedDeviceId})
-    .where('sessionId', '=', sessionId)
-    .execute();
+export const saveReplacedDevice = (storage, sessionId, replacedDeviceId) =>
+  writeReplacedDevice(storage, {sessionId, replacedDeviceId});

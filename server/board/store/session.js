@@ -1,5 +1,7 @@
 import {placesTaken} from '../../../rules/index.js';
 import {Refusal} from '../../../rules/refusals/index.js';
+import {diff} from '../../../rules/sync/diff.js';
+import {prepared, runQuery} from './prepared.js';
 
 export async function loadSession(db, sessionId) {
   const session = await db
@@ -42,19 +44,20 @@ const columnsOf = board => ({
   courtCount: board.courts.length,
 });
 
-export async function saveSession(trx, before, after, changedPlayers) {
-  const old = columnsOf(before);
-  const changed = Object.entries(columnsOf(after)).filter(
-    ([column, value]) => value !== old[column],
-  );
-  if (changedPlayers.some(([was, player]) => was?.state !== player?.state)) {
-    changed.push(['attendeeCount', placesTaken(after)]);
+const writeAttendeeCount = prepared(['id', 'count'], (db, {id, count}) =>
+  db.updateTable('sessions').set({attendeeCount: count}).where('id', '=', id),
+);
+
+export function saveSession(storage, before, after, changedPlayers) {
+  const id = after.sessionId;
+  // The other columns may hold an edit that the board has yet to take in.
+  const changed = diff(columnsOf(before), columnsOf(after));
+  if (changed) {
+    runQuery(storage, db =>
+      db.updateTable('sessions').set(changed).where('id', '=', id),
+    );
   }
-  if (changed.length > 0) {
-    await trx
-      .updateTable('sessions')
-      .set(Object.fromEntries(changed))
-      .where('id', '=', after.sessionId)
-      .execute();
+  if (changedPlayers.some(([was, player]) => was?.state !== player?.state)) {
+    writeAttendeeCount(storage, {id, count: placesTaken(after)});
   }
 }

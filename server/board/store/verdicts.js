@@ -15,8 +15,8 @@ const writeOp = prepared(
 );
 
 // The verdict that this op was given, or undefined for a new op.
-export async function findVerdict(db, sessionId, opId) {
-  const [row] = (await readOp(db, {sessionId, opId})).rows;
+export function findVerdict(storage, sessionId, opId) {
+  const [row] = readOp(storage, {sessionId, opId});
   if (!row) {
     return undefined;
   }
@@ -25,16 +25,18 @@ export async function findVerdict(db, sessionId, opId) {
     : {ok: true, rev: row.rev};
 }
 
-export const saveAccepted = (trx, key, op, rev) =>
-  writeOp(trx, {
-    ...key,
+export const saveAccepted = (storage, {sessionId, opId, userId}, op, rev) =>
+  writeOp(storage, {
+    sessionId,
+    opId,
+    userId,
     data: JSON.stringify(storableOp(op)),
     rev,
     refusal: null,
   });
 
-export const saveRejected = (trx, key, {code, params}) =>
-  writeOp(trx, {
+export const saveRejected = (storage, key, {code, params}) =>
+  writeOp(storage, {
     ...key,
     data: null,
     rev: null,

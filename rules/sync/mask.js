@@ -1,0 +1,57 @@
+import {own} from '../board/plain.js';
+import {isNested} from './diff.js';
+
+// A mask hides parts of some JSON data, and the same parts of a change to it:
+//   HIDDEN        all of it
+//   {keys: {…}}   a mask for each of these keys of an object
+//   {values: m}   one mask for every value of an object
+//   {items: m}    one mask for every item of an array
+export const HIDDEN = Symbol('hidden');
+
+export const hiding = keys =>
+  Object.fromEntries(keys.map(key => [key, HIDDEN]));
+
+const maskAt = ({keys, values, items}, key) =>
+  values ?? items ?? own(keys, key);
+
+export function masked(value, mask) {
+  if (!mask || !isNested(value)) {
+    return value;
+  }
+  if (mask.items) {
+    return value.map(item => masked(item, mask.items));
+  }
+  const shown = {};
+  for (const key in value) {
+    const inner = maskAt(mask, key);
+    if (inner !== HIDDEN) {
+      shown[key] = masked(value[key], inner);
+    }
+  }
+  return shown;
+}
+
+// A change made by `diff`, as it applies to the masked data. It is undefined
+// when only hidden parts changed.
+export function maskedChange(change, mask) {
+  if (mask === HIDDEN) {
+    return undefined;
+  }
+  if (!mask || !isNested(change)) {
+    return change;
+  }
+  if (Array.isArray(change)) {
+    return change.map(value => masked(value, mask));
+  }
+  let shown;
+  for (const key in change) {
+    const inner =
+      mask.items && key === 'splice'
+        ? change.splice.map(splice => masked(splice, mask))
+        : maskedChange(change[key], maskAt(mask, key));
+    if (inner !== undefined) {
+      (shown ??= {})[key] = inner;
+    }
+  }
+  return shown;
+}
