@@ -42,11 +42,13 @@ export function without(object, keys) {
 }
 
 export function only(object, keys) {
-  return Object.fromEntries(
-    keys
-      .filter(key => object[key] !== undefined)
-      .map(key => [key, object[key]]),
-  );
+  const picked = {};
+  for (const key of keys) {
+    if (object[key] !== undefined) {
+      picked[key] = object[key];
+    }
+  }
+  return picked;
 }
 
 // `filter`, but the same list when nothing goes.

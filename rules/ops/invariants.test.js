@@ -199,12 +199,11 @@ test('a device’s view accepts what the server accepts, and its selectors work'
 
 test('a patch turns each view into the next, and names nothing that the view hides', () => {
   forAllNights((board, before, {opId}) => {
-    const after = {...board, rev: before.rev + 1};
-    const changesFor = patchChanges(before, after, opId);
+    const changesFor = patchChanges(before, board, opId);
     for (const kind of ['player', 'picker', 'organiser', 'board']) {
-      const [was, is] = [before, after].map(each => viewBoard(each, kind));
+      const [was, is] = [before, board].map(each => viewBoard(each, kind));
       const changes = JSON.parse(JSON.stringify(changesFor(kind)));
-      assert.deepEqual(withPatch(was, {rev: after.rev, opId, changes}), is);
+      assert.deepEqual(withPatch(was, {rev: board.rev, opId, changes}), is);
     }
     assert.doesNotMatch(
       JSON.stringify(expand(changesFor('player'), opId)),

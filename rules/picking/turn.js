@@ -1,7 +1,7 @@
 import {isPlayersView} from '../board/isPlayersView.js';
 import {lowestFreeCourt} from '../board/courts.js';
 import {hasSameSides, playersIn} from '../board/games.js';
-import {sameJson} from '../board/plain.js';
+import {sameJson, withChanges} from '../board/plain.js';
 import {statusOf} from '../board/players.js';
 import {waitingIds} from '../queue/queue.js';
 import {chooseBySkill, chooseInOrder} from './chooseGame.js';
@@ -112,6 +112,7 @@ export function settleTurn(board, op) {
     board.flow === 'running' &&
     !playersShort(board);
   const next = canFill ? turnFor(board, op) : null;
-  const turn = next && {...next, courtNumber: court.number};
-  return sameJson(turn, board.turn) ? board : {...board, turn};
+  const turn = next && withChanges(next, {courtNumber: court.number});
+  const isSame = turn?.id === board.turn?.id && sameJson(turn, board.turn);
+  return isSame ? board : {...board, turn};
 }

@@ -9,8 +9,8 @@ function stepOff(board, ids, changes, rejoin) {
   const leaving = ids.filter(id => board.players[id].after === 'left');
   const staying = ids.filter(id => !leaving.includes(id));
   const off = changePlayers(markLeft(board, leaving), staying, player => ({
-    ...changes,
     state: player.after ?? 'checkedIn',
+    ...changes,
   }));
   return rejoin(off, staying);
 }

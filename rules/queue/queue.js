@@ -12,8 +12,11 @@ export const FOR_ONE_WAIT = {
 export const waitingIds = board =>
   board.queue.filter(id => board.players[id].state === 'checkedIn');
 
+const queueWithout = (board, ids) =>
+  keeping(board.queue, id => !ids.includes(id));
+
 export const dequeue = (board, ids) =>
-  withChanges(board, {queue: keeping(board.queue, id => !ids.includes(id))});
+  withChanges(board, {queue: queueWithout(board, ids)});
 
 export function toTail(board, ids) {
   const placed = changePlayers(board, ids, (_, index) => ({
@@ -21,7 +24,7 @@ export function toTail(board, ids) {
   }));
   return {
     ...placed,
-    queue: [...dequeue(board, ids).queue, ...ids],
+    queue: [...queueWithout(board, ids), ...ids],
     nextPos: board.nextPos + ids.length,
   };
 }
@@ -29,7 +32,7 @@ export function toTail(board, ids) {
 // A player on court keeps their queuePos, so that they can be put back by it.
 export function toOwnPlaces(board, ids) {
   const position = id => board.players[id].queuePos;
-  const queue = [...dequeue(board, ids).queue, ...ids];
+  const queue = [...queueWithout(board, ids), ...ids];
   return {
     ...board,
     queue: queue.sort((first, second) => position(first) - position(second)),
@@ -49,7 +52,7 @@ export function shareOutPlaces(board, ids) {
 
 // `beforeId` null is the tail.
 export function moveBefore(board, ids, beforeId) {
-  const order = board.queue.filter(id => !ids.includes(id));
+  const order = [...queueWithout(board, ids)];
   order.splice(
     beforeId === null ? order.length : order.indexOf(beforeId),
     0,
@@ -60,9 +63,9 @@ export function moveBefore(board, ids, beforeId) {
 
 export const markLeft = (board, ids) =>
   changePlayers(dequeue(board, ids), ids, () => ({
-    ...FOR_ONE_WAIT,
     state: 'left',
     queuePos: null,
+    ...FOR_ONE_WAIT,
   }));
 
 // Someone on court leaves once their game is over.

@@ -63,10 +63,9 @@ export function rateGame(board, gameId) {
     return replayRatings(board);
   }
   const ratingChange = ratingChangeFor(game, id => board.players[id]);
-  const changes = ratingChangesOf({...game, ratingChange});
-  return changePlayers(
-    changeGame(board, game, {ratingChange}),
-    ids,
-    (player, index) => afterGame(player, changes[index].change),
+  const rated = changeGame(board, game, {ratingChange});
+  const changes = ratingChangesOf(gameById(rated, gameId));
+  return changePlayers(rated, ids, (player, index) =>
+    afterGame(player, changes[index].change),
   );
 }

@@ -2,13 +2,11 @@ import {viewChanges} from '../board/viewBoard.js';
 import {patch} from './patch.js';
 import {expand, shorten} from './shorthand.js';
 
-// Gives, for a kind of viewer, the `changes` of the `board:patch` between two boards.
+// Gives, for a kind of viewer, the `changes` of the `board:patch` between two
+// boards of one revision.
 export function patchChanges(before, after, opId) {
   const changeFor = viewChanges(before, after);
-  return kind => {
-    const {rev: _, ...change} = changeFor(kind);
-    return shorten(change, opId);
-  };
+  return kind => shorten(changeFor(kind) ?? {}, opId);
 }
 
 export const withPatch = (view, {rev, opId, changes}) =>

@@ -1,5 +1,5 @@
 import {Server} from 'socket.io';
-import {MAX_MESSAGE_BYTES} from './limits.js';
+import {HEARTBEAT, MAX_MESSAGE_BYTES} from './limits.js';
 import {serveBoards} from './socket/serveBoards.js';
 
 export {createBoards} from './boards.js';
@@ -9,9 +9,7 @@ export async function boardRoutes(app, context) {
   const io = new Server(app.server, {
     serveClient: false,
     maxHttpBufferSize: MAX_MESSAGE_BYTES,
-    // Together these let both ends notice a silent link within 9 s.
-    pingInterval: 4000,
-    pingTimeout: 5000,
+    ...HEARTBEAT,
   });
   // Otherwise each socket keeps its whole first HTTP request in memory.
   io.engine.on('connection', connection => {

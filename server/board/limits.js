@@ -5,6 +5,9 @@ export const MAX_OP_BYTES = 4096;
 export const MAX_MESSAGE_BYTES = 1_000_000;
 export const MAX_SOCKETS_PER_ACCOUNT = 500;
 
+// Together these let both ends notice a silent link within 9 s.
+export const HEARTBEAT = {pingInterval: 4000, pingTimeout: 5000};
+
 // For one account on one board.
 export const OPS_PER_MINUTE = {organiser: 20_000, player: 300};
 

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {boardOf} from '../../testing/games.js';
 import {
   WIN_FOR_A,
   guestId,
@@ -19,7 +20,7 @@ const nextWeek = hall =>
   addSession(hall.context, hall.club, {id: 'session-00000002'});
 
 const viewOf = (hall, sessionId) =>
-  hall.context.boards.view(sessionId, {userId: hall.host.id});
+  boardOf(hall.context, sessionId, hall.host).board();
 
 async function play(hall, gameId, sessionId = hall.sessionId) {
   const game = nextGame(await viewOf(hall, sessionId), gameId);

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {boardOf} from '../../testing/games.js';
 import {WIN_FOR_A, hallFor, nextGame} from '../../testing/sync/night.js';
 import {CODE, addSession} from '../../testing/sync/rows.js';
 
@@ -9,7 +10,7 @@ async function zoeAtTwoNights(t) {
   const later = await addSession(hall.context, hall.club, {id: 'later-night'});
   await hall.submit('checkIn', {code: CODE}, zoe);
   async function zoeLater() {
-    const board = await hall.context.boards.view(later, {userId: hall.host.id});
+    const board = await boardOf(hall.context, later, hall.host).board();
     return board.players[zoe.id];
   }
   return {hall, zoe, later, zoeLater};

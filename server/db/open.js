@@ -21,6 +21,8 @@ export async function openDatabase(file) {
   sqlite.pragma('journal_mode = WAL');
   // An ack promises that the op survives a power cut.
   sqlite.pragma('synchronous = FULL');
+  // A checkpoint holds up every board, and a later one copies a busy page only once.
+  sqlite.pragma('wal_autocheckpoint = 4000');
   sqlite.pragma('foreign_keys = ON');
   sqlite.pragma('secure_delete = ON');
   const db = new Kysely({

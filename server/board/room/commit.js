@@ -1,4 +1,5 @@
 import {applyOp, placesTaken} from '../../../rules/index.js';
+import {patchChanges} from '../../../rules/sync/boardPatch.js';
 import {newId} from '../../ids.js';
 import {saveBoard, saveReplacedDevice} from '../store/saveBoard.js';
 import {transact} from '../store/transact.js';
@@ -41,7 +42,7 @@ export async function commit(room, next, op, saveMore) {
   if (isTakeover(before, after)) {
     room.replacedDeviceId = before.boardDeviceId;
   }
-  publishChange(room, before, op);
+  publishChange(room, patchChanges(before, next, op.opId), op);
   if (freesPlace(before, after)) {
     room.events.emit('placeFreed', session.id);
   }

@@ -1,5 +1,4 @@
 import {viewKindFor} from '../../../rules/index.js';
-import {patchChanges} from '../../../rules/sync/boardPatch.js';
 import {roleIn} from '../../sessions/roleIn.js';
 import {roleOf, stateFor} from './viewers.js';
 
@@ -51,12 +50,11 @@ function byKind(watchers) {
 }
 
 // One patch for each kind of viewer who is there.
-export function publishChange(room, before, {opId, at}) {
+export function publishChange(room, changesFor, {opId, at}) {
   const {board, context, events} = room;
   const now = context.clock.now();
   const {rev} = board;
   const old = at < now - OLD_NEWS_MS || undefined;
-  const changesFor = patchChanges(before, board, opId);
   for (const [kind, watchers] of byKind(room.watchers)) {
     const patch = {rev, opId, changes: changesFor(kind), kind, now, old};
     events.emit('patch', watchers, patch);
