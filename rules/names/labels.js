@@ -5,7 +5,7 @@ import {foldText} from '../text.js';
 const INITIAL = /^\p{L}\.?$/u;
 
 // An initial given to tell namesakes apart goes after the name; a nickname replaces it.
-function shownName({name, nickname}) {
+export function shownName({name, nickname}) {
   return nickname && INITIAL.test(nickname)
     ? `${name} ${nickname}`
     : (nickname ?? name);
@@ -36,6 +36,29 @@ export const inArrivalOrder = players =>
 const labelsOf = memoised(players => distinctLabels(inArrivalOrder(players)));
 
 export const labelOf = (board, id) => labelsOf(board.players).get(id) ?? '';
+
+// Every short form keeps these two, so only labels that share them can be confused.
+function initialsOf(label) {
+  const words = label.split(' ');
+  return [words[0], words.at(-1)].map(word => foldText(word[0])[0]).join('');
+}
+
+const labelsByInitials = memoised(players => {
+  const groups = new Map();
+  for (const label of labelsOf(players).values()) {
+    const initials = initialsOf(label);
+    groups.set(initials, [...(groups.get(initials) ?? []), label]);
+  }
+  return new Map(
+    [...groups.values()].flatMap(group => group.map(label => [label, group])),
+  );
+});
+
+// The other labels on the board that a short form of this one might be taken for.
+export const lookalikesOf = (board, label) =>
+  labelsByInitials(board.players)
+    .get(label)
+    ?.filter(other => other !== label) ?? [];
 
 export const spokenNameOf = (board, id) =>
   playerOf(board, id)?.sayAs ?? labelOf(board, id);

@@ -1,3 +1,5 @@
+import {shortForms} from '../../../rules/names/shortForms.js';
+
 export const LINE_HEIGHT = 1.15;
 
 const SMALLEST = 11;
@@ -42,29 +44,20 @@ function largest(text, {width, height, size}) {
   return isWorthBreaking ? two : one;
 }
 
-const NAMESAKE_MARK = /^(\(\d+\)|\S\.?)$/;
-
-// Ever shorter forms: the surname becomes an initial, then the first name loses
-// letters. Whatever tells namesakes apart is kept.
-function shortForms(label) {
-  const [first, ...rest] = label.split(' ');
-  const mark = NAMESAKE_MARK.test(rest.at(-1)) ? rest.pop() : undefined;
-  const surname = rest.pop();
-  const ending = [surname && `${[...surname][0]}.`, mark].filter(Boolean);
-  return [...first].map((_, lost, letters) => {
-    const start = lost ? `${letters.slice(0, -lost).join('')}…` : first;
-    return [start, ...ending].join(' ');
-  });
-}
-
 // The largest way to set a name in a box, up to `size`: {text, lines, fontSize, ems}.
-// A name that would be too small to read is shortened.
-export function fitName(label, box) {
+// A name that would be too small to read is shortened, but never so
+// that it could be one of its `lookalikes`.
+export function fitName(label, box, lookalikes) {
   const whole = largest(label, box);
   if (whole.fontSize >= Math.max(SMALLEST, box.size * 0.55)) {
     return whole;
   }
-  const forms = shortForms(label);
-  const readable = forms.find(form => largest(form, box).fontSize >= SMALLEST);
-  return largest(readable ?? forms[0] ?? label, box);
+  const forms = shortForms(label, lookalikes).map(form => largest(form, box));
+  return (
+    forms.find(form => form.fontSize >= SMALLEST) ??
+    forms.reduce(
+      (best, form) => (form.fontSize > best.fontSize ? form : best),
+      whole,
+    )
+  );
 }

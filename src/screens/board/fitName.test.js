@@ -40,3 +40,13 @@ test('a first name too long for its box loses its own end, not the initial', () 
   expect(text).toMatch(/^Oluwadami\w*… A\.$/);
   expect(fontSize).toBe(11);
 });
+
+test('a name is set smaller sooner than read like another', () => {
+  const {text, fontSize} = fitName(
+    'Oluwadamilolafunmilayo Adeyemi',
+    SMALL_BOX,
+    ['Oluwadamilolafunmilade Adeyemi'],
+  );
+  expect(text).toBe('Oluwadamilolafunmilayo Adeyemi');
+  expect(fontSize).toBe(8);
+});

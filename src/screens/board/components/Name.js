@@ -1,15 +1,25 @@
 import {memo} from 'react';
 import {Text, useWindowDimensions} from 'react-native';
+import {lookalikesOf} from '../../../../rules/names/labels.js';
+import {shallowEqual, useBoard} from '../../../sync';
 import {LINE_HEIGHT, fitName} from '../fitName';
 
 // A name as large as its box allows, up to `size` times the system's text size.
 function Name({label, width, height, size, color, align}) {
   const {fontScale} = useWindowDimensions();
-  const {text, lines, fontSize, ems} = fitName(label, {
-    width,
-    height,
-    size: size * fontScale,
-  });
+  const lookalikes = useBoard(
+    board => lookalikesOf(board, label),
+    shallowEqual,
+  );
+  const {text, lines, fontSize, ems} = fitName(
+    label,
+    {
+      width,
+      height,
+      size: size * fontScale,
+    },
+    lookalikes,
+  );
   const face = {
     color,
     fontSize,
