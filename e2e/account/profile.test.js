@@ -100,7 +100,7 @@ test('a player is reported and blocked, and unblocked in Settings', async () => 
   await tap(page, 'Report');
   await field(page, 'What happened?').fill('Rude at the net');
   await tap(page, 'Close');
-  await tap(page, 'Report');
+  await agree(page, 'Cancel');
   await tap(page, 'Send report');
   await see(page, 'Your report was sent.');
   assert.match(

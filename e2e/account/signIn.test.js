@@ -10,6 +10,7 @@ import {
   tab,
   tap,
 } from '../support/actions.js';
+import {answerAgain, hangingCalls} from '../support/hangingCalls.js';
 import {signInThrough} from '../support/signIn.js';
 import {useStage} from '../support/stage.js';
 import {openNight} from '../board/night.js';
@@ -85,25 +86,14 @@ test('an ended token returns to Sign-in', async () => {
 });
 
 test('a call that hangs times out at 15 s and Retry sends it again', async () => {
-  const page = await stage.open(null);
-  await page.route('**/auth/otp/request', () => {}, {times: 1});
-  await page.evaluate(() => {
-    const {set} = Object.getOwnPropertyDescriptor(
-      XMLHttpRequest.prototype,
-      'timeout',
-    );
-    // The browser's own timer cannot be faked, so the first wait is shortened.
-    Object.defineProperty(XMLHttpRequest.prototype, 'timeout', {
-      set(ms) {
-        set.call(this, window.askedWait ? ms : 200);
-        window.askedWait = ms;
-      },
-    });
-  });
+  const address = '**/auth/otp/request';
+  const page = await stage.open(null, '/', {prepare: hangingCalls(address)});
   await field(page, 'E-mail address').fill('dev@example.test');
-  await tap(page, 'Send code');
+  await Promise.all([page.waitForRequest(address), tap(page, 'Send code')]);
+  await page.clock.fastForward(15000);
   await see(page, 'took too long');
   assert.equal(await page.evaluate(() => window.askedWait), 15000);
+  await answerAgain(page);
   await tap(page, 'Retry');
   await see(page, 'sent to dev@example.test');
 });

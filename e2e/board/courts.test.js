@@ -1,16 +1,13 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {button, see, tap} from '../support/actions.js';
+import {button, item, see, tap} from '../support/actions.js';
 import {useStage} from '../support/stage.js';
 import {banner, court, score, seeCourt, seeQueue, sheet} from './moves.js';
 import {openNight} from './night.js';
 
 const stage = useStage();
 
-const choose = (page, start) =>
-  sheet(page)
-    .getByRole('button', {name: new RegExp(`^${start}`)})
-    .click();
+const choose = (page, start) => item(sheet(page), start).click();
 
 test('a court turns off only once its game has ended', async () => {
   const night = await openNight(stage, {players: 5, phones: ['Eve']});

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {tap} from '../support/actions.js';
+import {see, tap} from '../support/actions.js';
 import {PHONE, TABLET} from '../support/browser.js';
 import {useStage} from '../support/stage.js';
 import {layoutFaults} from './layoutFaults.js';
@@ -44,9 +44,7 @@ async function assertSoundAtEverySize(page) {
 async function crowdedNight(courtCount, options) {
   const players = longNames(60 + 4 * (courtCount - 1));
   const night = await openNight(stage, {players, courtCount, ...options});
-  for (let game = 1; game < courtCount; game++) {
-    await night.startGame();
-  }
+  await night.startGames(courtCount - 1);
   const {queue} = await night.board();
   await night.send('pairUp', {attendanceId: queue[5], partnerId: queue[6]});
   await night.send('away', {attendanceId: queue[4]});
@@ -103,9 +101,7 @@ const fontSizeOf = locator =>
 test('a tablet shows 6 courts and 12 pegs large, and only the rail ever scrolls', async () => {
   const players = [...NAMES, ...NAMES.slice(0, 12).map(name => `${name} Lee`)];
   const night = await openNight(stage, {players, courtCount: 6});
-  for (let game = 0; game < 5; game++) {
-    await night.startGame();
-  }
+  await night.startGames(5);
   const page = await night.tablet();
   const pegs = rail(page).getByRole('list');
   await court(page, 6).waitFor();
@@ -135,9 +131,7 @@ test('a phone shows an ordinary night of four courts without scrolling', async (
     courtCount: 4,
     phones: ['Tom'],
   });
-  for (let game = 0; game < 3; game++) {
-    await night.startGame();
-  }
+  await night.startGames(3);
   for (const user of [night.host, night.users.Tom]) {
     const page = await night.phone(user);
     await court(page, 4).waitFor();
@@ -158,4 +152,21 @@ test('the layout check sees each kind of fault', async () => {
     'too small: x',
     'overlap: Featherstonehaugh | Wu',
   ]);
+});
+
+test('look-alike names read differently on a small court', async () => {
+  const players = [
+    'Wolfgang Featherstonehaugh',
+    'Wolfgang Fitzgerald-Smythe',
+    'Maximiliana Montgomery',
+    'Maximiliano Montgomery',
+  ];
+  const night = await openNight(stage, {players, courtCount: 4});
+  await night.startGame();
+  const page = await night.phone(night.host);
+  await see(court(page, 1), 'Wolfgang Fe.');
+  await see(court(page, 1), 'Wolfgang Fi.');
+  await see(court(page, 1), 'Maximiliana M.');
+  await see(court(page, 1), 'Maximiliano M.');
+  await assertSoundAtEverySize(page);
 });

@@ -1,4 +1,4 @@
-import {button, tap} from '../support/actions.js';
+import {button, item, tap} from '../support/actions.js';
 import {seeNames} from '../support/eventually.js';
 
 const startingWith = name => new RegExp(`^${name}(,|$)`);
@@ -8,15 +8,14 @@ export const banner = page => page.getByTestId('banner');
 export const myPlace = page => page.getByTestId('my-place');
 export const sheet = page => page.getByRole('dialog');
 
-export const court = (page, number) =>
-  page.getByRole('button', {name: new RegExp(`^Court ${number},`)});
+export const court = (page, number) => item(page, `Court ${number},`);
 
 // A peg is a checkbox while a tap would pick it, and otherwise a button.
 export const peg = (page, name) => rail(page).getByLabel(startingWith(name));
 export const pickable = (page, name) =>
   rail(page).getByRole('checkbox', {name: startingWith(name)});
 
-export const card = page => page.getByRole('button', {name: /^Match ready/});
+export const card = page => item(page, 'Match ready');
 
 export const seeCourt = (page, number, a, b) =>
   button(
@@ -37,8 +36,7 @@ export async function pick(page, ...names) {
   await tap(banner(page), 'Start');
 }
 
-export const tapWinner = (page, side) =>
-  page.getByRole('button', {name: new RegExp(`^Side ${side} won`)}).click();
+export const tapWinner = (page, side) => item(page, `Side ${side} won`).click();
 
 export async function score(page, number, side, losersScore) {
   await court(page, number).click();

@@ -3,6 +3,7 @@ import {randomUUID} from 'node:crypto';
 import {suggestGame} from '../../rules/index.js';
 import {HOUR_MS} from '../../rules/time.js';
 import {ok} from '../../testing/api.js';
+import {boardOf} from '../../testing/games.js';
 import {SETTINGS} from '../../testing/sessionSettings.js';
 import {PHONE, TABLET} from '../support/browser.js';
 import {readUntil} from '../support/eventually.js';
@@ -55,16 +56,20 @@ export async function openNight(
     code: checkInCode,
     users: {},
     idOf: name => ids.get(name),
-    board: () => stage.api.context.boards.view(id, {userId: host.id}),
+    ...boardOf(stage.api.context, id, host),
     queue: async () => namesOf((await night.board()).queue),
     sidesOf: game => [namesOf(game.sideA), namesOf(game.sideB)],
-    send: (type, payload, user = host) =>
-      stage.api.context.boards.submit(id, {type, payload}, {userId: user.id}),
+
     async startGame() {
       const game = {gameId: randomUUID(), ...suggestGame(await night.board())};
       await night.send('startGame', game);
       await night.send('closeCard', {gameId: game.gameId});
       return game;
+    },
+    async startGames(count) {
+      for (let started = 0; started < count; started++) {
+        await night.startGame();
+      }
     },
     // Resolves to the server's board once it passes `test`.
     async until(test) {

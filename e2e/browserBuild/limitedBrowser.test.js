@@ -1,24 +1,25 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {chromium} from 'playwright-core';
-import {findBrowser} from '../../scripts/findBrowser.js';
 import {pick} from '../board/moves.js';
 import {openNight} from '../board/night.js';
-import {field, see, tap} from '../support/actions.js';
-import {accountOf, openDevice, TABLET} from '../support/browser.js';
+import {field, see} from '../support/actions.js';
+import {
+  TABLET,
+  accountOf,
+  launchBrowser,
+  openDevice,
+} from '../support/browser.js';
+import {signInThrough} from '../support/signIn.js';
 import {useStage} from '../support/stage.js';
 
 const stage = useStage();
 
 test('the board runs over plain HTTP', async t => {
   // A browser trusts localhost as it does HTTPS, so the server gets a name.
-  const browser = await chromium.launch({
-    executablePath: findBrowser(),
-    args: [
-      '--host-resolver-rules=MAP hall.test 127.0.0.1',
-      '--no-proxy-server',
-    ],
-  });
+  const browser = await launchBrowser(
+    '--host-resolver-rules=MAP hall.test 127.0.0.1',
+    '--no-proxy-server',
+  );
   t.after(() => browser.close());
   const night = await openNight(stage, {players: 4});
   const page = await openDevice(browser, {
@@ -50,11 +51,7 @@ test('with storage blocked the app opens, and says what it cannot keep', async (
   const page = await stage.open(null, '/', {
     prepare: context => context.addInitScript(blockStorage),
   });
-  await field(page, 'E-mail address').fill('ana@example.test');
-  await tap(page, 'Send code');
-  await field(page, 'Code').waitFor();
-  await field(page, 'Code').fill(stage.api.lastCode('ana@example.test'));
-  await tap(page, 'Sign in');
+  await signInThrough(stage, page, 'ana@example.test');
   await see(page, 'This device could not store that.');
   await field(page, 'Your name').waitFor();
 });

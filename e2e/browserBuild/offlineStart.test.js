@@ -5,6 +5,7 @@ import os from 'node:os';
 import path from 'node:path';
 import {after, test} from 'node:test';
 import {readConfig} from '../../server/config.js';
+import {installed} from '../desk/moves.js';
 import {field} from '../support/actions.js';
 import {useStage} from '../support/stage.js';
 
@@ -19,9 +20,7 @@ after(() => fs.rmSync(webDir, {recursive: true}));
 
 async function openInstalled() {
   const page = await stage.open(null, '/', {serviceWorkers: 'allow'});
-  await page.waitForFunction(
-    () => navigator.serviceWorker.controller?.state === 'activated',
-  );
+  await installed(page);
   return page;
 }
 

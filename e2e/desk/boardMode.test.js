@@ -137,11 +137,13 @@ test('the PIN takes a replaced board back, and leaves board mode with no network
   await expectHome(tablet);
 });
 
-test('another account that signs in on a locked tablet gets its own app', async () => {
+test('another account that signs in on a locked tablet gets its own app and notices', async () => {
   const {night, tablet} = await lockedTablet();
   const stranger = await stage.api.signUp('Sol');
   await night.host.post('/auth/sign-out');
+  const asksForNotices = tablet.waitForRequest('**/notifications');
   await signInThrough(stage, tablet, stranger.email);
+  await asksForNotices;
   await tab(tablet, 'Settings').waitFor();
   await tablet.goto(`/board/${night.id}`);
   await seeQueue(tablet, ['Ana', 'Ben']);

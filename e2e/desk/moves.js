@@ -1,6 +1,6 @@
 import {rail} from '../board/moves.js';
 import {PIN} from '../board/night.js';
-import {button, field, see, tap} from '../support/actions.js';
+import {button, field, item, see, tap} from '../support/actions.js';
 
 export const sheet = (page, name) =>
   page.getByRole('dialog', {name, exact: true});
@@ -9,8 +9,7 @@ export const closed = (page, name) =>
   sheet(page, name).waitFor({state: 'detached'});
 
 // A row's name goes on with its second line.
-export const tapRow = (scope, title) =>
-  scope.getByRole('button', {name: new RegExp(`^${title}(,|$)`)}).click();
+export const tapRow = (scope, title) => item(scope, `${title}(,|$)`).click();
 
 export async function typeCode(scope, code) {
   for (const digit of code) {

@@ -20,8 +20,7 @@ const stage = useStage();
 // Two games are on court, with the tablet on the hall's Wi-Fi and Ana's phone not.
 async function twoGames(t, options) {
   const night = await openNight(stage, {players: 8, phones: ['Ana']});
-  await night.startGame();
-  await night.startGame();
+  await night.startGames(2);
   const wifi = await openWifi(t, stage);
   const tablet = await tabletOn(wifi, night, options);
   const phone = await night.phone(night.users.Ana);

@@ -69,8 +69,7 @@ test('a deputy takes over a lost board, which turns read-only and still delivers
 
 test('two tabs share one outbox, and each result is stored once', async t => {
   const night = await openNight(stage, {players: 8});
-  await night.startGame();
-  await night.startGame();
+  await night.startGames(2);
   const wifi = await openWifi(t, stage);
   const first = await tabletOn(wifi, night);
   const second = await first.context().newPage();

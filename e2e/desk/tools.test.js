@@ -10,6 +10,7 @@ import {
   see,
   seeNo,
   tap,
+  toggle,
 } from '../support/actions.js';
 import {useStage} from '../support/stage.js';
 import {closed, openTools, sheet, tapRow, unlockTools} from './moves.js';
@@ -109,4 +110,41 @@ test('a pasted list is previewed, adds nobody twice, and can wait for arrivals',
   await tap(phone, 'Nia, Expected');
   await tap(phone, 'Mo, Expected');
   await seeQueue(phone, ['Ana', 'Zoë Müller', 'Kofi', 'Nia', 'Mo']);
+});
+
+test('a guest with the name and initial of another is asked for more', async () => {
+  const night = await openNight(stage, {
+    players: [{name: 'Sam Lee', nickname: 'K'}],
+  });
+  const phone = await night.phone(night.host);
+  await tap(await openTools(phone), 'Add a guest');
+  await field(phone, 'Name').fill('Sam Lee');
+  await field(phone, 'Nickname').fill('K');
+  await tap(phone, 'Add guest');
+  await see(phone, 'Someone here is already called Sam Lee K.');
+  await field(phone, 'Nickname').fill('J');
+  await tap(phone, 'Add guest');
+  await seeQueue(phone, ['Sam Lee K', 'Sam Lee J']);
+
+  await tap(await openTools(phone), 'Add a guest');
+  assert.equal(await field(phone, 'Name').inputValue(), '');
+});
+
+test('a pasted name of someone who had left is expected again', async () => {
+  const night = await openNight(stage, {
+    players: ['Ana', 'Ben'],
+    phones: ['Ana'],
+  });
+  const ids = ['Ana', 'Ben'].map(night.idOf);
+  for (const attendanceId of ids) {
+    await night.send('leave', {attendanceId});
+  }
+  const phone = await night.phone(night.host);
+  await tap(await openTools(phone), 'Paste a list');
+  await field(phone, 'Names').fill('Ana, Ben');
+  await toggle(phone, 'They are here now');
+  await tap(phone, 'Add 2 players');
+  await night.until(({players}) =>
+    ids.every(id => players[id].state === 'joined'),
+  );
 });

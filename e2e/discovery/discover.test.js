@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {button, checkbox, radio, see, tap} from '../support/actions.js';
+import {button, checkbox, item, radio, see, tap} from '../support/actions.js';
 import {TABLET} from '../support/browser.js';
 import {useStage} from '../support/stage.js';
-import {item, listed, seeListed} from './screens.js';
+import {listed, seeListed} from './screens.js';
 import {TOWNS, evening, standingAt, startingIn, townAt} from './town.js';
 
 const stage = useStage();

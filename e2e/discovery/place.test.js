@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {button, field, see, seeNo, tab, tap} from '../support/actions.js';
+import {button, field, item, see, seeNo, tab, tap} from '../support/actions.js';
+import {answerAgain, hangingCalls} from '../support/hangingCalls.js';
 import {useStage} from '../support/stage.js';
-import {findPlace, item, path, seeListed, stored} from './screens.js';
+import {findPlace, path, seeListed, stored} from './screens.js';
 import {IN_BRITAIN, TOWNS, standingAt, startingIn, townAt} from './town.js';
 
 const stage = useStage();
@@ -198,27 +199,10 @@ test('a late answer for an earlier place never replaces the newer one', async ()
   await seeListed(page, ['Armley Centre']);
 });
 
-// The browser's own request timer ignores a fake clock, so it is put on one.
-function timeRequestsByPageClock() {
-  const {send} = XMLHttpRequest.prototype;
-  XMLHttpRequest.prototype.send = function (body) {
-    const timer = setTimeout(
-      () => this.dispatchEvent(new Event('timeout')),
-      this.timeout,
-    );
-    this.addEventListener('loadend', () => clearTimeout(timer));
-    send.call(this, body);
-  };
-}
-
 test('a slow call shows a spinner, times out at 15 s and offers Retry', async () => {
   const page = await openAsNewcomer('/settings', {
     ...standingAt(TOWNS.leeds),
-    async prepare(context) {
-      await context.clock.install();
-      await context.addInitScript(timeRequestsByPageClock);
-      await context.route(path('/sessions'), () => {});
-    },
+    prepare: hangingCalls(path('/sessions')),
   });
   const asked = page.waitForRequest(/\/sessions\?.*lat=/);
   await tab(page, 'Discover').click();
@@ -228,7 +212,7 @@ test('a slow call shows a spinner, times out at 15 s and offers Retry', async ()
 
   await page.clock.fastForward(15000);
   await see(page, 'The server took too long to answer.');
-  await page.context().unrouteAll({behavior: 'ignoreErrors'});
+  await answerAgain(page);
   await tap(page, 'Retry');
   await seeListed(page, ['Armley Centre']);
 });

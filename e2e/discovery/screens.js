@@ -1,10 +1,6 @@
 import {field, tap} from '../support/actions.js';
 import {seeNames} from '../support/eventually.js';
 
-// A card or row, by how its label begins.
-export const item = (scope, start) =>
-  scope.getByRole('button', {name: new RegExp(`^${start}`)}).first();
-
 export async function findPlace(scope, text) {
   await field(scope, 'Postcode or town').fill(text);
   await tap(scope, 'Find');
@@ -15,9 +11,6 @@ export const listed = page =>
 
 // Waits until Discover lists just these titles, in this order.
 export const seeListed = (page, titles) => seeNames(listed(page), titles);
-
-export const toggle = (page, name) =>
-  page.getByRole('switch', {name, exact: true}).first().click();
 
 export const stored = page =>
   page.evaluate(() => JSON.stringify({...localStorage}));

@@ -1,9 +1,17 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {openNight} from '../board/night.js';
-import {agree, button, see, seeNo, tap} from '../support/actions.js';
+import {
+  agree,
+  button,
+  item,
+  see,
+  seeNo,
+  tap,
+  toggle,
+} from '../support/actions.js';
 import {useStage} from '../support/stage.js';
-import {item, stored, toggle} from './screens.js';
+import {stored} from './screens.js';
 import {
   IN_BRITAIN,
   TOWNS,

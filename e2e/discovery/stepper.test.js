@@ -6,15 +6,17 @@ import {
   button,
   checkbox,
   field,
+  item,
   radio,
   see,
   seeNo,
   tab,
   tap,
+  toggle,
 } from '../support/actions.js';
 import {signInThrough} from '../support/signIn.js';
 import {useStage} from '../support/stage.js';
-import {findPlace, item, seeListed, toggle} from './screens.js';
+import {findPlace, seeListed} from './screens.js';
 import {IN_BRITAIN, TOWNS, evening, townAt} from './town.js';
 
 const stage = useStage();

@@ -7,6 +7,13 @@ export const checkbox = byRole('checkbox');
 export const tab = byRole('tab');
 export const field = byRole('textbox');
 
+// A card, row or key, by how its label begins.
+export const item = (scope, start) =>
+  scope.getByRole('button', {name: new RegExp(`^${start}`)}).first();
+
+export const toggle = (page, name) =>
+  page.getByRole('switch', {name, exact: true}).first().click();
+
 export const tap = (scope, name) => button(scope, name).click();
 
 // Screens under the top one stay in the page, hidden.

@@ -7,8 +7,11 @@ export const TABLET = {width: 1280, height: 800};
 // Generous, since it only bounds a failure and the machine may be busy.
 export const PATIENCE_MS = 30000;
 
-export const launchBrowser = () =>
-  chromium.launch({executablePath: findBrowser(), args: ['--disable-quic']});
+export const launchBrowser = (...args) =>
+  chromium.launch({
+    executablePath: findBrowser(),
+    args: ['--disable-quic', ...args],
+  });
 
 // A test caller as the app stores it once signed in.
 export const accountOf = ({token, id, displayName}) => ({

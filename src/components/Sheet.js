@@ -1,15 +1,14 @@
-import {useEffect} from 'react';
 import {Pressable, View, useWindowDimensions} from 'react-native';
 import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet';
 import {useTranslation} from 'react-i18next';
 import {Portal, Text} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {takeBackButton} from '../device/backButton';
 import IconAction from './IconAction';
 import {InSheet} from './inSheet';
 import SheetHandle from './SheetHandle';
 import {controlStyles} from './styles/controls';
 import {useOverlayStyles} from './styles/overlay';
+import useSheetClosing from './useSheetClosing';
 
 const WIDEST = 600;
 const SLIDE = {duration: 160};
@@ -25,7 +24,7 @@ export default function Sheet({title, onBack, onClose, children}) {
   const insets = useSafeAreaInsets();
   const {width, height} = useWindowDimensions();
 
-  useEffect(() => takeBackButton(onClose), [onClose]);
+  const {unsaved, slider, close, onSlidAway} = useSheetClosing(onClose);
 
   return (
     <Portal>
@@ -34,14 +33,15 @@ export default function Sheet({title, onBack, onClose, children}) {
         aria-modal
         aria-label={title}
         style={styles.layer}
-        onAccessibilityEscape={onClose}>
+        onAccessibilityEscape={close}>
         <Pressable
           accessible={false}
           tabIndex={-1}
           style={styles.backdrop}
-          onPress={onClose}
+          onPress={close}
         />
         <BottomSheet
+          ref={slider}
           accessible={false}
           accessibilityRole={null}
           accessibilityLabel={null}
@@ -56,7 +56,7 @@ export default function Sheet({title, onBack, onClose, children}) {
           backgroundStyle={styles.sheet}
           backgroundComponent={Ground}
           handleComponent={SheetHandle}
-          onClose={onClose}>
+          onClose={onSlidAway}>
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
             <View
               style={[
@@ -80,10 +80,10 @@ export default function Sheet({title, onBack, onClose, children}) {
                 <IconAction
                   icon="close"
                   label={t('common.close')}
-                  onPress={onClose}
+                  onPress={close}
                 />
               </View>
-              <InSheet value>{children}</InSheet>
+              <InSheet value={unsaved}>{children}</InSheet>
             </View>
           </BottomSheetScrollView>
         </BottomSheet>

@@ -6,6 +6,7 @@ import FieldNote from './FieldNote';
 import {InSheet} from './inSheet';
 import {useChoiceStyles} from './styles/choices';
 
+// A text field in a sheet needs the sheet's own input, to rise with the keyboard.
 const sheetInput = {render: props => <BottomSheetTextInput {...props} />};
 
 // `error` is the message to show beside the field.

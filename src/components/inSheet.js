@@ -1,4 +1,4 @@
 import {createContext} from 'react';
 
-// A text field in a sheet needs the sheet's own input, to rise with the keyboard.
-export const InSheet = createContext(false);
+// In a sheet, a ref that says whether it holds unsaved input. Elsewhere null.
+export const InSheet = createContext(null);

@@ -1,21 +1,15 @@
 import {useRef} from 'react';
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
-import {confirm} from './confirm';
+import {usePageGuard} from '../device/pageGuard';
+import {askToDiscard} from './askToDiscard';
 
 // Asks before typed text is left behind. Call the result once it is saved.
 export default function useLeaveGuard(hasChanges) {
-  const {t} = useTranslation();
   const navigation = useNavigation();
   const saved = useRef(false);
+  usePageGuard(hasChanges);
   usePreventRemove(hasChanges, async ({data}) => {
-    const question = {
-      title: t('common.discardTitle'),
-      text: t('common.discardText'),
-      yes: t('common.discard'),
-      danger: true,
-    };
-    if (saved.current || (await confirm(question))) {
+    if (saved.current || (await askToDiscard())) {
       navigation.dispatch(data.action);
     }
   });

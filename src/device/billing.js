@@ -1,6 +1,7 @@
+import {TEST_RECEIPT} from '../../rules/input/accounts.js';
 import {remembered} from './remembered';
 
-const TEST_PURCHASE = {receipt: 'local-test-pro'};
+const TEST_PURCHASE = {receipt: TEST_RECEIPT};
 const purchased = remembered('proPurchased');
 
 // The gateway with no store behind it. A server honours its receipt only in

@@ -1,6 +1,7 @@
 import {InAppBrowser} from 'react-native-inappbrowser-reborn';
+import {APP_RETURN_URL} from '../../rules/input/accounts.js';
 
-export const signInReturnUrl = 'pegboard://oauth';
+export const signInReturnUrl = APP_RETURN_URL;
 
 // Opens the system's sign-in sheet (RFC 8252). Gives the query parameters of
 // the return link, or null when the user closes the sheet.

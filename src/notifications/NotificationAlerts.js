@@ -2,7 +2,7 @@ import {useEffect} from 'react';
 import {useQuery, useQueryClient} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 import {useAccount} from '../api/account';
-import {useBoardLock} from '../boardMode/lock';
+import {useLockedSession} from '../boardMode/lock';
 import {showToast} from '../components/toast';
 import {pushGateway} from '../device/push';
 import {navigationRef} from '../routes/navigationRef';
@@ -25,7 +25,7 @@ export default function NotificationAlerts() {
   const signedIn = Boolean(useAccount());
   const wanted = useSettings(settings => settings.notifications);
   // The hall's tablet must not show, or use up, the host's own notices.
-  const isSharedDevice = useBoardLock(lock => Boolean(lock.sessionId));
+  const isSharedDevice = Boolean(useLockedSession());
 
   useQuery({
     queryKey: ['notices'],

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {labelOf, namesakesOf} from '../../../rules/index.js';
+import {shownName} from '../../../rules/names/labels.js';
 import {errorText} from '../../api/errorText';
 import useHostRights from '../../boardMode/useHostRights';
 import {newId} from '../../device/ids';
@@ -24,7 +25,7 @@ export default function GuestForm({onDone}) {
   const [problem, setProblem] = useState(null);
 
   function add(guest) {
-    const shownAs = guest.nickname || guest.name;
+    const shownAs = shownName(guest);
     if (namesakesOf(getBoard(), shownAs).length > 0) {
       setProblem(t('desk.person.namesake', {name: shownAs}));
       form.setFocus('nickname');

@@ -1,5 +1,6 @@
 import {useEffect} from 'react';
 import useSchemaForm from '../../api/useSchemaForm';
+import useKeptDraft from '../useKeptDraft';
 import {guestSchema} from './guestSchema';
 
 const BLANK = {
@@ -10,23 +11,16 @@ const BLANK = {
   tier: null,
 };
 
-// A stray tap closes a sheet, so what was typed waits for the next opening.
-let draft = BLANK;
-
 export default function useGuestForm() {
+  const [draft, keep] = useKeptDraft('guest', BLANK);
   const form = useSchemaForm(guestSchema, draft);
   useEffect(
     () =>
       form.subscribe({
         formState: {values: true},
-        callback({values}) {
-          draft = {...values};
-        },
+        callback: ({values}) => keep({...values}),
       }),
-    [form],
+    [form, keep],
   );
-  function forget() {
-    draft = BLANK;
-  }
-  return {form, forget};
+  return {form, forget: () => keep(BLANK)};
 }

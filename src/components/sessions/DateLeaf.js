@@ -4,7 +4,7 @@ import {dayAndMonth} from '../../i18n/dates';
 import {useColors} from '../../theme';
 import PixelText from '../PixelText';
 import SportArt from '../SportArt';
-import {todayAt} from './sessionText';
+import {isToday} from './sessionText';
 import {useCardStyles} from './styles/card';
 
 // A card's felt edge: the sport and the day, to be scanned down a list.
@@ -14,16 +14,16 @@ export default function DateLeaf({session}) {
   const colors = useColors();
   const {date, weekday} = session.local;
 
-  const isToday = date === todayAt(session);
+  const today = isToday(session);
   return (
     <View style={[styles.leaf, session.status === 'finished' && styles.spent]}>
       <SportArt sport={session.sport} size={48} />
       <PixelText
         size={26}
-        color={isToday ? colors.brass : colors.onFelt}
+        color={today ? colors.brass : colors.onFelt}
         maxFontSizeMultiplier={1}
         style={styles.weekday}>
-        {t(isToday ? 'session.today' : `common.weekdaysShort.${weekday}`)}
+        {t(today ? 'session.today' : `common.weekdaysShort.${weekday}`)}
       </PixelText>
       <PixelText size={22} color={colors.onFeltMuted} maxFontSizeMultiplier={1}>
         {dayAndMonth(date)}

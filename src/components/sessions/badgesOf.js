@@ -1,4 +1,5 @@
 import i18next from 'i18next';
+import {isToday} from './sessionText';
 import {isGoing, runsSession} from './standing';
 
 function roomBadge({status, closed, full, placesLeft}) {
@@ -17,7 +18,7 @@ function roomBadge({status, closed, full, placesLeft}) {
 // "Upcoming" goes without saying on any day but today.
 export const badgesOf = session =>
   [
-    (session.status !== 'upcoming' || session.local.isToday) && {
+    (session.status !== 'upcoming' || isToday(session)) && {
       tone: session.status === 'live' ? 'live' : 'plain',
       label: i18next.t(`session.status.${session.status}`),
     },

@@ -21,6 +21,8 @@ export function onVenueClock({startsAt, local}, ms) {
 export const todayAt = (session, now = Date.now()) =>
   onVenueClock(session, now).slice(0, 10);
 
+export const isToday = session => session.local.date === todayAt(session);
+
 export function dayText(session) {
   const today = todayAt(session);
   const names = {

@@ -30,7 +30,7 @@ export default function ProfileSetup() {
   const editing = useRoute().name === 'EditProfile';
   const form = useSchemaForm(profileInput, formValuesOf(useAccount()?.user));
   const sports = useField(form, 'sports');
-  const markSaved = useLeaveGuard(form.formState.isDirty && editing);
+  const markSaved = useLeaveGuard(form.formState.isDirty);
   const save = useAction(input => call('patch', '/me', input), {
     onSuccess(user) {
       markSaved();

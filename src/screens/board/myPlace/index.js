@@ -1,5 +1,5 @@
+import {isHere} from '../../../../rules/board/players.js';
 import {statusOf} from '../../../../rules/index.js';
-import {isHere} from '../../../components/people/statuses';
 import {useBoard, useViewer} from '../../../sync';
 import useArrangement from '../useArrangement';
 import MyCard from './components/MyCard';

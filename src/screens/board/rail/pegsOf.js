@@ -1,3 +1,4 @@
+import {sideOf} from '../../../../rules/board/games.js';
 import {
   labelOf,
   partnerOf,
@@ -6,12 +7,7 @@ import {
   windowOf,
 } from '../../../../rules/index.js';
 import {waitingIds} from '../../../../rules/queue/queue.js';
-import {SIDES} from '../../../components/score/sides';
 import {mayPick} from '../usePicking';
-
-function sideIn(turn, id) {
-  return SIDES.find(side => turn?.[`side${side}`].includes(id));
-}
 
 function lookOf(board, player, side) {
   if (player.state === 'away') {
@@ -33,7 +29,7 @@ export function pegsOf(board, {actor, may}, showTiers) {
   return board.queue.map(id => {
     const player = playerOf(board, id);
     const partnerId = partnerOf(board, id);
-    const side = sideIn(board.turn, id);
+    const side = board.turn ? sideOf(board.turn, id) : undefined;
     const look = lookOf(board, player, side);
     const option = optionOf.get(id);
     return {

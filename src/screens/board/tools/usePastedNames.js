@@ -1,13 +1,10 @@
 import {useState} from 'react';
-import {create} from 'zustand';
+import {isHere} from '../../../../rules/board/players.js';
 import {matchNames, parseNameList} from '../../../../rules/index.js';
 import {errorText} from '../../../api/errorText';
-import {isHere} from '../../../components/people/statuses';
 import {toggled} from '../../../components/toggled';
+import useKeptDraft from '../../../components/useKeptDraft';
 import {useBoard} from '../../../sync';
-
-// Outside the sheet, so that a stray tap on the backdrop loses nothing.
-const useDraft = create(() => ({text: ''}));
 
 function read(text) {
   try {
@@ -19,7 +16,7 @@ function read(text) {
 
 // `entries` are {key, name, id, status, chosen}. Whoever is here starts unticked.
 export default function usePastedNames() {
-  const text = useDraft(draft => draft.text);
+  const [text, setText] = useKeptDraft('pastedNames', '');
   const [flipped, setFlipped] = useState([]);
   const {names, skipped, problem} = read(text);
   const entries = matchNames(useBoard(), names).map((match, place) => {
@@ -35,7 +32,7 @@ export default function usePastedNames() {
     entries,
     skipped,
     problem,
-    setText: typed => useDraft.setState({text: typed}),
+    setText,
     toggle: key => setFlipped(toggled(flipped, key)),
   };
 }

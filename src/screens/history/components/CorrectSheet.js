@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {sameJson} from '../../../../rules/board/plain.js';
 import {resultOf} from '../../../../rules/scoring/results.js';
 import useHostSend from '../../../boardMode/useHostSend';
 import Action from '../../../components/Action';
@@ -10,6 +11,7 @@ import {namesIn} from '../../../components/score/sides';
 import Sheet from '../../../components/Sheet';
 import Tabs from '../../../components/Tabs';
 import {showToast} from '../../../components/toast';
+import Unsaved from '../../../components/Unsaved';
 import {optionsOf} from '../../../i18n/options';
 import Positions from './Positions';
 import VoidAction from './VoidAction';
@@ -35,6 +37,7 @@ export default function CorrectSheet({board, game, onClose}) {
 
   return (
     <Sheet title={t('history.correct')} onClose={onClose}>
+      {!sameJson(draft, stored) && <Unsaved />}
       <Tabs
         options={optionsOf('history.tabs', TABS)}
         value={tab}

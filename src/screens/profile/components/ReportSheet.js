@@ -7,24 +7,25 @@ import Action from '../../../components/Action';
 import FormText from '../../../components/FormText';
 import Sheet from '../../../components/Sheet';
 import {showToast} from '../../../components/toast';
+import Unsaved from '../../../components/Unsaved';
 
-// Closes with whatever is still unsent, so that it can be offered again.
-export default function ReportSheet({user, draft, onClose}) {
+export default function ReportSheet({user, onClose}) {
   const {t} = useTranslation();
-  const form = useSchemaForm(reportInput, {reason: draft});
+  const form = useSchemaForm(reportInput, {reason: ''});
   const report = useAction(
     input => call('post', `/users/${user.id}/report`, input),
     {
       onSuccess() {
         showToast(t('profile.reported'));
-        onClose('');
+        onClose();
       },
     },
   );
   return (
     <Sheet
       title={t('profile.reportTitle', {name: user.displayName})}
-      onClose={() => onClose(form.getValues('reason'))}>
+      onClose={onClose}>
+      {form.formState.isDirty && <Unsaved />}
       <FormText
         form={form}
         name="reason"

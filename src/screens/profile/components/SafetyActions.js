@@ -12,7 +12,7 @@ export default function SafetyActions({user}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const [reporting, setReporting] = useState(false);
-  const [reason, setReason] = useState('');
+
   const block = useAction(() => call('put', `/users/${user.id}/block`), {
     onSuccess: () => navigation.goBack(),
   });
@@ -29,11 +29,6 @@ export default function SafetyActions({user}) {
     }
   }
 
-  function closeReport(draft) {
-    setReason(draft);
-    setReporting(false);
-  }
-
   return (
     <Panel>
       <Row
@@ -48,7 +43,7 @@ export default function SafetyActions({user}) {
         onPress={askToBlock}
       />
       {reporting && (
-        <ReportSheet user={user} draft={reason} onClose={closeReport} />
+        <ReportSheet user={user} onClose={() => setReporting(false)} />
       )}
     </Panel>
   );

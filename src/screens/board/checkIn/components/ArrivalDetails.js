@@ -5,17 +5,23 @@ import Action from '../../../../components/Action';
 import GenderChoices from '../../../../components/people/GenderChoices';
 import {guestSchema} from '../../../../components/people/guestSchema';
 import NameField from '../../../../components/people/NameField';
+import Unsaved from '../../../../components/Unsaved';
 
 // What a name alone leaves open: which namesake this is, or a guest's gender on
 // a mixed night. `asked` is {person, nickname, gender}, the last two as flags.
 export default function ArrivalDetails({asked, onDone, onBack}) {
   const {t} = useTranslation();
   const {name} = asked.person;
-  const form = useSchemaForm(guestSchema, {name, gender: 'unspecified'});
+  const form = useSchemaForm(guestSchema, {
+    name,
+    nickname: '',
+    gender: 'unspecified',
+  });
 
   const submit = form.handleSubmit(onDone);
   return (
     <>
+      {form.formState.isDirty && <Unsaved />}
       <Text variant="bodyLarge">
         {asked.nickname ? t('desk.person.namesake', {name}) : name}
       </Text>

@@ -5,6 +5,7 @@ import useSchemaForm from '../../../../api/useSchemaForm';
 import Action from '../../../../components/Action';
 import NameFields from '../../../../components/people/NameFields';
 import Sheet from '../../../../components/Sheet';
+import Unsaved from '../../../../components/Unsaved';
 import {useBoard, useSend} from '../../../../sync';
 
 export default function RenameSheet({id, onClose}) {
@@ -15,11 +16,12 @@ export default function RenameSheet({id, onClose}) {
   const form = useSchemaForm(payloadSchemas.editPlayer, {
     attendanceId: id,
     ...(guest && {name}),
-    nickname,
-    sayAs,
+    nickname: nickname ?? '',
+    sayAs: sayAs ?? '',
   });
   return (
     <Sheet title={labelOf(board, id)} onClose={onClose}>
+      {form.formState.isDirty && <Unsaved />}
       <NameFields form={form} withName={guest} />
       <Action
         label={t('common.save')}

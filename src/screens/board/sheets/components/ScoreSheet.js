@@ -7,6 +7,7 @@ import ScoreEntry from '../../../../components/score/ScoreEntry';
 import {canBeSaved, scoreText} from '../../../../components/score/scores';
 import {namesIn} from '../../../../components/score/sides';
 import Sheet from '../../../../components/Sheet';
+import Unsaved from '../../../../components/Unsaved';
 import {useBoard} from '../../../../sync';
 import Key from '../../components/Key';
 import useOpenSheet from '../../useOpenSheet';
@@ -28,6 +29,7 @@ export default function ScoreSheet({gameId, onClose}) {
 
   return (
     <Sheet title={t('board.score.title', {courtNumber})} onClose={onClose}>
+      {result.winner && <Unsaved />}
       <ScoreEntry
         sport={board.sport}
         scored={scored}

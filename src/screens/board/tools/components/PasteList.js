@@ -1,8 +1,9 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {isHere} from '../../../../../rules/board/players.js';
 import Action from '../../../../components/Action';
 import Note from '../../../../components/Note';
-import {isHere} from '../../../../components/people/statuses';
+import {addKnown} from '../../../../components/people/addKnown';
 import SwitchRow from '../../../../components/SwitchRow';
 import TextField from '../../../../components/TextField';
 import {showToast} from '../../../../components/toast';
@@ -18,14 +19,10 @@ export default function PasteList({onDone}) {
   const [arrived, setArrived] = useState(true);
   const chosen = entries.filter(entry => entry.chosen);
 
-  function add({id, name, status}) {
-    if (!id || isHere(status)) {
-      return send('addGuest', {attendanceId: newId(), name, arrived});
-    }
-    return status === 'absent'
-      ? send('addPlayer', {attendanceId: id, name, arrived})
-      : !arrived || send('checkIn', {attendanceId: id});
-  }
+  const add = entry =>
+    entry.id && !isHere(entry.status)
+      ? addKnown(send, entry, arrived)
+      : send('addGuest', {attendanceId: newId(), name: entry.name, arrived});
 
   function addAll() {
     const failedAt = chosen.findIndex(entry => !add(entry));

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {isHere} from '../../../../components/people/statuses';
+import {isHere} from '../../../../../rules/board/players.js';
 import Row from '../../../../components/Row';
 import Tap from '../../../../components/Tap';
 

@@ -22,6 +22,7 @@ export default function PlaySettings() {
       />
       <Note>{t(`common.pickModeHints.${board.pickMode}`)}</Note>
       <Choices
+        paired
         label={t('desk.tools.format')}
         options={optionsOf('common.formats', FORMATS)}
         {...bind('format')}

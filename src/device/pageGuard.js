@@ -1,0 +1,2 @@
+// Only a browser can be reloaded or closed with a question.
+export function usePageGuard() {}
