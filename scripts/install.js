@@ -24,7 +24,7 @@ export async function ensureInstalled({tools = true} = {}) {
   const args = existsSync(path.join(root, 'node_modules'))
     ? ['install', '--no-save', '--include=dev']
     : ['ci', tools ? '--include=dev' : '--omit=dev'];
-  await run('npm', [...args, '--no-audit', '--no-fund'], {
+  await run('npm', [...args, '--no-global', '--no-audit', '--no-fund'], {
     ...TO_STDERR,
     env: {PEGBOARD_SKIP_BUILD: '1'},
   });
