@@ -13,6 +13,7 @@ export const FORMATS = ['singles', 'doubles', 'mixed', 'ladies'];
 export const PICK_MODES = ['pegboard', 'skill', 'manual'];
 export const SCORE_MODES = ['full', 'winnerOnly'];
 export const GENDERS = ['female', 'male', 'unspecified'];
+export const SORTS = ['nearest', 'soonest'];
 export const TIERS = [1, 2, 3, 4];
 
 // Monday first, so that index + 1 is the ISO weekday.

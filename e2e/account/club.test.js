@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {openNight} from '../board/night.js';
+import {townAt} from '../discovery/town.js';
 import {agree, field, see, seeNo, tab, tap} from '../support/actions.js';
 import {useStage} from '../support/stage.js';
 
@@ -8,17 +9,9 @@ const stage = useStage();
 
 // A club whose night is under way, with Ana and Ben checked in from their phones.
 async function clubInPlay() {
-  const host = await stage.api.signUp('Hana Host');
-  const venue = (
-    await host.post('/venues', {name: 'Mill Hall', lat: 51.5, lon: -0.12})
-  ).body;
-  const club = (
-    await host.post('/clubs', {
-      name: 'Mill Shuttlers',
-      sports: ['badminton'],
-      venueId: venue.id,
-    })
-  ).body;
+  const town = await townAt(stage, {lat: 51.5, lon: -0.12}, 'Hana Host');
+  const {host} = town;
+  const club = await town.club('Mill Shuttlers', await town.venue('Mill Hall'));
   const night = await openNight(stage, {
     host,
     clubId: club.id,

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {otherThan} from '../desk/moves.js';
 import {
   agree,
   checkbox,
@@ -38,7 +39,7 @@ test('a new address signs in by code, sets up a profile and stays signed in', as
   await tap(page, 'Send code');
   await see(page, 'sent to ana@example.test');
   const code = stage.api.lastCode('ana@example.test');
-  await field(page, 'Code').fill(code === '000000' ? '111111' : '000000');
+  await field(page, 'Code').fill(otherThan(code));
   await tap(page, 'Sign in');
   await page.getByRole('alert').filter({hasText: /code/}).waitFor();
   await field(page, 'Code').fill(`${code.slice(0, 3)} ${code.slice(3)}`);

@@ -18,6 +18,7 @@ import {
   closed,
   givePin,
   openTools,
+  otherThan,
   sheet,
   startBoardMode,
   tapRow,
@@ -91,9 +92,7 @@ test('wrong PINs lock the keypad, and an e-mailed code sets a new one', async ()
   await tap(reset, 'Send the code');
   await see(reset, 'The code is on its way.');
   const code = stage.api.lastCode(night.host.email);
-  await field(reset, 'Code from the e-mail').fill(
-    code === '000000' ? '111111' : '000000',
-  );
+  await field(reset, 'Code from the e-mail').fill(otherThan(code));
   await tap(reset, 'Next');
   await reset.getByRole('alert').waitFor();
   await field(reset, 'Code from the e-mail').fill(code);

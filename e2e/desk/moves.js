@@ -17,7 +17,8 @@ export async function typeCode(scope, code) {
   }
 }
 
-export const otherThan = code => (code === '1111' ? '2222' : '1111');
+export const otherThan = code =>
+  (code[0] === '1' ? '2' : '1').repeat(code.length);
 
 // The locked tablet, once it holds the board and so can lose the network.
 export async function tabletOn(wifi, night, options) {

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import {MAX_RADIUS_KM} from '../sessions/limits.js';
-import {LEVELS, SPORTS, WEEKDAYS} from '../vocabulary.js';
+import {LEVELS, SORTS, SPORTS, WEEKDAYS} from '../vocabulary.js';
 import {
   countryCode,
   id,
@@ -83,7 +83,7 @@ export const sessionQuery = around({
   ...filters,
   ...paging,
   venueId: id.optional(),
-  sort: fromQuery(z.enum(['nearest', 'soonest']).default('nearest')),
+  sort: fromQuery(z.enum(SORTS).default('nearest')),
 });
 
 export const placeQuery = z.object({

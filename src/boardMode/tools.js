@@ -1,5 +1,6 @@
 import {AppState} from 'react-native';
 import {create} from 'zustand';
+import {awaitAnswer} from '../components/awaitAnswer';
 
 const OPEN_MS = 60000;
 
@@ -30,17 +31,12 @@ export function keepToolsOpen() {
 }
 
 // Resolves to whether the PIN was given.
-export function askForPin() {
-  return new Promise(resolve => {
-    function answer(isRight) {
-      useTools.setState({answer: null});
-      if (isRight) {
-        openTools();
-      }
-      resolve(isRight);
-    }
-    useTools.setState({answer});
-  });
+export async function askForPin() {
+  const isRight = await awaitAnswer(answer => useTools.setState({answer}));
+  if (isRight) {
+    openTools();
+  }
+  return isRight;
 }
 
 // A sleeping tablet runs no timers.

@@ -1,5 +1,6 @@
 import {Keyboard} from 'react-native';
 import {create} from 'zustand';
+import {awaitAnswer} from './awaitAnswer';
 
 export const useQuestion = create(() => ({question: null}));
 
@@ -7,11 +8,7 @@ export const useQuestion = create(() => ({question: null}));
 export function confirm(question) {
   // An open keyboard would cover the answers.
   Keyboard.dismiss();
-  return new Promise(resolve => {
-    function answer(agreed) {
-      useQuestion.setState({question: null});
-      resolve(agreed);
-    }
-    useQuestion.setState({question: {...question, answer}});
-  });
+  return awaitAnswer(answer =>
+    useQuestion.setState({question: answer && {...question, answer}}),
+  );
 }

@@ -1,7 +1,7 @@
 import {View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {MAX_RADIUS_KM} from '../../../../rules/sessions/limits.js';
-import {LEVELS} from '../../../../rules/vocabulary.js';
+import {LEVELS, SORTS} from '../../../../rules/vocabulary.js';
 import Choices from '../../../components/Choices';
 import {binder} from '../../../components/fields';
 import Note from '../../../components/Note';
@@ -46,7 +46,7 @@ export default function FilterFields() {
           </View>
           <Choices
             label={t('discover.order')}
-            options={optionsOf('discover.sorts', ['nearest', 'soonest'])}
+            options={optionsOf('discover.sorts', SORTS)}
             {...bind('sort')}
           />
         </>
