@@ -37,6 +37,7 @@ export async function refreshRights(room) {
   showChangedViews(room);
 }
 
+// The largest group comes first, so that most devices wait for one patch only.
 function byKind(watchers) {
   const groups = new Map();
   for (const watcher of watchers) {
@@ -46,7 +47,9 @@ function byKind(watchers) {
       groups.set(watcher.kind, [watcher]);
     }
   }
-  return groups;
+  return [...groups].sort(
+    ([, first], [, second]) => second.length - first.length,
+  );
 }
 
 // One patch for each kind of viewer who is there.
