@@ -49,6 +49,8 @@ export async function openNight(
   const namesOf = side =>
     side.map(one => [...ids].find(([, known]) => known === one)?.[0]);
   const open = (user, options) => stage.open(user, `/board/${id}`, options);
+  // Looked up each time, because a restart brings a new server.
+  const served = () => boardOf(stage.api.context, id, host);
 
   const night = {
     id,
@@ -56,7 +58,8 @@ export async function openNight(
     code: checkInCode,
     users: {},
     idOf: name => ids.get(name),
-    ...boardOf(stage.api.context, id, host),
+    send: (...op) => served().send(...op),
+    board: (...viewer) => served().board(...viewer),
     queue: async () => namesOf((await night.board()).queue),
     sidesOf: game => [namesOf(game.sideA), namesOf(game.sideB)],
 
