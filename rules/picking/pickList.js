@@ -59,35 +59,37 @@ function recentFlags(board, pickerId) {
   return flags;
 }
 
+const placesAnyone = ({turn}, actor) =>
+  isOrganiser(actor) || (actor.role === 'board' && turn.kind === 'manual');
+
+// Whether this actor's tap may place the player, or take them out again.
+export function mayToggle(board, actor, id) {
+  const {turn} = board;
+  if (placesAnyone(board, actor)) {
+    return isIn(turn, id) || !isComplete(turn);
+  }
+  if (actor.role !== 'board' && actor.userId !== turn.pickerId) {
+    return false;
+  }
+  return isIn(turn, id)
+    ? !unitOf(board, id).includes(turn.pickerId)
+    : fittingPlacement(board, id) !== undefined;
+}
+
 export function pickOptions(board, actor) {
   const {turn} = board;
   if (!isBeingPicked(turn)) {
     return [];
   }
   const window = pickWindow(board);
-  const placesAnyone =
-    isOrganiser(actor) || (actor.role === 'board' && turn.kind === 'manual');
-  const mayPick = actor.role === 'board' || actor.userId === turn.pickerId;
+  const listsAll = placesAnyone(board, actor);
   const flags = recentFlags(board, turn.pickerId ?? playersIn(turn)[0]);
-
-  function isEnabled(id) {
-    if (placesAnyone) {
-      return isIn(turn, id) || !isComplete(turn);
-    }
-    if (!mayPick) {
-      return false;
-    }
-    return isIn(turn, id)
-      ? !unitOf(board, id).includes(turn.pickerId)
-      : fittingPlacement(board, id) !== undefined;
-  }
-
   return waitingIds(board)
-    .filter(id => placesAnyone || window.includes(id) || isIn(turn, id))
+    .filter(id => listsAll || window.includes(id) || isIn(turn, id))
     .map(id => ({
       id,
       picked: isIn(turn, id),
-      enabled: isEnabled(id),
+      enabled: mayToggle(board, actor, id),
       inWindow: window.includes(id),
       flag: flags.get(id) ?? null,
     }));

@@ -1,23 +1,26 @@
 import {memo} from 'react';
-import {Text} from 'react-native';
+import {Text, View} from 'react-native';
 import Tap from '../Tap';
 import {useScoreStyles} from './styles/score';
 
 function ScoreKey({score, chosen, disabled, onPress}) {
   const styles = useScoreStyles();
+  // A row of dead keys is much quicker to draw as plain boxes.
+  const Box = disabled ? View : Tap;
   return (
-    <Tap
-      disabled={disabled}
-      aria-selected={chosen}
-      label={String(score)}
+    <Box
       style={[styles.key, chosen && styles.chosenKey]}
-      onPress={() => onPress(score)}>
+      {...(!disabled && {
+        'aria-selected': chosen,
+        label: String(score),
+        onPress: () => onPress(score),
+      })}>
       <Text
         maxFontSizeMultiplier={1.3}
         style={[styles.keyText, chosen && styles.chosenKeyText]}>
         {score}
       </Text>
-    </Tap>
+    </Box>
   );
 }
 

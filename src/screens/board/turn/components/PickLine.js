@@ -1,6 +1,7 @@
 import {Fragment, useCallback} from 'react';
 import {View} from 'react-native';
-import {labelOf, pickOptions} from '../../../../../rules/index.js';
+import {labelOf} from '../../../../../rules/index.js';
+import {mayToggle} from '../../../../../rules/picking/pickList.js';
 import useActing from '../../../../boardMode/useActing';
 import PixelText from '../../../../components/PixelText';
 import {SIDES} from '../../../../components/score/sides';
@@ -16,7 +17,6 @@ export default function PickLine({board, picking, wide, width}) {
   const toggle = usePicking();
   const {actor} = useActing({asHost: true});
   const {turn} = board;
-  const fixed = pickOptions(board, actor).filter(({enabled}) => !enabled);
   const aimed = useAim(aim => aim.turnId === turn.id && aim.side);
   const nextSide = aimed || (turn.sideA.includes(null) ? 'A' : 'B');
   const letter = wide ? 32 : 14;
@@ -51,7 +51,7 @@ export default function PickLine({board, picking, wide, width}) {
               wide={wide}
               width={placeWidth}
               onPress={
-                picking && !fixed.some(option => option.id === id)
+                picking && (!id || mayToggle(board, actor, id))
                   ? press
                   : undefined
               }
