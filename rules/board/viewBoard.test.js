@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {createNight, idOf, idsOf} from '../../testing/rules/night.js';
+import {about, createNight, idOf, idsOf} from '../../testing/rules/night.js';
 import {viewBoard} from '../index.js';
 
 function secretiveNight() {
@@ -31,4 +31,14 @@ test('blocks go only to the board device', () => {
   assert.equal(viewBoard(board, 'organiser').checkInCode, '0420');
   assert.equal(viewBoard(board, 'organiser').keepApart, undefined);
   assert.deepEqual(viewBoard(board, 'board').keepApart, [idsOf('ab')]);
+});
+
+test('unchanged parts of a view keep their identity', () => {
+  const night = secretiveNight();
+  const before = viewBoard(night.board, 'player');
+  night.send('away', about('e'));
+  const after = viewBoard(night.board, 'player');
+  assert.equal(after.games, before.games);
+  assert.equal(after.players[idOf('a')], before.players[idOf('a')]);
+  assert.equal(after.players[idOf('e')].state, 'away');
 });

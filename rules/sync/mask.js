@@ -1,4 +1,4 @@
-import {own} from '../board/plain.js';
+import {memoised, own} from '../board/plain.js';
 import {isNested} from './diff.js';
 
 // A mask hides parts of some JSON data, and the same parts of a change to it:
@@ -14,10 +14,7 @@ export const hiding = keys =>
 const maskAt = ({keys, values, items}, key) =>
   values ?? items ?? own(keys, key);
 
-export function masked(value, mask) {
-  if (!mask || !isNested(value)) {
-    return value;
-  }
+function maskedCopy(value, mask) {
   if (mask.items) {
     return value.map(item => masked(item, mask.items));
   }
@@ -30,6 +27,12 @@ export function masked(value, mask) {
   }
   return shown;
 }
+
+const copierFor = memoised(mask => memoised(value => maskedCopy(value, mask)));
+
+// The same part gives the same copy, so unchanged parts keep their identity.
+export const masked = (value, mask) =>
+  mask && isNested(value) ? copierFor(mask)(value) : value;
 
 // A change made by `diff`, as it applies to the masked data. It is undefined
 // when only hidden parts changed.
