@@ -56,6 +56,20 @@ export function keeping(list, test) {
   return list.every(test) ? list : list.filter(test);
 }
 
+// A Map from each key to its items, in their order.
+export function groupedBy(items, keyOf) {
+  const groups = new Map();
+  for (const item of items) {
+    const key = keyOf(item);
+    if (groups.has(key)) {
+      groups.get(key).push(item);
+    } else {
+      groups.set(key, [item]);
+    }
+  }
+  return groups;
+}
+
 // Remembers a result for as long as its (never mutated) argument lives.
 export function memoised(compute) {
   const results = new WeakMap();

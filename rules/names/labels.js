@@ -1,4 +1,4 @@
-import {memoised} from '../board/plain.js';
+import {groupedBy, memoised} from '../board/plain.js';
 import {playerOf} from '../board/players.js';
 import {foldText} from '../text.js';
 
@@ -44,11 +44,7 @@ function initialsOf(label) {
 }
 
 const labelsByInitials = memoised(players => {
-  const groups = new Map();
-  for (const label of labelsOf(players).values()) {
-    const initials = initialsOf(label);
-    groups.set(initials, [...(groups.get(initials) ?? []), label]);
-  }
+  const groups = groupedBy(labelsOf(players).values(), initialsOf);
   return new Map(
     [...groups.values()].flatMap(group => group.map(label => [label, group])),
   );

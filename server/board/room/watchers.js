@@ -1,3 +1,4 @@
+import {groupedBy} from '../../../rules/board/plain.js';
 import {viewKindFor} from '../../../rules/index.js';
 import {roleIn} from '../../sessions/roleIn.js';
 import {roleOf, stateFor} from './viewers.js';
@@ -38,19 +39,10 @@ export async function refreshRights(room) {
 }
 
 // The largest group comes first, so that most devices wait for one patch only.
-function byKind(watchers) {
-  const groups = new Map();
-  for (const watcher of watchers) {
-    if (groups.has(watcher.kind)) {
-      groups.get(watcher.kind).push(watcher);
-    } else {
-      groups.set(watcher.kind, [watcher]);
-    }
-  }
-  return [...groups].sort(
+const byKind = watchers =>
+  [...groupedBy(watchers, watcher => watcher.kind)].sort(
     ([, first], [, second]) => second.length - first.length,
   );
-}
 
 // One patch for each kind of viewer who is there.
 export function publishChange(room, changesFor, {opId, at}) {
