@@ -42,7 +42,9 @@ export async function commit(room, next, op, saveMore) {
   if (isTakeover(before, after)) {
     room.replacedDeviceId = before.boardDeviceId;
   }
-  publishChange(room, patchChanges(before, next, op.opId), op);
+  if (room.watchers.size > 0) {
+    publishChange(room, patchChanges(before, next, op.opId), op);
+  }
   if (freesPlace(before, after)) {
     room.events.emit('placeFreed', session.id);
   }
