@@ -2,7 +2,7 @@ import {setImmediate} from 'node:timers/promises';
 import {anonymiseOp, applyOp} from '../../rules/index.js';
 import {SERVER, commit, opOfServer} from './room/commit.js';
 import {knows} from './room/refresh.js';
-import {runQuery} from './store/prepared.js';
+import {prepared} from './store/prepared.js';
 
 async function anonymiseOps(trx, userId) {
   const rows = await trx
@@ -25,23 +25,29 @@ async function anonymiseOps(trx, userId) {
   }
 }
 
+const readNamingRefusals = prepared(['sessionId'], (db, {sessionId}) =>
+  db
+    .selectFrom('ops')
+    .select(['opId', 'refusal'])
+    .where('sessionId', '=', sessionId)
+    .where('refusal', 'like', '%"name":%'),
+);
+
+const writeRefusal = prepared(
+  ['sessionId', 'opId', 'refusal'],
+  (db, {refusal, ...key}) =>
+    db
+      .updateTable('ops')
+      .set({refusal})
+      .where(eb => eb.and(key)),
+);
+
 // A stored refusal may name them by any label that they had that night.
 function anonymiseRefusals(storage, sessionId) {
-  const rows = runQuery(storage, db =>
-    db
-      .selectFrom('ops')
-      .select(['opId', 'refusal'])
-      .where('sessionId', '=', sessionId)
-      .where('refusal', 'like', '%"name":%'),
-  );
-  for (const {opId, refusal} of rows) {
-    const {code, params} = JSON.parse(refusal);
-    runQuery(storage, db =>
-      db
-        .updateTable('ops')
-        .set({refusal: JSON.stringify({code, params: {...params, name: '…'}})})
-        .where(eb => eb.and({sessionId, opId})),
-    );
+  for (const row of readNamingRefusals(storage, {sessionId})) {
+    const {code, params} = JSON.parse(row.refusal);
+    const refusal = JSON.stringify({code, params: {...params, name: '…'}});
+    writeRefusal(storage, {sessionId, opId: row.opId, refusal});
   }
 }
 

@@ -6,7 +6,7 @@ import {memoised} from '../../../rules/board/plain.js';
 const execute = (statement, parameters) =>
   statement.reader ? statement.all(parameters) : statement.run(parameters);
 
-// For a query that is seldom run, or whose shape varies.
+// For a query whose shape varies.
 export function runQuery({db, sqlite}, build) {
   const {sql, parameters} = build(db).compile();
   return execute(sqlite.prepare(sql), parameters);
