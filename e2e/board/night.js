@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {suggestGame} from '../../rules/index.js';
-import {HOUR_MS} from '../../rules/time.js';
+import {HOUR_MS, toIso} from '../../rules/time.js';
 import {ok} from '../../testing/api.js';
 import {boardOf} from '../../testing/games.js';
 import {SETTINGS} from '../../testing/sessionSettings.js';
@@ -24,8 +24,8 @@ async function createSession(host, now, settings) {
   const session = {
     ...SETTINGS,
     venueId: venue.id,
-    startsAt: new Date(thisHour).toISOString(),
-    endsAt: new Date(thisHour + 4 * HOUR_MS).toISOString(),
+    startsAt: toIso(thisHour),
+    endsAt: toIso(thisHour + 4 * HOUR_MS),
     courtCount: 2,
     capacity: 100,
     ...settings,

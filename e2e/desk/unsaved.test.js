@@ -11,6 +11,7 @@ import {
   radio,
   see,
   seeNo,
+  tab,
   tap,
 } from '../support/actions.js';
 import {signInThrough} from '../support/signIn.js';
@@ -163,7 +164,7 @@ test('a typed guest or list asks before a reload, and goes with a sign-out', asy
   }
 
   await tap(phone, 'Back');
-  await phone.getByRole('tab', {name: 'Settings'}).click();
+  await tab(phone, 'Settings').click();
   await item(phone, 'Sign out').click();
   await signInThrough(stage, phone, night.host.email);
   await item(phone, 'Riverside Hall').click();

@@ -6,7 +6,7 @@ import {isNested} from './diff.js';
 //   {keys: {…}}   a mask for each of these keys of an object
 //   {values: m}   one mask for every value of an object
 //   {items: m}    one mask for every item of an array
-export const HIDDEN = Symbol('hidden');
+const HIDDEN = Symbol('hidden');
 
 export const hiding = keys =>
   Object.fromEntries(keys.map(key => [key, HIDDEN]));

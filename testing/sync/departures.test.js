@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {DAY_MS} from '../../rules/time.js';
 import {ratingsOf} from '../../server/board/ratings.js';
+import {isoNow} from '../../server/clock.js';
 import {finishedIn, goOffline, goOnline, hallFor, playOn} from './night.js';
 import {CODE, addSession} from './rows.js';
 
@@ -35,7 +36,7 @@ test('a game stands when its player deletes their account before the tablet has 
   await hall.context.boards.forgetUser(zoe.id);
   await hall.context.db
     .updateTable('users')
-    .set({deletedAt: new Date(hall.clock.now()).toISOString()})
+    .set({deletedAt: isoNow(hall.clock)})
     .where('id', '=', zoe.id)
     .execute();
 
